@@ -1,0 +1,54 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Each layer may import only from the layers after it.
+const APP_LAYERS = [
+    ['app'],
+    ['features'],
+    ['components', 'hooks', 'stores'],
+    ['services'],
+    ['utils', 'constants'],
+];
+
+const layerZones = APP_LAYERS.slice(1).map((directories, index) => ({
+    target: directories,
+    from: APP_LAYERS.slice(0, index + 1).flat(),
+}));
+
+const boundaryZones = [
+    { target: [...APP_LAYERS.flat(), 'index.js'], from: ['dev', 'test', 'e2e', 'server'] },
+    { target: ['server/src', 'server/bridge/src'], from: ['server/dev', 'server/test'] },
+    { target: 'server/bridge/src', from: 'server/src' },
+    { target: 'server', from: [...APP_LAYERS.flat(), 'dev', 'test', 'e2e'] },
+];
+
+module.exports = defineConfig([
+    globalIgnores(['**/dist/', '**/.expo/', 'test-results/', 'services/api/schema.d.ts']),
+    expoConfig,
+    {
+        rules: {
+            curly: 'error',
+            eqeqeq: 'error',
+            'no-empty': 'error',
+            'no-shadow': 'error',
+            'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+            'prefer-const': 'error',
+            'import/no-cycle': ['error', { ignoreExternal: true }],
+            'import/no-restricted-paths': [
+                'error',
+                { basePath: __dirname, zones: [...layerZones, ...boundaryZones] },
+            ],
+            // These rules parse every imported package, which takes minutes.
+            'import/namespace': 'off',
+            'import/no-named-as-default': 'off',
+            'import/no-named-as-default-member': 'off',
+        },
+    },
+    {
+        files: ['server/**', 'e2e/**', 'scripts/**', '**/*.config.js'],
+        languageOptions: { globals: globals.node },
+        rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+    },
+    { files: ['test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+]);
