@@ -1,0 +1,46 @@
+openapi: 3.1.0
+info:
+  title: Plenum API
+  version: 1.0.0
+  description: |
+    Temperatures are in °C. Errors are RFC 9457 problem details with a stable `code`.
+
+    The `Organisation-Id` header selects the membership; a user who has exactly one may leave it out. An id outside
+    the member's organisation or sites gives 404.
+
+    Live rows arrive over a WebSocket at `/live`: see the `LiveClientMessage` and `LiveServerMessage` schemas.
+servers:
+  - url: /
+security:
+  - bearer: []
+
+paths:
+  /health: { $ref: 'openapi/common.yaml#/paths/health' }
+
+  /auth/signup: { $ref: 'openapi/accounts.yaml#/paths/signUp' }
+  /auth/signin: { $ref: 'openapi/accounts.yaml#/paths/signIn' }
+  /auth/refresh: { $ref: 'openapi/accounts.yaml#/paths/refresh' }
+  /auth/signout: { $ref: 'openapi/accounts.yaml#/paths/signOut' }
+  /me: { $ref: 'openapi/accounts.yaml#/paths/me' }
+
+  /organisations: { $ref: 'openapi/organisations.yaml#/paths/organisations' }
+
+  /sites: { $ref: 'openapi/sites.yaml#/paths/sites' }
+  /sites/{siteId}: { $ref: 'openapi/sites.yaml#/paths/site' }
+
+  /gateways/claim: { $ref: 'openapi/gateways.yaml#/paths/claim' }
+
+  /units: { $ref: 'openapi/units.yaml#/paths/units' }
+  /units/{unitId}: { $ref: 'openapi/units.yaml#/paths/unit' }
+
+  /units/{unitId}/commands: { $ref: 'openapi/commands.yaml#/paths/unitCommands' }
+  /commands/{commandId}: { $ref: 'openapi/commands.yaml#/paths/command' }
+
+  /audit: { $ref: 'openapi/audit.yaml#/paths/audit' }
+
+components:
+  securitySchemes:
+    bearer: { type: http, scheme: bearer }
+  schemas:
+    LiveClientMessage: { $ref: 'openapi/live.yaml#/schemas/LiveClientMessage' }
+    LiveServerMessage: { $ref: 'openapi/live.yaml#/schemas/LiveServerMessage' }
