@@ -17,7 +17,7 @@ const layerZones = APP_LAYERS.slice(1).map((directories, index) => ({
 }));
 
 const boundaryZones = [
-    { target: [...APP_LAYERS.flat(), 'index.js'], from: ['dev', 'test', 'e2e', 'server'] },
+    { target: [...APP_LAYERS.flat(), 'index.js', 'registerApp.jsx'], from: ['dev', 'test', 'e2e', 'server'] },
     { target: ['server/src', 'server/bridge/src'], from: ['server/dev', 'server/test'] },
     { target: 'server/bridge/src', from: 'server/src' },
     { target: 'server', from: [...APP_LAYERS.flat(), 'dev', 'test', 'e2e'] },

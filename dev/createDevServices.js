@@ -1,0 +1,28 @@
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { createDeviceServices } from '../services/createDeviceServices';
+import { createBrowserServices } from './browser/createBrowserServices';
+
+const DEFAULT_API_PORT = 4000;
+const isBrowser = Platform.OS === 'web';
+
+function getMetroHostname() {
+    return isBrowser ? window.location.hostname : new URL(`http://${Constants.expoConfig.hostUri}`).hostname;
+}
+
+/** A browser test sets `PLENUM_API_URL` before the page loads, so one exported bundle serves any server. */
+function getApiUrl() {
+    return (
+        globalThis.PLENUM_API_URL ||
+        process.env.EXPO_PUBLIC_API_URL ||
+        `http://${getMetroHostname()}:${process.env.EXPO_PUBLIC_API_PORT || DEFAULT_API_PORT}`
+    );
+}
+
+export function createDevServices() {
+    return {
+        ...createDeviceServices(getApiUrl()),
+        ...(isBrowser && createBrowserServices()),
+    };
+}

@@ -1,0 +1,35 @@
+// Packages that are published only as ES modules, JSX or Flow.
+const UNTRANSPILED_PACKAGE_PREFIXES = [
+    '@expo',
+    '@react-native',
+    '@shopify/flash-list',
+    'd3-',
+    'expo',
+    'internmap',
+    'lucide-react-native',
+    'react-native',
+    'standard-navigation',
+];
+
+function createProject(platform) {
+    const { transform } = require(`jest-expo/${platform}/jest-preset`);
+    return {
+        displayName: platform,
+        preset: `jest-expo/${platform}`,
+        testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
+        modulePathIgnorePatterns: ['<rootDir>/server/', '/dist/.*package.json'],
+        resolver: 'react-native-worklets/jest/resolver',
+        setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+        transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+        transformIgnorePatterns: [
+            `/node_modules/(?!${UNTRANSPILED_PACKAGE_PREFIXES.join('|')})`,
+            '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+        ],
+    };
+}
+
+module.exports = {
+    projects: [createProject('ios'), createProject('android')],
+    // The first test of a run transforms every route.
+    testTimeout: 120_000,
+};

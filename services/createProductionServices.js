@@ -1,0 +1,10 @@
+import { createDeviceServices } from './createDeviceServices';
+
+const HTTPS_URL_PATTERN = /^https:\/\/[^\s/]+/i;
+
+export function createProductionServices(apiUrl) {
+    if (!HTTPS_URL_PATTERN.test(apiUrl)) {
+        throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, received "${apiUrl ?? ''}"`);
+    }
+    return createDeviceServices(apiUrl);
+}

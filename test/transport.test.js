@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { createProductionServices } from '../services/createProductionServices';
+
+test('accepts an https server address', () => {
+    expect(createProductionServices('https://plenum.example.com/').apiUrl).toBe('https://plenum.example.com');
+});
+
+test.each(['http://plenum.example.com', 'plenum.example.com', 'https://', '', undefined])(
+    'rejects the server address %p',
+    (apiUrl) => {
+        expect(() => createProductionServices(apiUrl)).toThrow('EXPO_PUBLIC_API_URL must be an https:// URL');
+    },
+);
+
+test("disables NetInfo's third-party reachability request", () => {
+    createProductionServices('https://plenum.example.com').subscribeToNetwork(jest.fn());
+
+    const [configuration] = NetInfo.configure.mock.lastCall;
+    expect(configuration.reachabilityShouldRun()).toBe(false);
+});
