@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** A screen opened from a link or a notification has no history, and returns to the first tab. */
+export function navigateBack() {
+    if (router.canGoBack()) {
+        router.back();
+    } else {
+        router.replace('/');
+    }
+}
+
+export function BackHeader({ title, subtitle, actions, onBack = navigateBack }) {
+    return (
+        <View style={styles.header}>
+            <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+            <View style={styles.titles}>
+                <Text variant="heading" role="heading" numberOfLines={2}>
+                    {title}
+                </Text>
+                {subtitle ? (
+                    <Text variant="caption" numberOfLines={1}>
+                        {subtitle}
+                    </Text>
+                ) : null}
+            </View>
+            {actions}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    titles: { flex: 1, marginLeft: spacing.xxs },
+});

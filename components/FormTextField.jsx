@@ -1,0 +1,23 @@
+import { Controller } from 'react-hook-form';
+import { TextField } from './TextField';
+
+/** A TextField bound to the field `name` of a react-hook-form `control`. */
+export function FormTextField({ control, name, rules, ...textFieldProps }) {
+    return (
+        <Controller
+            control={control}
+            name={name}
+            rules={rules}
+            render={({ field, fieldState }) => (
+                <TextField
+                    ref={field.ref}
+                    value={field.value ?? ''}
+                    onChangeText={field.onChange}
+                    onBlur={field.onBlur}
+                    error={fieldState.error?.message}
+                    {...textFieldProps}
+                />
+            )}
+        />
+    );
+}

@@ -1,0 +1,64 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '../constants/theme';
+import { getScrollProps } from './getScrollProps';
+import { Glow } from './Glow';
+import { useBottomInset } from './useBottomInset';
+
+/**
+ * The frame of every screen. `banner`, `header` and `footer` stay in place while `children` scroll.
+ * With `scrollable` false, `children` bring their own scroll view and gutter, as `ScreenList` does.
+ */
+export function Screen({
+    banner,
+    header,
+    footer,
+    scrollable = true,
+    onRefresh,
+    refreshing,
+    contentStyle,
+    children,
+}) {
+    const topInset = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.sm;
+    const bottomInset = useBottomInset();
+
+    return (
+        <View style={styles.screen}>
+            <Glow color={colors.glow} opacity={0.45} style={styles.glow} />
+            {/* Android draws edge to edge and does not resize the window, so it needs the padding too. */}
+            <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: topInset }]}>
+                <View style={[styles.top, header && styles.topWithHeader]}>
+                    {banner}
+                    {header}
+                </View>
+                {scrollable ? (
+                    <ScrollView
+                        {...getScrollProps({ onRefresh, refreshing })}
+                        contentContainerStyle={[
+                            styles.content,
+                            { paddingBottom: footer ? spacing.md : bottomInset + spacing.sm },
+                            contentStyle,
+                        ]}
+                    >
+                        {children}
+                    </ScrollView>
+                ) : (
+                    <View style={[styles.fill, contentStyle]}>{children}</View>
+                )}
+                {footer ? (
+                    <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+                ) : null}
+            </KeyboardAvoidingView>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
+    fill: { flex: 1 },
+    glow: { top: -230, height: 460, left: '-20%', right: '-20%' },
+    top: { paddingHorizontal: spacing.gutter, gap: spacing.md },
+    topWithHeader: { paddingBottom: spacing.md },
+    content: { flexGrow: 1, paddingHorizontal: spacing.gutter, gap: spacing.md },
+    footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, gap: spacing.sm },
+});

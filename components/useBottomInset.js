@@ -1,0 +1,15 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sizes, spacing } from '../constants/theme';
+
+/** The distance from the bottom of the window to a floating bar. */
+export function useFloatingBarOffset() {
+    return Math.max(useSafeAreaInsets().bottom, spacing.lg);
+}
+
+/** The bottom padding that keeps content clear of the home indicator and, inside a tab, of the tab bar. */
+export function useBottomInset() {
+    const isInsideTab = useContext(BottomTabBarHeightContext) !== undefined;
+    return useFloatingBarOffset() + (isInsideTab ? sizes.primaryTab + spacing.sm : 0);
+}

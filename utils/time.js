@@ -1,0 +1,78 @@
+import memoize from 'lodash/memoize';
+import { formatDate } from './calendarDate';
+import { formatCount } from './numbers';
+
+// An instant is an ISO timestamp, a Date or epoch milliseconds. A time zone is an IANA name.
+
+const MINUTE_MS = 60 * 1000;
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+// Constructing a formatter is slow on Hermes, where it calls into the platform.
+const getNumericFormatter = memoize(
+    (timeZone) =>
+        new Intl.DateTimeFormat('en-US', {
+            timeZone,
+            year: 'numeric',
+            month: '2-digit',
+            day: '2-digit',
+            hour: '2-digit',
+            minute: '2-digit',
+            hour12: false,
+        }),
+);
+
+// Separators differ between Hermes on iOS and on Android; the order of the numbers does not.
+function getLocalFields(instant, timeZone) {
+    const [month, day, year, hour, minute] = getNumericFormatter(timeZone)
+        .format(new Date(instant))
+        .match(/\d+/g)
+        .map((digits) => digits.padStart(2, '0'));
+    return { year, month, day, hour: hour === '24' ? '00' : hour, minute };
+}
+
+export function getDeviceTimeZone() {
+    return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** The 'YYYY-MM-DD' date of `instant` in `timeZone`. */
+export function getCalendarDate(instant, timeZone) {
+    const { year, month, day } = getLocalFields(instant, timeZone);
+    return `${year}-${month}-${day}`;
+}
+
+/** "14:52" */
+export function formatTime(instant, timeZone) {
+    const { hour, minute } = getLocalFields(instant, timeZone);
+    return `${hour}:${minute}`;
+}
+
+/** "10 Sep 2026, 14:52" */
+export function formatDateTime(instant, timeZone) {
+    return `${formatDate(getCalendarDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
+}
+
+/** "25 min", "2 h" or "1 h 30 min" */
+export function formatDuration(minuteCount) {
+    const hours = Math.floor(Math.round(minuteCount) / MINUTES_PER_HOUR);
+    const minutes = Math.round(minuteCount) % MINUTES_PER_HOUR;
+    if (hours === 0) {
+        return `${minutes} min`;
+    }
+    return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "just now", "12 min ago", "3 h ago" or "2 days ago". An `instant` after `currentTime` is "just now". */
+export function formatAge(instant, currentTime) {
+    const minutes = Math.floor((new Date(currentTime) - new Date(instant)) / MINUTE_MS);
+    if (minutes < 1) {
+        return 'just now';
+    }
+    if (minutes < MINUTES_PER_HOUR) {
+        return `${minutes} min ago`;
+    }
+    if (minutes < MINUTES_PER_DAY) {
+        return `${Math.floor(minutes / MINUTES_PER_HOUR)} h ago`;
+    }
+    return `${formatCount(Math.floor(minutes / MINUTES_PER_DAY), 'day')} ago`;
+}
