@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors, gradients, radii, shadows } from '../constants/theme';
 import { GradientFill } from './GradientFill';
 
-// The same outline as assets/source/mark.svg: a P drawn as a duct, with air leaving it.
+// The same outline as assets/source/icon.svg: a P drawn as a duct, with air leaving it.
 const MARK_PATH = 'M6 21V7a4 4 0 0 1 4-4h4a4.75 4.75 0 0 1 0 9.5h-3.5M10.5 16.75h8M10.5 21h4.5';
 
 export function BrandMark({ size = 74 }) {
