@@ -8,19 +8,24 @@ const MINUTE_MS = 60 * 1000;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
+const NUMERIC_FORMAT = {
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hour12: false,
+};
+
 // Constructing a formatter is slow on Hermes, where it calls into the platform.
-const getNumericFormatter = memoize(
-    (timeZone) =>
-        new Intl.DateTimeFormat('en-US', {
-            timeZone,
-            year: 'numeric',
-            month: '2-digit',
-            day: '2-digit',
-            hour: '2-digit',
-            minute: '2-digit',
-            hour12: false,
-        }),
-);
+const getNumericFormatter = memoize((timeZone) => {
+    try {
+        return new Intl.DateTimeFormat('en-US', { ...NUMERIC_FORMAT, timeZone });
+    } catch {
+        // An old phone rejects a recently added zone, such as Europe/Kyiv. Its own zone is the best substitute.
+        return new Intl.DateTimeFormat('en-US', NUMERIC_FORMAT);
+    }
+});
 
 // Separators differ between Hermes on iOS and on Android; the order of the numbers does not.
 function getLocalFields(instant, timeZone) {
