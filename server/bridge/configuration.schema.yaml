@@ -3,7 +3,7 @@ $defs:
     type: object
     required: [driver]
     properties:
-      driver: { enum: [coolmaster] }
+      driver: { enum: [coolmaster, modbus] }
 
   coolmaster:
     type: object
@@ -22,4 +22,34 @@ $defs:
       port: { type: integer, minimum: 1, maximum: 65535 }
       timeout_ms: { type: integer, minimum: 50, maximum: 30000 }
       read_back_timeout_ms: { type: integer, minimum: 0, maximum: 30000 }
-      setpoint_step: { type: number, minimum: 0.1, maximum: 2 }
+      setpoint_step: &setpointStep { type: number, minimum: 0.1, maximum: 2 }
+
+  modbus:
+    type: object
+    additionalProperties: false
+    required: [server_url, serial, secret, data_directory, units]
+    properties:
+      <<: *common
+      serial_port: { type: string, minLength: 1 }
+      baud_rate: { enum: [1200, 2400, 4800, 9600, 19200, 38400, 57600, 115200] }
+      parity: { enum: [none, even, odd] }
+      stop_bits: { enum: [1, 2] }
+      profile: &profile { type: string, minLength: 1 }
+      slave_id: &slaveId { type: integer, minimum: 1, maximum: 255 }
+      settings: &settings { type: object, additionalProperties: { type: [string, number] } }
+      units:
+        type: array
+        minItems: 1
+        maxItems: 512
+        items:
+          type: object
+          additionalProperties: false
+          properties:
+            address:
+              { type: string, pattern: '^[!-~]{1,32}$', description: 1 to 32 characters without spaces }
+            name:
+              { type: string, pattern: '^[^\p{Cc}\p{Cs}]{1,60}$', description: 1 to 60 printable characters }
+            profile: *profile
+            slave_id: *slaveId
+            settings: *settings
+            setpoint_step: *setpointStep

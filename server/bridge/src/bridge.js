@@ -44,6 +44,7 @@ export function createBridge({
         // Null until the server tells. Reports are buffered unless it is false.
         isClaimed: null,
         hasPolled: false,
+        deviceErrorMessage: undefined,
         lastFullReportTime: -Infinity,
     };
 }

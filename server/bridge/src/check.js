@@ -8,7 +8,7 @@ function formatTemperature(celsius) {
 
 async function createUnitRow(driver, reading) {
     if (!reading.reachable) {
-        return [reading.address, '-', 'no reply'];
+        return [reading.address, `no reply (${driver.getFailureMessage(reading.address)})`];
     }
     const definition = await driver.describeUnit(reading.address);
     return [
@@ -25,10 +25,11 @@ async function createUnitRow(driver, reading) {
 }
 
 function formatTable(rows) {
-    const widths = rows[0].map((heading, index) => Math.max(...rows.map((row) => row[index]?.length ?? 0)));
-    return rows.map((row) =>
-        `  ${row.map((cell, index) => cell.padEnd(widths[index])).join('  ')}`.trimEnd(),
+    // The last cell of a row sets no width, so that the message of an unreachable unit can span the columns.
+    const widths = rows[0].map((heading, index) =>
+        Math.max(0, ...rows.map((row) => row.slice(0, -1)[index]?.length ?? 0)),
     );
+    return rows.map((row) => `  ${row.map((cell, index) => cell.padEnd(widths[index])).join('  ')}`);
 }
 
 async function checkDevice(driver, printLine) {

@@ -33,6 +33,9 @@ export function loadConfiguration(file) {
             'server_url must have the form wss://host/gateway; ws:// is accepted only for a loopback address',
         ]);
     }
+    if (Boolean(value.host) === Boolean(value.serial_port)) {
+        throw new ConfigurationError(file, ['host or serial_port is required, and not both']);
+    }
     return {
         ...value,
         serial: value.serial.toUpperCase(),

@@ -39,7 +39,12 @@ async function main() {
     }
     const configuration = loadConfiguration(values.config);
     const { server_url: serverUrl, serial, secret } = configuration;
-    const connectionOptions = { driver: createDriver(configuration), serverUrl, serial, secret };
+    const connectionOptions = {
+        driver: createDriver(configuration, values.config),
+        serverUrl,
+        serial,
+        secret,
+    };
 
     if (values.check) {
         return (await checkInstallation({ ...connectionOptions, printLine: console.log })) ? 0 : 1;

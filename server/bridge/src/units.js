@@ -38,7 +38,12 @@ export function storeReading(bridge, reading) {
         }
         units.set(reading.address, createUnit(reading.address));
     }
-    units.get(reading.address).reading = reading;
+    const unit = units.get(reading.address);
+    if (unit.reading.reachable && !reading.reachable && !bridge.deviceErrorMessage) {
+        const cause = bridge.driver.getFailureMessage?.(unit.address);
+        bridge.logger.warn({ address: unit.address, cause }, 'the unit stopped answering');
+    }
+    unit.reading = reading;
 }
 
 export function removeUnreachableUnits(bridge) {

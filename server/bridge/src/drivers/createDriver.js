@@ -1,4 +1,9 @@
 import { createCoolMasterDriver } from './coolmaster/driver.js';
+import { createModbusDriver } from './modbus/driver.js';
+import { createSerialTransport, createTcpTransport } from './modbus/transports.js';
+import { resolveUnits } from './modbus/unitConfiguration.js';
+
+const DEFAULT_MODBUS_TIMEOUT_MS = 1000;
 
 /**
  * What the bridge needs from equipment. Readings and definitions have the form of the gateway protocol, and no
@@ -16,16 +21,36 @@ import { createCoolMasterDriver } from './coolmaster/driver.js';
  * @property {(address: string) => Promise<Record<string, string | null>>} readParameters
  * @property {(address: string, kind: string, value: string) => Promise<void>} writeControl
  * @property {(address: string, code: string, value: string) => Promise<void>} writeParameter
+ * @property {(address: string) => string} [getFailureMessage] Why the last poll found the unit unreachable.
  */
 
-/** @returns {Driver} */
-export function createDriver(configuration) {
-    const { host, port, timeout_ms, read_back_timeout_ms, setpoint_step } = configuration;
-    return createCoolMasterDriver({
-        host,
-        port,
-        timeoutMs: timeout_ms,
-        readBackTimeoutMs: read_back_timeout_ms,
-        setpointStep: setpoint_step,
+function createModbusTransport(configuration, timeoutMs) {
+    const { host, port, serial_port, baud_rate, parity, stop_bits } = configuration;
+    return serial_port
+        ? createSerialTransport({ path: serial_port, baudRate: baud_rate, parity, stopBits: stop_bits })
+        : createTcpTransport({ host, port, timeoutMs });
+}
+
+/**
+ * `configuration` has the keys of the configuration file. Paths of profiles are relative to `file`.
+ * @returns {Driver}
+ */
+export function createDriver(configuration, file = 'configuration') {
+    const { host, port, timeout_ms, read_back_timeout_ms: readBackTimeoutMs, setpoint_step } = configuration;
+    if (configuration.driver === 'coolmaster') {
+        return createCoolMasterDriver({
+            host,
+            port,
+            timeoutMs: timeout_ms,
+            readBackTimeoutMs,
+            setpointStep: setpoint_step,
+        });
+    }
+    const timeoutMs = timeout_ms ?? DEFAULT_MODBUS_TIMEOUT_MS;
+    return createModbusDriver({
+        transport: createModbusTransport(configuration, timeoutMs),
+        units: resolveUnits(configuration, file),
+        timeoutMs,
+        readBackTimeoutMs,
     });
 }

@@ -1,4 +1,4 @@
-import { convertToCelsius } from '../temperature.js';
+import { convertToCelsius, getPlausibleTemperature } from '../temperature.js';
 
 // A control command without a complete id acts on many units, so nothing else is accepted as an address.
 export const UNIT_ID_PATTERN = /^L[1-8]\.[0-9A-F]\d{2}$/;
@@ -16,7 +16,7 @@ function parseTemperature(text) {
     const [, numberText, scale] = TEMPERATURE_PATTERN.exec(text) ?? [];
     const value = Number(numberText?.replace(',', '.'));
     const celsius = scale === 'F' ? convertToCelsius(value) : value;
-    return value !== 0 && celsius !== 0 && celsius >= -50 && celsius <= 100 ? celsius : null;
+    return value === 0 || celsius === 0 ? null : getPlausibleTemperature(celsius);
 }
 
 function translateWord(word, knownWords) {
