@@ -9,6 +9,7 @@ const UNTRANSPILED_PACKAGE_PREFIXES = [
     'lucide-react-native',
     'react-native',
     'standard-navigation',
+    'yaml',
 ];
 
 function createProject(platform) {
@@ -18,6 +19,8 @@ function createProject(platform) {
         preset: `jest-expo/${platform}`,
         testMatch: ['<rootDir>/test/**/*.test.{js,jsx}'],
         modulePathIgnorePatterns: ['<rootDir>/server/', '/dist/.*package.json'],
+        // expo-font imports expo-asset without declaring it. Metro finds it among expo's own dependencies.
+        modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
         resolver: 'react-native-worklets/jest/resolver',
         setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
         transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },

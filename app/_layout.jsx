@@ -1,5 +1,2 @@
-import { Stack } from 'expo-router';
-
-export default function RootLayout() {
-    return <Stack screenOptions={{ headerShown: false }} />;
-}
+export { CrashScreen as ErrorBoundary } from '../features/shell/CrashScreen';
+export { RootLayout as default } from '../features/shell/RootLayout';

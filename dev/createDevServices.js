@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../services/createDeviceServices';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { createFakeApi } from './fakeApi/createFakeApi';
 
 const DEFAULT_API_PORT = 4000;
 const isBrowser = Platform.OS === 'web';
@@ -20,9 +21,16 @@ function getApiUrl() {
     );
 }
 
+/** The debugger's console and browser tests control the fake through `globalThis.fakeApi`. */
+function createFakeApiServices() {
+    globalThis.fakeApi = createFakeApi();
+    return globalThis.fakeApi.services;
+}
+
 export function createDevServices() {
     return {
         ...createDeviceServices(getApiUrl()),
         ...(isBrowser && createBrowserServices()),
+        ...(process.env.EXPO_PUBLIC_FAKE_API === '1' && createFakeApiServices()),
     };
 }

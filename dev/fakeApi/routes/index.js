@@ -1,0 +1,20 @@
+import { ACCOUNT_ROUTES } from './accounts';
+import { COMMAND_ROUTES } from './commands';
+import { GATEWAY_ROUTES } from './gateways';
+import { ORGANISATION_ROUTES } from './organisations';
+import { SITE_ROUTES } from './sites';
+import { UNIT_ROUTES } from './units';
+
+/**
+ * Handlers by method and OpenAPI path. Each takes `{ state, live, user, organisationId, params, query, body, headers }`
+ * and returns `{ status, body }`.
+ */
+export const ROUTES = {
+    'GET /health': () => ({ status: 200, body: { status: 'ok' } }),
+    ...ACCOUNT_ROUTES,
+    ...COMMAND_ROUTES,
+    ...GATEWAY_ROUTES,
+    ...ORGANISATION_ROUTES,
+    ...SITE_ROUTES,
+    ...UNIT_ROUTES,
+};

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+
+import { NotFoundState } from '../../components/NotFoundState';
+import { Screen } from '../../components/Screen';
+
+export function NotFoundScreen() {
+    return (
+        <Screen contentStyle={{ justifyContent: 'center' }}>
+            <NotFoundState
+                title="This page doesn’t exist"
+                message="The link may be incomplete or out of date."
+                actionLabel="Go to Sites"
+                onAction={() => router.dismissTo('/')}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,23 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Building2 from 'lucide-react-native/icons/building-2';
+import Settings from 'lucide-react-native/icons/settings';
+
+import { TabBar } from '../../components/TabBar';
+
+function createTabOptions(title, Icon) {
+    return { title, tabBarIcon: ({ color, size }) => <Icon color={color} size={size} /> };
+}
+
+export function TabsLayout() {
+    return (
+        <Tabs
+            initialRouteName="index"
+            backBehavior="initialRoute"
+            screenOptions={{ headerShown: false }}
+            tabBar={(props) => <TabBar {...props} primaryRouteName="index" />}
+        >
+            <Tabs.Screen name="index" options={createTabOptions('Sites', Building2)} />
+            <Tabs.Screen name="settings" options={createTabOptions('Settings', Settings)} />
+        </Tabs>
+    );
+}

@@ -1,0 +1,7 @@
+import { useStore } from 'zustand';
+
+import { useRuntime } from './useRuntime';
+
+export function useSession(selector) {
+    return useStore(useRuntime().sessionStore, selector);
+}

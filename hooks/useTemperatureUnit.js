@@ -1,0 +1,6 @@
+import { useSettings } from './useSettings';
+
+/** @returns {'C' | 'F'} */
+export function useTemperatureUnit() {
+    return useSettings((settings) => settings.temperatureUnit);
+}

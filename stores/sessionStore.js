@@ -1,0 +1,56 @@
+import pick from 'lodash/pick';
+import { createStore } from 'zustand';
+import { persist } from 'zustand/middleware';
+
+import { createPersistOptions } from './persistence';
+
+function findMembership(profile, organisationId) {
+    return profile?.memberships.find((membership) => membership.org_id === organisationId);
+}
+
+/** @returns {import('../services/api/schema').components['schemas']['Membership'] | undefined} */
+export function selectMembership(session) {
+    return findMembership(session.profile, session.organisationId);
+}
+
+export function selectIsSignedIn(session) {
+    return session.profile !== null;
+}
+
+export function createSessionStore(storage) {
+    const initializeState = (set) => ({
+        /** The body of GET /me, or null when signed out. */
+        profile: null,
+        organisationId: null,
+        /** Why the last session ended: 'expired', 'signed_out', or null if none has since launch. */
+        endReason: null,
+        /** The route to open after the next sign-in. */
+        intendedRoute: null,
+
+        /** Keeps the selected organisation if `profile` still has it, and selects the first one otherwise. */
+        setProfile: (profile) =>
+            set(({ organisationId }) => {
+                const membership = findMembership(profile, organisationId) ?? profile.memberships[0];
+                return { profile, organisationId: membership?.org_id ?? null, endReason: null };
+            }),
+
+        selectOrganisation: (organisationId) => set({ organisationId }),
+
+        /** The screen from which the user signed out is not kept. */
+        keepIntendedRoute: (intendedRoute) =>
+            set(({ endReason }) => (endReason === 'signed_out' ? { endReason: null } : { intendedRoute })),
+
+        clearIntendedRoute: () => set({ intendedRoute: null }),
+
+        // `organisationId` outlives an expiry, because the intended route belongs to that organisation.
+        clearProfile: (endReason) =>
+            set({ profile: null, endReason, ...(endReason !== 'expired' && { organisationId: null }) }),
+    });
+
+    return createStore(
+        persist(initializeState, {
+            ...createPersistOptions('plenum.session', storage),
+            partialize: (session) => pick(session, 'profile', 'organisationId'),
+        }),
+    );
+}
