@@ -44,7 +44,7 @@ paths:
     post:
       operationId: refreshSession
       summary: Exchange a refresh token for a new pair of tokens
-      description: A refresh token lasts 30 days, and works until a token issued for it is used.
+      description: A refresh token lasts 30 days, and works until its successor is used.
       security: []
       requestBody:
         required: true

@@ -42,7 +42,7 @@ schemas:
   Id: { type: string, pattern: '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' }
   NullableId: { type: [string, 'null'] }
   Timestamp: { type: string, format: date-time }
-  NullableTimestamp: { type: [string, 'null'], format: date-time }
+  NullableTimestamp: { anyOf: [{ type: 'null' }, { $ref: '#/schemas/Timestamp' }] }
   NextCursor: { type: [string, 'null'], description: Null on the last page. }
   Name: { type: string, minLength: 2, maxLength: 60, description: Outer spaces are removed. }
 

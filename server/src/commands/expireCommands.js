@@ -1,0 +1,28 @@
+import sql from 'sql-template-tag';
+import { addMilliseconds, DAY_MS } from '../time.js';
+import { resolveCommands } from './resolveCommands.js';
+
+// The audit trail is the lasting record of a command.
+const COMMAND_RETENTION_MS = 7 * DAY_MS;
+
+/** Expires commands past their deadline, and the queue of a gateway that has gone offline. */
+export function expireCommands({ database, clock }) {
+    const currentTime = clock.getCurrentTime();
+    return database.runTransaction(async (transaction) => {
+        const commands = await transaction.query(sql`
+            SELECT commands.id FROM commands JOIN gateways ON gateways.id = gateway_id
+            WHERE state IN ('pending', 'sent')
+                AND (expires_at <= ${currentTime} OR state = 'pending' AND is_bulk AND NOT gateways.online)
+            FOR UPDATE OF commands SKIP LOCKED`);
+        await resolveCommands(
+            transaction,
+            commands.map(({ id }) => ({ id, state: 'expired', reason: 'no reply from the gateway' })),
+            currentTime,
+        );
+    });
+}
+
+export async function deleteOldCommands({ database, clock }) {
+    const cutoffTime = addMilliseconds(clock.getCurrentTime(), -COMMAND_RETENTION_MS);
+    await database.query(sql`DELETE FROM commands WHERE resolved_at < ${cutoffTime}`);
+}

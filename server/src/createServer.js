@@ -1,0 +1,72 @@
+import { once } from 'node:events';
+import http from 'node:http';
+import https from 'node:https';
+import { createChangeBus } from './database/changeBus.js';
+import { createDatabase } from './database/database.js';
+import { requireMigratedDatabase } from './database/migrations.js';
+import { createGatewayEndpoint } from './gateways/gatewayEndpoint.js';
+import { loadApiDocument } from './http/apiDocument.js';
+import { createApp } from './http/createApp.js';
+import { createRateLimiters } from './http/rateLimits.js';
+import { createUpgradeHandler } from './http/upgrade.js';
+import { createIngestQueue, INGEST_WRITER_COUNT } from './ingest/ingestQueue.js';
+import { createLiveEndpoint } from './live/liveEndpoint.js';
+import { createSweepScheduler } from './sweeps.js';
+
+const REQUEST_CONNECTION_COUNT = 16;
+
+/**
+ * Assembles a server from the services that an entry point hands in. Nothing connects until `start`.
+ *
+ * The `runtime` that every feature receives is those services plus `database` and `rateLimiters`. A request's
+ * `context` is the runtime plus `user`, `sessionId` and `member`.
+ */
+export async function createServer(services) {
+    const { config, logger } = services;
+    const apiDocument = await loadApiDocument();
+
+    const changeBus = createChangeBus({ databaseUrl: config.databaseUrl, logger });
+    const databaseOptions = { databaseUrl: config.databaseUrl, logger, publishChange: changeBus.publish };
+    const database = createDatabase({ ...databaseOptions, maxConnections: REQUEST_CONNECTION_COUNT });
+    // Ingest has its own pool, so that a burst of reports cannot starve requests and commands.
+    const ingestDatabase = createDatabase({ ...databaseOptions, maxConnections: INGEST_WRITER_COUNT });
+
+    const runtime = { ...services, database, rateLimiters: createRateLimiters(database) };
+    const ingestQueue = createIngestQueue({ ...runtime, database: ingestDatabase });
+    const sweepScheduler = createSweepScheduler(runtime);
+    const endpoints = {
+        '/gateway': createGatewayEndpoint(runtime, { changeBus, ingestQueue }),
+        '/live': createLiveEndpoint(runtime, { changeBus, apiDocument }),
+    };
+
+    const app = createApp(runtime, apiDocument);
+    const httpServer = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
+    httpServer.on('upgrade', createUpgradeHandler(runtime, endpoints));
+
+    /** Resolves to the port that the server listens on. */
+    async function start() {
+        await requireMigratedDatabase(config.databaseUrl);
+        await changeBus.start();
+        await once(httpServer.listen({ host: config.host, port: config.port, backlog: 4096 }), 'listening');
+        Object.values(endpoints).forEach((endpoint) => endpoint.start());
+        sweepScheduler.start();
+
+        const { port } = httpServer.address();
+        logger.info({ host: config.host, port }, 'server started');
+        return port;
+    }
+
+    /** Refuses new work, lets the requests and writes in progress finish, then disconnects. */
+    async function stop() {
+        await Promise.all([
+            once(httpServer.close(), 'close'),
+            ...Object.values(endpoints).map((endpoint) => endpoint.stop()),
+            sweepScheduler.stop(),
+        ]);
+        await Promise.all([database.close(), ingestDatabase.close()]);
+        await changeBus.stop();
+        logger.info('server stopped');
+    }
+
+    return { runtime, start, stop, runSweeps: sweepScheduler.runAll };
+}

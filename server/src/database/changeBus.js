@@ -1,0 +1,131 @@
+import { EventEmitter } from 'node:events';
+import { chunk } from 'lodash-es';
+import pg from 'pg';
+import { createSerialTask } from '../serialTask.js';
+import { getConnectionOptions } from './database.js';
+
+const CHANNEL = 'plenum_changes';
+const RECONNECT_DELAY_MS = 1000;
+const QUERY_TIMEOUT_MS = 10_000;
+// A NOTIFY payload must stay under 8,000 bytes.
+const MAX_IDS_PER_PAYLOAD = 190;
+
+/** Collects changes, merging those of one topic and site. A change is `{ topic, org_id, site_id?, ids? }`. */
+export function createChangeSet() {
+    const changesByKey = new Map();
+
+    function add({ topic, org_id = null, site_id = null, ids = [] }) {
+        const key = `${topic} ${site_id ?? org_id}`;
+        if (!changesByKey.has(key)) {
+            changesByKey.set(key, { topic, org_id, site_id, ids: new Set() });
+        }
+        const mergedIds = changesByKey.get(key).ids;
+        ids.forEach((id) => mergedIds.add(id));
+    }
+
+    function takeAll() {
+        const changes = [...changesByKey.values()].map((change) => ({ ...change, ids: [...change.ids] }));
+        changesByKey.clear();
+        return changes;
+    }
+
+    return { add, takeAll };
+}
+
+/**
+ * Carries committed changes to every server process, this one included, by LISTEN and NOTIFY. It sends on its own
+ * connection, because NOTIFY inside a writing transaction serialises all commits on one lock.
+ *
+ * Emits `change` for each change, and `gap` after a reconnect, when changes may have been missed.
+ */
+export function createChangeBus({ databaseUrl, logger }) {
+    const events = new EventEmitter();
+    const unsentChanges = createChangeSet();
+    const sendTask = createSerialTask(sendChanges, logFailure);
+    let client = null;
+    let reconnectTimer = null;
+    let isStopped = false;
+
+    function logFailure(error) {
+        logger.warn({ reason: error.message }, 'change bus connection failed');
+    }
+
+    async function connect() {
+        const newClient = new pg.Client({
+            ...getConnectionOptions(databaseUrl),
+            query_timeout: QUERY_TIMEOUT_MS,
+        });
+        newClient.on('error', logFailure);
+        newClient.on('notification', ({ payload }) => events.emit('change', JSON.parse(payload)));
+        try {
+            await newClient.connect();
+            await newClient.query(`SET synchronous_commit = off; LISTEN ${CHANNEL}`);
+        } catch (error) {
+            await newClient.end();
+            throw error;
+        }
+        newClient.once('end', scheduleReconnect);
+        client = newClient;
+    }
+
+    function scheduleReconnect() {
+        client = null;
+        if (!isStopped) {
+            reconnectTimer = setTimeout(reconnect, RECONNECT_DELAY_MS);
+        }
+    }
+
+    async function reconnect() {
+        try {
+            await connect();
+        } catch (error) {
+            logFailure(error);
+            scheduleReconnect();
+            return;
+        }
+        if (isStopped) {
+            await client.end();
+            return;
+        }
+        events.emit('gap');
+        sendTask.run();
+    }
+
+    async function sendChanges() {
+        const sendingClient = client;
+        const changes = sendingClient ? unsentChanges.takeAll() : [];
+        if (changes.length === 0) {
+            return;
+        }
+        try {
+            await sendingClient.query(
+                `SELECT count(pg_notify('${CHANNEL}', payload::text)) FROM json_array_elements($1) AS payload`,
+                [JSON.stringify(changes.flatMap(splitChange))],
+            );
+        } catch (error) {
+            changes.forEach(unsentChanges.add);
+            await sendingClient.end();
+            throw error;
+        }
+    }
+
+    function publish(change) {
+        unsentChanges.add(change);
+        sendTask.run();
+    }
+
+    async function stop() {
+        isStopped = true;
+        clearTimeout(reconnectTimer);
+        await sendTask.waitUntilIdle();
+        await client?.end();
+    }
+
+    return { events, publish, start: connect, stop };
+}
+
+function splitChange(change) {
+    return change.ids.length === 0
+        ? [change]
+        : chunk(change.ids, MAX_IDS_PER_PAYLOAD).map((ids) => ({ ...change, ids }));
+}

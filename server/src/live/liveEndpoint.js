@@ -1,0 +1,124 @@
+import Ajv from 'ajv';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { createChangeSet } from '../database/changeBus.js';
+import {
+    CloseError,
+    closeSocket,
+    createSocketServer,
+    PING_INTERVAL_MS,
+    STANDARD_CLOSE_CODES,
+} from '../http/socketServer.js';
+import { hashToken } from '../secrets.js';
+import { createSerialTask } from '../serialTask.js';
+import { deliverChanges } from './deliverChanges.js';
+import { authoriseConnections, LIVE_CLOSE_CODES, sendMessage } from './liveConnection.js';
+
+const MAX_FRAME_BYTES = 4096;
+const MESSAGE_RATE_LIMIT = { points: 100, duration: 10 };
+
+/** Accepts phones at /live, and sends them the changes of every process. */
+export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
+    const { logger } = runtime;
+    const socketServer = createSocketServer({ logger, maxFrameBytes: MAX_FRAME_BYTES });
+    const validateMessage = new Ajv().compile(apiDocument.components.schemas.LiveClientMessage);
+    const connections = new Set();
+    const undeliveredChanges = createChangeSet();
+
+    const deliveryTask = createSerialTask(
+        () => deliverChanges(runtime, [...connections], undeliveredChanges.takeAll()),
+        handleDeliveryError,
+    );
+    const heartbeatTask = createSerialTask(sendHeartbeats, handleDeliveryError);
+    let heartbeatTimer;
+
+    function parseMessage(frame, expectedType) {
+        let message;
+        try {
+            message = JSON.parse(frame);
+        } catch {
+            throw new CloseError(LIVE_CLOSE_CODES.invalidMessage, 'frame is not valid JSON');
+        }
+        if (!validateMessage(message) || message.type !== expectedType) {
+            throw new CloseError(LIVE_CLOSE_CODES.invalidMessage, `expected a valid ${expectedType} message`);
+        }
+        return message;
+    }
+
+    async function servePhone(socket, frames) {
+        const connection = { socket };
+        const rateLimiter = new RateLimiterMemory(MESSAGE_RATE_LIMIT);
+        try {
+            for await (const frame of frames) {
+                await rateLimiter.consume('messages').catch(() => {
+                    throw new CloseError(LIVE_CLOSE_CODES.overloaded, 'too many messages');
+                });
+                if (connections.has(connection)) {
+                    await subscribe(connection, parseMessage(frame, 'subscribe'));
+                } else {
+                    await authenticate(connection, parseMessage(frame, 'authenticate'));
+                }
+            }
+        } finally {
+            connections.delete(connection);
+        }
+    }
+
+    async function authenticate(connection, { access_token, org_id }) {
+        Object.assign(connection, { accessTokenHash: hashToken(access_token), orgId: org_id });
+        const [recipient] = await authoriseConnections(runtime, [connection]);
+        if (recipient) {
+            connection.orgId = recipient.member.org_id;
+            connections.add(connection);
+            sendMessage(connection, { type: 'ready' });
+        }
+    }
+
+    function subscribe(connection, { site_ids }) {
+        connection.siteIds = site_ids;
+        sendMessage(connection, { type: 'subscribed' });
+    }
+
+    function handleChange(change) {
+        // Changes without an organisation pass between server processes only.
+        if (change.org_id !== null && connections.size > 0) {
+            undeliveredChanges.add(change);
+            deliveryTask.run();
+        }
+    }
+
+    async function sendHeartbeats() {
+        const recipients = await authoriseConnections(runtime, [...connections]);
+        recipients.forEach(({ connection }) => sendMessage(connection, { type: 'heartbeat' }));
+    }
+
+    function handleDeliveryError(error) {
+        logger.error({ err: error }, 'live delivery failed');
+        requestReload();
+    }
+
+    /** Phones reload when they reconnect, which repairs whatever they missed. */
+    function requestReload() {
+        for (const { socket } of connections) {
+            closeSocket(socket, STANDARD_CLOSE_CODES.serviceRestart, 'changes may have been missed');
+        }
+    }
+
+    function start() {
+        socketServer.start();
+        changeBus.events.on('change', handleChange);
+        changeBus.events.on('gap', requestReload);
+        heartbeatTimer = setInterval(heartbeatTask.run, PING_INTERVAL_MS);
+    }
+
+    async function stop() {
+        clearInterval(heartbeatTimer);
+        await socketServer.stop();
+        await Promise.all([deliveryTask.waitUntilIdle(), heartbeatTask.waitUntilIdle()]);
+    }
+
+    function handleUpgrade(request, socket, head) {
+        socketServer.accept({ request, socket, head }, servePhone);
+    }
+
+    return { handleUpgrade, start, stop };
+}

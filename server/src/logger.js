@@ -1,0 +1,5 @@
+import pino from 'pino';
+
+export function createLogger(level) {
+    return pino({ level, redact: ['req.headers.authorization'] });
+}

@@ -1,0 +1,25 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
+
+export function generateToken() {
+    return randomBytes(32).toString('base64url');
+}
+
+/** For values with too much entropy to guess. Passwords and short codes use `hashSecret`. */
+export function hashToken(token) {
+    return createHash('sha256').update(token).digest('base64url');
+}
+
+/** Argon2id with the library's default cost: 19 MiB and two passes. */
+export function hashSecret(secret) {
+    return hash(secret.normalize('NFKC'));
+}
+
+/** Takes the same time when `secretHash` is undefined, so that timing does not reveal whether a record exists. */
+export async function verifySecret(secretHash, secret) {
+    if (secretHash === undefined) {
+        await hashSecret(secret);
+        return false;
+    }
+    return verify(secretHash, secret.normalize('NFKC'));
+}

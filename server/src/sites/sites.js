@@ -1,0 +1,84 @@
+import { pick } from 'lodash-es';
+import { IANAZone } from 'luxon';
+import sql from 'sql-template-tag';
+import { writeAuditEntry } from '../audit/writeAuditEntries.js';
+import { createFieldProblem, Problem, requireFound } from '../http/problems.js';
+import { SITE_COLUMNS } from './siteQueries.js';
+
+export function pickSiteFields(site) {
+    return pick(site, ['name', 'timezone', 'notes']);
+}
+
+export async function createSite(context, { name, timezone, notes }) {
+    const { database, clock, member } = context;
+    const zoneName = await resolveTimeZone(database, timezone);
+
+    return database.runTransaction(async (transaction) => {
+        const site = await transaction.queryOne(sql`
+            INSERT INTO sites (org_id, name, timezone, notes, created_at)
+            VALUES (${member.org_id}, ${name}, ${zoneName}, ${notes || null}, ${clock.getCurrentTime()})
+            RETURNING ${SITE_COLUMNS}`);
+        await recordSiteChange(transaction, context, site, {
+            action: 'site.create',
+            after: pickSiteFields(site),
+        });
+        return site;
+    });
+}
+
+export async function updateSite(context, siteId, { name, timezone, notes }) {
+    const zoneName = await resolveTimeZone(context.database, timezone);
+
+    return context.database.runTransaction(async (transaction) => {
+        const previousSite = await lockSite(transaction, siteId);
+        const site = await transaction.queryOne(sql`
+            UPDATE sites SET name = ${name}, timezone = ${zoneName}, notes = ${notes || null}
+            WHERE id = ${siteId}
+            RETURNING ${SITE_COLUMNS}`);
+        await recordSiteChange(transaction, context, site, {
+            action: 'site.update',
+            before: pickSiteFields(previousSite),
+            after: pickSiteFields(site),
+        });
+        return site;
+    });
+}
+
+export function deleteSite(context, siteId) {
+    return context.database.runTransaction(async (transaction) => {
+        const site = await lockSite(transaction, siteId);
+        if (await transaction.queryOne(sql`SELECT FROM gateways WHERE site_id = ${siteId} LIMIT 1`)) {
+            throw new Problem('site_has_gateways');
+        }
+        await recordSiteChange(transaction, context, site, {
+            action: 'site.delete',
+            before: pickSiteFields(site),
+        });
+        await transaction.query(sql`
+            UPDATE members SET site_ids = array_remove(site_ids, ${siteId}) WHERE org_id = ${site.org_id}`);
+        await transaction.query(sql`DELETE FROM sites WHERE id = ${siteId}`);
+        transaction.publish({ topic: 'members', org_id: site.org_id });
+    });
+}
+
+async function lockSite(transaction, siteId) {
+    return requireFound(
+        await transaction.queryOne(sql`SELECT ${SITE_COLUMNS} FROM sites WHERE id = ${siteId} FOR UPDATE`),
+    );
+}
+
+async function recordSiteChange(transaction, context, site, auditEntry) {
+    await writeAuditEntry(transaction, context, { site_id: site.id, ...auditEntry });
+    transaction.publish({ topic: 'sites', org_id: site.org_id, site_id: site.id });
+    transaction.publish({ topic: 'site_summaries', org_id: site.org_id, site_id: site.id });
+}
+
+/** Returns the zone's name in its proper case. JavaScript and PostgreSQL both compute with it, so both must know it. */
+async function resolveTimeZone(database, text) {
+    const zone = await database.queryOne(sql`
+        SELECT name FROM pg_timezone_names WHERE lower(name) = lower(${text.replaceAll(' ', '_')})`);
+    if (!zone || !IANAZone.isValidZone(zone.name)) {
+        throw createFieldProblem('timezone', 'Choose a time zone such as Europe/Berlin.');
+    }
+    return zone.name;
+}

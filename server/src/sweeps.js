@@ -1,0 +1,42 @@
+import { deleteOldCommands, expireCommands } from './commands/expireCommands.js';
+import { markGatewaysOffline } from './gateways/connectivity.js';
+import { deleteExpiredRateLimits } from './http/rateLimits.js';
+import { createSerialTask } from './serialTask.js';
+import { HOUR_MS, SECOND_MS } from './time.js';
+
+// Every process runs every sweep, so each one must be safe to run concurrently with itself.
+const SWEEPS = [
+    { sweep: markGatewaysOffline, intervalMs: SECOND_MS },
+    { sweep: expireCommands, intervalMs: SECOND_MS },
+    { sweep: deleteOldCommands, intervalMs: HOUR_MS },
+    { sweep: deleteExpiredRateLimits, intervalMs: HOUR_MS },
+];
+
+export function createSweepScheduler(runtime) {
+    const tasks = SWEEPS.map(({ sweep, intervalMs }) => ({
+        intervalMs,
+        ...createSerialTask(
+            () => sweep(runtime),
+            (error) => runtime.logger.error({ err: error, sweep: sweep.name }, 'sweep failed'),
+        ),
+    }));
+    let timers = [];
+
+    function start() {
+        timers = tasks.map((task) => setInterval(task.run, task.intervalMs));
+    }
+
+    async function stop() {
+        timers.forEach(clearInterval);
+        await Promise.all(tasks.map((task) => task.waitUntilIdle()));
+    }
+
+    /** Runs each sweep once, in the order listed. */
+    async function runAll() {
+        for (const task of tasks) {
+            await task.run();
+        }
+    }
+
+    return { start, stop, runAll };
+}

@@ -1,0 +1,19 @@
+import { Router } from 'express';
+import { createSinglePage } from '../database/pagination.js';
+import { getOrganisationSite } from '../sites/siteQueries.js';
+import { getAccessibleUnit, searchUnits } from './unitQueries.js';
+
+export function createUnitRouter() {
+    const router = Router();
+
+    router.get('/units', async ({ context, query }, response) => {
+        response.json(createSinglePage(await searchUnits(context, query)));
+    });
+
+    router.get('/units/:unitId', async ({ context, params }, response) => {
+        const unit = await getAccessibleUnit(context, params.unitId);
+        response.json({ ...unit, site: await getOrganisationSite(context, unit.site_id) });
+    });
+
+    return router;
+}
