@@ -4,6 +4,17 @@ export default defineConfig({
     test: {
         testTimeout: 20_000,
         hookTimeout: 30_000,
-        projects: [{ extends: true, test: { name: 'bridge', include: ['bridge/test/**/*.test.js'] } }],
+        expect: { poll: { timeout: 10_000, interval: 20 } },
+        projects: [
+            {
+                extends: true,
+                test: {
+                    name: 'server',
+                    include: ['test/**/*.test.js'],
+                    globalSetup: 'test/support/globalSetup.js',
+                },
+            },
+            { extends: true, test: { name: 'bridge', include: ['bridge/test/**/*.test.js'] } },
+        ],
     },
 });

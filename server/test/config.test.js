@@ -1,0 +1,31 @@
+import { expect, test } from 'vitest';
+import { loadConfig } from '../src/config.js';
+import { migrateDatabase } from '../src/database/migrations.js';
+
+const ENVIRONMENT = { DATABASE_URL: 'postgres://localhost/plenum', TRUST_PROXY: 'loopback' };
+
+test('reads a list of proxy addresses', () => {
+    const config = loadConfig({ ...ENVIRONMENT, TRUST_PROXY: 'loopback, 10.0.0.0/8' });
+
+    expect(config.trustedProxies).toEqual(['loopback', '10.0.0.0/8']);
+});
+
+test('requires a certificate or a proxy', () => {
+    expect(() => loadConfig({ ...ENVIRONMENT, TRUST_PROXY: undefined })).toThrow(
+        'Set TLS_CERT_FILE with TLS_KEY_FILE',
+    );
+});
+
+test('refuses to trust every proxy', () => {
+    expect(() => loadConfig({ ...ENVIRONMENT, TRUST_PROXY: 'true' })).toThrow('TRUST_PROXY is invalid');
+});
+
+test('has no default database in production', () => {
+    expect(() => loadConfig({ ...ENVIRONMENT, DATABASE_URL: undefined })).toThrow('DATABASE_URL is not set');
+});
+
+test('says in one line what to set when the database is unreachable', async () => {
+    await expect(migrateDatabase('postgres://127.0.0.1:1/plenum')).rejects.toThrow(
+        /^Cannot connect to PostgreSQL at 127\.0\.0\.1:1 .* Set DATABASE_URL in the environment or in server\/\.env\.$/,
+    );
+});

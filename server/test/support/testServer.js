@@ -1,0 +1,66 @@
+import { randomBytes } from 'node:crypto';
+import { afterAll, beforeAll, inject } from 'vitest';
+import { createEmptyDatabase, dropDatabase } from '../../dev/databases.js';
+import { createServer } from '../../src/createServer.js';
+import { createLogger } from '../../src/logger.js';
+import { addMilliseconds } from '../../src/time.js';
+
+/** A clock that stands still until a test moves it. */
+function createManualClock() {
+    let currentTime = new Date('2026-03-02T09:00:00Z');
+    return {
+        getCurrentTime: () => currentTime,
+        setTime: (time) => (currentTime = new Date(time)),
+        advance: (milliseconds) => (currentTime = addMilliseconds(currentTime, milliseconds)),
+    };
+}
+
+/** Resolves to a migrated database's URL and the function that drops it. */
+export async function createTestDatabase() {
+    const templateName = inject('templateName');
+    const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
+    const databaseUrl = await createEmptyDatabase(databaseName, templateName);
+    return { databaseUrl, drop: () => dropDatabase(databaseName) };
+}
+
+/** Starts a server on a free loopback port. A second one takes the first's `clock` and `config`. */
+export async function startTestServer({ config, clock = createManualClock(), ...services }) {
+    const fullConfig = {
+        host: '127.0.0.1',
+        port: 0,
+        trustedProxies: ['loopback'],
+        commandTimeoutMs: 30_000,
+        validateResponses: true,
+        ...config,
+    };
+    const logger = createLogger(process.env.LOG_LEVEL ?? 'error');
+    const server = await createServer({ config: fullConfig, clock, logger, ...services });
+    const port = await server.start();
+
+    /** Moves the clock, then runs what has become due. */
+    async function advanceTime(milliseconds) {
+        clock.advance(milliseconds);
+        await server.runSweeps();
+    }
+
+    return { ...server, ...server.runtime, url: `http://127.0.0.1:${port}`, advanceTime };
+}
+
+/** Gives a test file one server with its own database. The returned object is filled in before the first test. */
+export function setUpTestServer({ config, ...services } = {}) {
+    const server = {};
+    let testDatabase;
+
+    beforeAll(async () => {
+        testDatabase = await createTestDatabase();
+        const { databaseUrl } = testDatabase;
+        Object.assign(server, await startTestServer({ config: { databaseUrl, ...config }, ...services }));
+    });
+
+    afterAll(async () => {
+        await server.stop?.();
+        await testDatabase?.drop();
+    });
+
+    return server;
+}
