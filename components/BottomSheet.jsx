@@ -1,5 +1,12 @@
 import X from 'lucide-react-native/icons/x';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+    KeyboardAvoidingView,
+    Pressable,
+    ScrollView,
+    StyleSheet,
+    useWindowDimensions,
+    View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,15 +40,15 @@ export function BottomSheet({
     return (
         <Modal
             isVisible={visible}
-            onBackdropPress={onClose}
+            customBackdrop={<Pressable accessible={false} onPress={onClose} style={styles.backdrop} />}
             onBackButtonPress={onClose}
             onModalHide={onClosed}
             animationInTiming={duration}
             animationOutTiming={duration}
             backdropTransitionInTiming={duration}
             backdropTransitionOutTiming={duration}
-            backdropColor={colors.scrim}
             backdropOpacity={0.72}
+            // On Android the window can exclude the system bars, which the backdrop must cover.
             deviceHeight={windowHeight + topOffset + bottomOffset}
             useNativeDriverForBackdrop
             statusBarTranslucent
@@ -85,6 +92,7 @@ export function BottomSheet({
 }
 
 const styles = StyleSheet.create({
+    backdrop: { flex: 1, backgroundColor: colors.scrim },
     modal: { margin: 0 },
     container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
     sheet: {

@@ -19,7 +19,7 @@ export function Screen({
     contentStyle,
     children,
 }) {
-    const topInset = Math.max(useSafeAreaInsets().top, spacing.sm) + spacing.sm;
+    const topInset = Math.max(useSafeAreaInsets().top, spacing.gutter) + spacing.sm;
     const bottomInset = useBottomInset();
 
     return (

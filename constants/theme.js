@@ -41,7 +41,7 @@ function createTone(hexColor) {
 
 export const tones = {
     neutral: createTone(colors.textSecondary),
-    accent: createTone(colors.accentText),
+    accent: { foreground: colors.accentText, background: `${colors.accent}33`, border: `${colors.accent}80` },
     critical: createTone(colors.critical),
     warning: createTone(colors.warning),
     info: createTone(colors.info),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { Text } from '../Text';
 
-/** A pill that sits above the chart, centred on `x` as far as `chartWidth` allows. */
+/** A pill that sits at the top of the chart, centred on `x` as far as `chartWidth` allows. */
 export function ChartTooltip({ text, x, chartWidth }) {
     const [width, setWidth] = useState(0);
     const left = clamp(x - width / 2, 0, Math.max(chartWidth - width, 0));
@@ -23,7 +23,7 @@ export function ChartTooltip({ text, x, chartWidth }) {
 }
 
 const styles = StyleSheet.create({
-    track: { position: 'absolute', left: 0, right: 0, bottom: '100%', pointerEvents: 'none' },
+    track: { position: 'absolute', left: 0, right: 0, top: -spacing.lg, pointerEvents: 'none' },
     tooltip: {
         alignSelf: 'flex-start',
         maxWidth: '100%',

@@ -5,7 +5,7 @@ export const AXIS_FONT_SIZE = 11;
 
 const CHARACTER_WIDTH = 6.2;
 const LABEL_GAP = 14;
-const TOP_MARGIN = 8;
+const TOP_MARGIN = 12;
 const BOTTOM_MARGIN = 24;
 const TICK_COUNT = 3;
 
@@ -17,7 +17,7 @@ export function estimateLabelWidth(label) {
 /** Places `pointCount` equal columns and a value axis that covers `domain` within `width` and `height`. */
 export function createChartLayout({ width, height, pointCount, domain, formatTick }) {
     const bottom = height - BOTTOM_MARGIN;
-    const getY = scaleLinear(domain, [bottom, TOP_MARGIN]).nice(TICK_COUNT);
+    const getY = scaleLinear(domain, [bottom, TOP_MARGIN]).nice();
     // Rounding in `formatTick` would otherwise repeat a label, or put "1" at 0.5.
     const isWholeAxis = domain[1] - domain[0] >= 1;
     const ticks = getY.ticks(TICK_COUNT).filter((tick) => !isWholeAxis || Number.isInteger(tick));

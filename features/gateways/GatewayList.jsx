@@ -1,0 +1,43 @@
+import Router from 'lucide-react-native/icons/router';
+import { Badge } from '../../components/Badge';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRow } from '../../hooks/useRow';
+import { describeLastSeen } from '../units/unitDescriptions';
+
+export function GatewayStateBadge({ gateway }) {
+    const isOffline = useIsOffline();
+    if (isOffline) {
+        return <Badge label={gateway.online ? 'Was online' : 'Was offline'} />;
+    }
+    return gateway.online ? (
+        <Badge label="Online" tone="success" />
+    ) : (
+        <Badge label="Offline" tone="critical" />
+    );
+}
+
+function GatewayRow({ gatewayId }) {
+    const gateway = useRow(gatewayId);
+    const currentTime = useCurrentTime();
+    return (
+        <ListRow
+            icon={Router}
+            title={gateway.name}
+            subtitle={describeLastSeen(gateway.last_seen, currentTime)}
+            trailing={<GatewayStateBadge gateway={gateway} />}
+        />
+    );
+}
+
+export function GatewayList({ gateways }) {
+    return (
+        <ListGroup>
+            {gateways.map((gateway) => (
+                <GatewayRow key={gateway.id} gatewayId={gateway.id} />
+            ))}
+        </ListGroup>
+    );
+}

@@ -1,0 +1,26 @@
+import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
+import { DeniedState } from '../../components/DeniedState';
+import { SkeletonList } from '../../components/SkeletonList';
+import { usePermission } from '../../hooks/usePermission';
+import { SiteFormScreen } from './SiteFormScreen';
+import { useSite } from './useSites';
+
+export function EditSiteScreen({ siteId }) {
+    const site = useSite(siteId);
+    const canUpdate = usePermission('site.update');
+
+    if (site.data && canUpdate) {
+        return <SiteFormScreen site={site.data} onSaved={navigateBack} />;
+    }
+    return (
+        <ConnectedScreen
+            resource={site}
+            subject="site"
+            header={<BackHeader title="Edit site" />}
+            skeleton={<SkeletonList rowCount={3} />}
+        >
+            {() => <DeniedState message="Only admins can edit sites." />}
+        </ConnectedScreen>
+    );
+}

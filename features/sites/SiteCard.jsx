@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { formatCount } from '../../utils/numbers';
+import { formatTime } from '../../utils/time';
+import { SiteStatusBadge } from './SiteStatusBadge';
+import { describeRunningUnits } from './siteSummaries';
+import { UnitDistributionBar } from './UnitDistributionBar';
+
+export function SiteCard({ site }) {
+    const localTime = formatTime(useCurrentTime(), site.timezone);
+    return (
+        <Card onPress={() => router.push(`/sites/${site.id}`)} style={styles.card}>
+            <View style={styles.header}>
+                <View style={styles.titles}>
+                    <Text variant="subheading" numberOfLines={2} style={styles.name}>
+                        {site.name}
+                    </Text>
+                    <Text variant="caption">
+                        {site.gateway_count > 0 && `${formatCount(site.gateway_count, 'gateway')} · `}
+                        {localTime} local
+                    </Text>
+                </View>
+                <SiteStatusBadge site={site} />
+            </View>
+            {site.unit_count > 0 && (
+                <>
+                    <UnitDistributionBar site={site} />
+                    <View style={styles.footer}>
+                        <Text variant="caption">
+                            <Text variant="subheading">
+                                {site.online_unit_count} of {site.unit_count}
+                            </Text>{' '}
+                            units online
+                        </Text>
+                        <Text variant="caption">{describeRunningUnits(site)}</Text>
+                    </View>
+                </>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: spacing.md },
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    titles: { flex: 1 },
+    name: { fontSize: 18, lineHeight: 23 },
+    footer: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: spacing.md,
+    },
+});

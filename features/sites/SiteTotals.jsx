@@ -1,0 +1,30 @@
+import sumBy from 'lodash/sumBy';
+import { StyleSheet, View } from 'react-native';
+import { StatTile } from '../../components/StatTile';
+import { colors } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { countRunningUnits } from './siteSummaries';
+
+export function SiteTotals({ sites }) {
+    const isOffline = useIsOffline();
+    const unitCount = sumBy(sites, 'unit_count');
+    const onlineCount = sumBy(sites, 'online_unit_count');
+    const offlineCount = unitCount - onlineCount;
+    const getColor = (liveColor) => (isOffline ? colors.textSecondary : liveColor);
+
+    return (
+        <View style={styles.row}>
+            <StatTile label="Online" value={`${onlineCount}/${unitCount}`} color={getColor(colors.text)} />
+            <StatTile label="Running" value={sumBy(sites, countRunningUnits)} color={getColor(colors.cool)} />
+            <StatTile
+                label="Offline"
+                value={offlineCount}
+                color={getColor(offlineCount > 0 ? colors.critical : colors.text)}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: 10 },
+});

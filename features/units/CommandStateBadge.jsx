@@ -1,0 +1,14 @@
+import Check from 'lucide-react-native/icons/check';
+import Send from 'lucide-react-native/icons/send';
+import { View } from 'react-native';
+import { Badge } from '../../components/Badge';
+
+/** Shows nothing for a failure, whose reason needs the room of a CommandFailureNotice. */
+export function CommandStateBadge({ state }) {
+    return (
+        <View aria-live="polite">
+            {state === 'sending' && <Badge label="Sending…" tone="accent" icon={Send} />}
+            {state === 'applied' && <Badge label="Applied" tone="success" icon={Check} />}
+        </View>
+    );
+}

@@ -1,0 +1,88 @@
+import { StyleSheet, View } from 'react-native';
+import { Glow } from '../../components/Glow';
+import { Slider } from '../../components/Slider';
+import { Stepper } from '../../components/Stepper';
+import { Text } from '../../components/Text';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
+import { colors, spacing, tones } from '../../constants/theme';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { formatTemperature, formatTemperatureValue, getTemperatureSymbol } from '../../utils/temperature';
+import { snapSetpoint } from './unitSettings';
+
+// Where the stepper starts on a unit that reports no setpoint.
+const DEFAULT_SETPOINT = 22;
+
+/** The large number is always the unit's own. `requestedValue` is one being chosen or sent, or null. */
+export function SetpointControl({ unit, requestedValue, tone, isStale, disabled, onPreview, onChange }) {
+    const temperatureUnit = useTemperatureUnit();
+    const isCompact = useIsCompactWidth();
+    const targetValue = requestedValue ?? unit.setpoint;
+    const targetText = formatTemperature(targetValue, temperatureUnit);
+    const range = { min: unit.setpoint_min, max: unit.setpoint_max, step: unit.setpoint_step };
+    const changeSetpoint = (celsius) => onChange(snapSetpoint(celsius, unit));
+
+    return (
+        <View>
+            {tone !== 'neutral' && <Glow color={tones[tone].foreground} opacity={0.2} style={styles.glow} />}
+            <Stepper
+                {...range}
+                label="setpoint"
+                value={targetValue ?? DEFAULT_SETPOINT}
+                buttonSize={isCompact ? 46 : 52}
+                disabled={disabled}
+                onChange={changeSetpoint}
+            >
+                <View
+                    accessible
+                    aria-label={`Setpoint ${formatTemperature(unit.setpoint, temperatureUnit)}`}
+                    style={styles.reading}
+                >
+                    <Text
+                        variant="setpoint"
+                        color={isStale ? colors.textSecondary : colors.text}
+                        tabular
+                        maxFontSizeMultiplier={1}
+                        style={isCompact && styles.compactNumber}
+                    >
+                        {formatTemperatureValue(unit.setpoint, temperatureUnit)}
+                    </Text>
+                    <Text
+                        variant="heading"
+                        color={colors.textSecondary}
+                        maxFontSizeMultiplier={1}
+                        style={styles.symbol}
+                    >
+                        {getTemperatureSymbol(temperatureUnit)}
+                    </Text>
+                </View>
+            </Stepper>
+            <Text
+                variant="bodyMedium"
+                align="center"
+                color={requestedValue === null ? colors.textSecondary : colors.accentText}
+                aria-live="polite"
+                style={styles.caption}
+            >
+                {requestedValue === null ? 'Setpoint' : `Changing to ${targetText}`}
+            </Text>
+            <Slider
+                {...range}
+                label="Setpoint"
+                value={targetValue}
+                valueText={targetText}
+                color={tones[tone].foreground}
+                disabled={disabled}
+                onDrag={onPreview}
+                onChange={changeSetpoint}
+            />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    glow: { top: -70, bottom: -30, left: 0, right: 0 },
+    reading: { flexDirection: 'row', gap: spacing.xxs },
+    compactNumber: { fontSize: 52, lineHeight: 62 },
+    symbol: { marginTop: spacing.sm },
+    caption: { marginTop: -spacing.xs },
+});

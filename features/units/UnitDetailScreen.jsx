@@ -1,0 +1,35 @@
+import { BackHeader } from '../../components/BackHeader';
+import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
+import { Skeleton } from '../../components/Skeleton';
+import { SkeletonList } from '../../components/SkeletonList';
+import { radii } from '../../constants/theme';
+import { UnitFaultNotice } from './UnitFaultNotice';
+import { UnitControls } from './UnitControls';
+import { UnitInformation } from './UnitInformation';
+import { useUnitDetail } from './useUnitDetail';
+
+export function UnitDetailScreen({ unitId }) {
+    const { resource, unit } = useUnitDetail(unitId);
+    const location = [resource.data?.site.name, unit?.zone].filter(Boolean).join(' · ');
+
+    return (
+        <ConnectedScreen
+            resource={resource}
+            subject="unit"
+            header={<BackHeader title={unit?.name ?? 'Unit'} subtitle={location} />}
+            skeleton={
+                <SkeletonList rowCount={2}>
+                    <Skeleton height={400} radius={radii.card} />
+                </SkeletonList>
+            }
+        >
+            {() => (
+                <>
+                    <UnitFaultNotice unit={unit} />
+                    <UnitControls key={unit.id} unit={unit} />
+                    <UnitInformation unit={unit} />
+                </>
+            )}
+        </ConnectedScreen>
+    );
+}

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Power from 'lucide-react-native/icons/power';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { Text } from '../../components/Text';
+import { colors, spacing } from '../../constants/theme';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useRow } from '../../hooks/useRow';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { formatDegrees } from '../../utils/temperature';
+import { describeLastSeen, describeSettings } from './unitDescriptions';
+import { getModeOption } from './unitSettings';
+
+function UnitIcon({ unit, isStale }) {
+    if (!unit.online) {
+        return <IconCircle icon={CloudOff} tone="neutral" />;
+    }
+    if (!unit.power) {
+        return <IconCircle icon={Power} tone="neutral" />;
+    }
+    const { icon, tone } = getModeOption(unit.mode);
+    return <IconCircle icon={icon} tone={isStale ? 'neutral' : tone} />;
+}
+
+// A component of its own, so that only the rows of unreachable units run a timer.
+function LastSeenText({ lastSeen }) {
+    return <Text variant="caption">{describeLastSeen(lastSeen, useCurrentTime())}</Text>;
+}
+
+/** Subscribes to its own unit, so a live update renders one row. `location` is a line for lists across sites. */
+export const UnitRow = memo(function UnitRowContent({ unitId, location }) {
+    const unit = useRow(unitId);
+    const temperatureUnit = useTemperatureUnit();
+    const isOffline = useIsOffline();
+
+    if (!unit) {
+        return null;
+    }
+
+    const isStale = isOffline || !unit.online;
+    const textColor = isStale ? colors.textSecondary : colors.text;
+    return (
+        <Card onPress={() => router.push(`/units/${unitId}`)} style={styles.row}>
+            <UnitIcon unit={unit} isStale={isStale} />
+            <View style={styles.texts}>
+                <View style={styles.titleLine}>
+                    <Text variant="subheading" color={textColor} numberOfLines={2} style={styles.name}>
+                        {unit.name}
+                    </Text>
+                    {unit.error_code ? (
+                        <Badge
+                            label={unit.error_code}
+                            tone="critical"
+                            icon={CircleAlert}
+                            style={styles.badge}
+                        />
+                    ) : null}
+                </View>
+                {location ? (
+                    <Text variant="caption" numberOfLines={1}>
+                        {location}
+                    </Text>
+                ) : null}
+                {unit.online ? (
+                    <Text variant="caption">{describeSettings(unit, temperatureUnit)}</Text>
+                ) : (
+                    <LastSeenText lastSeen={unit.last_seen} />
+                )}
+            </View>
+            <Text variant="heading" color={textColor} tabular maxFontSizeMultiplier={1.3}>
+                {formatDegrees(unit.room_temp, temperatureUnit)}
+            </Text>
+        </Card>
+    );
+});
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        paddingVertical: spacing.md,
+        paddingHorizontal: 14,
+    },
+    texts: { flex: 1 },
+    titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    name: { flexShrink: 1 },
+    badge: { paddingVertical: spacing.xxs, paddingHorizontal: spacing.sm },
+});
