@@ -65,8 +65,13 @@ export function createFakeApi({ onReply, onError = console.error } = {}) {
     const live = createFakeLive(state);
     const overrides = new Map();
     const requests = [];
-    const equipmentTimer = setInterval(() => advanceEquipment({ state, live }), EQUIPMENT_INTERVAL_MS);
+    let equipmentTimer;
     let isReachable = true;
+
+    function startEquipment() {
+        clearInterval(equipmentTimer);
+        equipmentTimer = setInterval(() => advanceEquipment({ state, live }), EQUIPMENT_INTERVAL_MS);
+    }
 
     async function createReply(request) {
         try {
@@ -111,6 +116,8 @@ export function createFakeApi({ onReply, onError = console.error } = {}) {
         live.closeAll(CLOSE_CODE_TOKEN_REFUSED);
     }
 
+    startEquipment();
+
     return {
         services: { fetch, createWebSocket: live.createWebSocket },
         state,
@@ -123,6 +130,7 @@ export function createFakeApi({ onReply, onError = console.error } = {}) {
         stallRoute: (route) => overrideRoute(route, () => new Promise(() => {})),
         getRequests: (route) => requests.filter((request) => !route || request.route === route),
         updateUnit: (unit, changes) => updateUnit({ live }, unit, changes),
+        startEquipment,
         stop: () => clearInterval(equipmentTimer),
 
         expireSessions() {

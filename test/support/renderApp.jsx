@@ -14,9 +14,11 @@ export async function advanceTime(durationMs) {
     }
 }
 
-async function launchApp(runtime, route, extraRoutes) {
+async function launchApp({ runtime, fakeApi }, route, extraRoutes) {
     const wrapper = ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>;
     const view = renderRouter({ appDir: 'app', overrides: extraRoutes }, { initialUrl: route, wrapper });
+    // renderRouter installs new fake timers, which drops the running ones.
+    fakeApi.startEquipment();
     // The first loads, the live handshake, and the throttled reload that follows it.
     await advanceTime(2_000);
     return view;
@@ -35,7 +37,7 @@ export async function renderApp({ route = '/', role, arrange, extraRoutes = {} }
     const app = await createTestRuntime({ role });
     await arrange?.(app);
     const initialRoute = typeof route === 'function' ? route(app) : route;
-    let view = await launchApp(app.runtime, initialRoute, extraRoutes);
+    let view = await launchApp(app, initialRoute, extraRoutes);
 
     return Object.assign(app, {
         getPathname: () => view.getPathname(),
@@ -57,7 +59,7 @@ export async function renderApp({ route = '/', role, arrange, extraRoutes = {} }
             screen.unmount();
             app.device.setForeground(true);
             app.runtime = createRuntime(app.device.services);
-            view = await launchApp(app.runtime, initialRoute, extraRoutes);
+            view = await launchApp(app, initialRoute, extraRoutes);
         },
     });
 }

@@ -9,6 +9,11 @@ jest.mock('@react-native-community/netinfo', () =>
     require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+// expo-router's testing library installs this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+    ...jest.requireActual('react-native-reanimated/mock'),
+    useReducedMotion: () => false,
+}));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
     // Without a size, FlashList renders no row.
