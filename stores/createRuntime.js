@@ -74,6 +74,7 @@ export function createRuntime(services) {
     async function loadProfile() {
         const profile = await api.GET('/me');
         const previousSession = sessionStore.getState();
+        sessionStore.setState({ profileUpdatedAt: Date.now() });
         if (isEqual(profile, previousSession.profile)) {
             return;
         }

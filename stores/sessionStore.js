@@ -21,6 +21,7 @@ export function createSessionStore(storage) {
     const initializeState = (set) => ({
         /** The body of GET /me, or null when signed out. */
         profile: null,
+        profileUpdatedAt: null,
         organisationId: null,
         /** Why the last session ended: 'expired', 'signed_out', or null if none has since launch. */
         endReason: null,
@@ -38,7 +39,9 @@ export function createSessionStore(storage) {
 
         /** The screen from which the user signed out is not kept. */
         keepIntendedRoute: (intendedRoute) =>
-            set(({ endReason }) => (endReason === 'signed_out' ? { endReason: null } : { intendedRoute })),
+            set(({ endReason }) =>
+                endReason === 'signed_out' ? { endReason: null, intendedRoute: null } : { intendedRoute },
+            ),
 
         clearIntendedRoute: () => set({ intendedRoute: null }),
 
@@ -50,7 +53,7 @@ export function createSessionStore(storage) {
     return createStore(
         persist(initializeState, {
             ...createPersistOptions('plenum.session', storage),
-            partialize: (session) => pick(session, 'profile', 'organisationId'),
+            partialize: (session) => pick(session, 'profile', 'profileUpdatedAt', 'organisationId'),
         }),
     );
 }

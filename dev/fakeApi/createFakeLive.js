@@ -26,6 +26,7 @@ export function createFakeLive(state) {
             connection.subscription = message;
             sendMessage(connection, { type: 'subscribed' });
         } else if (findUserByAccessToken(state, message.access_token)) {
+            connection.organisationId = message.org_id;
             connection.heartbeatTimer = setInterval(
                 () => sendMessage(connection, { type: 'heartbeat' }),
                 HEARTBEAT_INTERVAL_MS,
@@ -56,7 +57,7 @@ export function createFakeLive(state) {
     return {
         createWebSocket,
         closeAll,
-        /** @returns {{ url: string, subscription?: object }[]} */
+        /** @returns {{ url: string, organisationId?: string, subscription?: object }[]} */
         getConnections: () => [...connections],
 
         publish(message) {

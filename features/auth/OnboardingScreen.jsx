@@ -45,8 +45,8 @@ export function OnboardingScreen({ title, subtitle, header, links, children }) {
 
 const styles = StyleSheet.create({
     topSpace: { flexGrow: 1 },
-    titles: { gap: spacing.xxs },
-    spaciousTitles: { paddingVertical: spacing.md },
+    titles: { gap: spacing.xxs, paddingBottom: spacing.xs },
+    spaciousTitles: { paddingTop: spacing.md, paddingBottom: spacing.lg },
     form: { gap: spacing.lg },
     links: { flexGrow: 1.4, justifyContent: 'flex-end' },
 });

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useMembership } from '../../hooks/useMembership';
 import { useMutation } from '../../hooks/useMutation';
@@ -17,7 +18,14 @@ import { useSwitchOrganisation } from './useSwitchOrganisation';
 function SignOutLink() {
     const email = useSession((session) => session.profile?.email);
     const { signOut, isPending } = useSignOut();
-    return <TextButton prefix={`Not ${email}?`} label="Sign out" disabled={isPending} onPress={signOut} />;
+    return (
+        <>
+            <Text variant="caption" align="center" numberOfLines={1}>
+                Signed in as {email}
+            </Text>
+            <TextButton label="Sign out" disabled={isPending} onPress={signOut} />
+        </>
+    );
 }
 
 export function CreateOrganisationScreen() {

@@ -8,6 +8,9 @@ export function useSwitchOrganisation() {
 
     return function switchOrganisation(organisationId) {
         selectOrganisation(organisationId);
-        router.dismissTo('/');
+        if (router.canDismiss()) {
+            router.dismissAll();
+        }
+        router.navigate('/');
     };
 }

@@ -1,5 +1,4 @@
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useMembership } from '../../hooks/useMembership';
@@ -17,8 +16,7 @@ export function ProfileSection() {
             <ListRow
                 leading={<Avatar name={name || email} />}
                 title={name || email}
-                subtitle={name ? `${email} · ${siteAccess}` : siteAccess}
-                trailing={<Badge tone="accent" label={ROLE_LABELS[role]} />}
+                subtitle={[name && email, ROLE_LABELS[role], siteAccess].filter(Boolean).join(' · ')}
             />
         </ListGroup>
     );

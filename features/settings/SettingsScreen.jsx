@@ -1,5 +1,6 @@
 import { ConnectionBanner } from '../../components/connected/ConnectionBanner';
 import { Screen } from '../../components/Screen';
+import { useSession } from '../../hooks/useSession';
 import { OrganisationHeader } from '../organisations/OrganisationHeader';
 import { AccountSection } from './AccountSection';
 import { AppVersion } from './AppVersion';
@@ -7,8 +8,13 @@ import { DisplaySection } from './DisplaySection';
 import { ProfileSection } from './ProfileSection';
 
 export function SettingsScreen() {
+    const profileUpdatedAt = useSession((session) => session.profileUpdatedAt);
+
     return (
-        <Screen banner={<ConnectionBanner />} header={<OrganisationHeader title="Settings" />}>
+        <Screen
+            banner={<ConnectionBanner updatedAt={profileUpdatedAt} />}
+            header={<OrganisationHeader title="Settings" />}
+        >
             <ProfileSection />
             <DisplaySection />
             <AccountSection />

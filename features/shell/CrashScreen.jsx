@@ -1,5 +1,6 @@
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/Screen';
@@ -20,7 +21,7 @@ export function CrashScreen({ retry }) {
     }
 
     return (
-        <Screen contentStyle={{ justifyContent: 'center' }}>
+        <Screen contentStyle={styles.content}>
             <ErrorState
                 title="Something went wrong"
                 message="Plenum couldn’t show this screen. Your units keep running as they are."
@@ -29,3 +30,7 @@ export function CrashScreen({ retry }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    content: { justifyContent: 'center' },
+});

@@ -1,4 +1,4 @@
-import { Redirect, Stack, useGlobalSearchParams, useSegments } from 'expo-router';
+import { Redirect, router, Stack, useGlobalSearchParams, useSegments } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { useMembership } from '../../hooks/useMembership';
@@ -7,10 +7,12 @@ import { selectIsSignedIn } from '../../stores/sessionStore';
 
 function SignInRedirect() {
     const keepIntendedRoute = useSession((session) => session.keepIntendedRoute);
-    const pathname = `/${useSegments().join('/')}`;
+    const segments = useSegments();
     const params = useGlobalSearchParams();
     // Only the first render sees the intended route. The later ones see the redirect.
-    const [intendedRoute] = useState({ pathname, params });
+    const [intendedRoute] = useState(
+        segments[0] === '(member)' ? { pathname: `/${segments.join('/')}`, params } : null,
+    );
 
     useEffect(() => {
         keepIntendedRoute(intendedRoute);
@@ -19,16 +21,24 @@ function SignInRedirect() {
     return <Redirect href="/sign-in" />;
 }
 
-export function MemberLayout() {
-    const isSignedIn = useSession(selectIsSignedIn);
+/** Opens the intended route above the tabs, so that Back has somewhere to go. */
+function MemberStack() {
+    const intendedRoute = useSession((session) => session.intendedRoute);
     const clearIntendedRoute = useSession((session) => session.clearIntendedRoute);
-    const membership = useMembership();
 
     useEffect(() => {
-        if (isSignedIn) {
+        if (intendedRoute) {
             clearIntendedRoute();
+            router.navigate(intendedRoute);
         }
-    }, [isSignedIn, clearIntendedRoute]);
+    }, [intendedRoute, clearIntendedRoute]);
+
+    return <Stack screenOptions={{ headerShown: false }} />;
+}
+
+export function MemberLayout() {
+    const isSignedIn = useSession(selectIsSignedIn);
+    const membership = useMembership();
 
     if (!isSignedIn) {
         return <SignInRedirect />;
@@ -37,5 +47,5 @@ export function MemberLayout() {
         return <Redirect href="/create-organisation" />;
     }
     // The key discards each screen's filters and drafts on a switch of organisation.
-    return <Stack key={membership.id} screenOptions={{ headerShown: false }} />;
+    return <MemberStack key={membership.id} />;
 }

@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { NotFoundState } from '../../components/NotFoundState';
 import { Screen } from '../../components/Screen';
 
 export function NotFoundScreen() {
     return (
-        <Screen contentStyle={{ justifyContent: 'center' }}>
+        <Screen contentStyle={styles.content}>
             <NotFoundState
                 title="This page doesn’t exist"
                 message="The link may be incomplete or out of date."
@@ -15,3 +16,7 @@ export function NotFoundScreen() {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    content: { justifyContent: 'center' },
+});
