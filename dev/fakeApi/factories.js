@@ -34,7 +34,14 @@ export function createOrganisation(fields) {
 }
 
 export function createUser(fields) {
-    return { id: createId(), name: null, password: PASSWORD, memberships: [], ...fields };
+    return {
+        id: createId(),
+        name: null,
+        email_confirmed: true,
+        password: PASSWORD,
+        memberships: [],
+        ...fields,
+    };
 }
 
 export function createMembership(organisation, role, siteIds = []) {

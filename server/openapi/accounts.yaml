@@ -106,9 +106,10 @@ schemas:
 
   Profile:
     type: object
-    required: [id, email, name, memberships]
+    required: [id, email, email_confirmed, name, memberships]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       email: { type: string }
+      email_confirmed: { type: boolean, description: Only a confirmed address gets alert e-mail. }
       name: { type: [string, 'null'] }
       memberships: { type: array, items: { $ref: 'organisations.yaml#/schemas/Membership' } }

@@ -12,6 +12,13 @@ const addressList = makeValidator((text) => {
     return addresses;
 });
 
+const smtpUrl = makeValidator((text) => {
+    if (!URL.canParse(text) || !/^smtps?:\/\/[^/]/.test(text)) {
+        throw new Error('expected a URL that starts with smtp:// or smtps://');
+    }
+    return text;
+});
+
 const DATABASE_VARIABLES = {
     DATABASE_URL: url({ desc: "PostgreSQL's address, such as postgres://user:password@host:5432/plenum" }),
 };
@@ -24,6 +31,8 @@ const SERVER_VARIABLES = {
     TLS_CERT_FILE: fileContent({ default: undefined }),
     TLS_KEY_FILE: fileContent({ default: undefined }),
     TRUST_PROXY: addressList({ default: undefined }),
+    SMTP_URL: smtpUrl({ desc: "the mail server's address, such as smtp://user:password@host:587" }),
+    MAIL_FROM: str({ desc: 'the sender of all mail, such as "Plenum <plenum@example.com>"' }),
     COMMAND_TIMEOUT_MS: num({ default: 30_000 }),
 };
 
@@ -54,6 +63,8 @@ export function loadConfig(environment) {
         logLevel: variables.LOG_LEVEL,
         tls: cert && { cert, key },
         trustedProxies,
+        smtpUrl: variables.SMTP_URL,
+        mailFrom: variables.MAIL_FROM,
         commandTimeoutMs: variables.COMMAND_TIMEOUT_MS,
     };
 }

@@ -10,6 +10,8 @@ import { createApp } from './http/createApp.js';
 import { createRateLimiters } from './http/rateLimits.js';
 import { createUpgradeHandler } from './http/upgrade.js';
 import { createIngestQueue, INGEST_WRITER_COUNT } from './ingest/ingestQueue.js';
+import { createJobWorker } from './jobs/jobWorker.js';
+import { TASKS } from './jobs/tasks.js';
 import { createLiveEndpoint } from './live/liveEndpoint.js';
 import { createSweepScheduler } from './sweeps.js';
 
@@ -34,6 +36,7 @@ export async function createServer(services) {
     const runtime = { ...services, database, rateLimiters: createRateLimiters(database) };
     const ingestQueue = createIngestQueue({ ...runtime, database: ingestDatabase });
     const sweepScheduler = createSweepScheduler(runtime);
+    const jobWorker = createJobWorker(runtime, TASKS);
     const endpoints = {
         '/gateway': createGatewayEndpoint(runtime, { changeBus, ingestQueue }),
         '/live': createLiveEndpoint(runtime, { changeBus, apiDocument }),
@@ -50,6 +53,7 @@ export async function createServer(services) {
         await once(httpServer.listen({ host: config.host, port: config.port, backlog: 4096 }), 'listening');
         Object.values(endpoints).forEach((endpoint) => endpoint.start());
         sweepScheduler.start();
+        jobWorker.start();
 
         const { port } = httpServer.address();
         logger.info({ host: config.host, port }, 'server started');
@@ -62,6 +66,7 @@ export async function createServer(services) {
             once(httpServer.close(), 'close'),
             ...Object.values(endpoints).map((endpoint) => endpoint.stop()),
             sweepScheduler.stop(),
+            jobWorker.stop(),
         ]);
         await Promise.all([database.close(), ingestDatabase.close()]);
         await changeBus.stop();

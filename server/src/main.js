@@ -1,13 +1,19 @@
 import { loadConfig, readEnvironment } from './config.js';
 import { createServer } from './createServer.js';
 import { createLogger } from './logger.js';
+import { createSmtpMailer } from './mail/smtpMailer.js';
 import { runEntryPoint } from './startup.js';
 import { systemClock } from './time.js';
 
 await runEntryPoint(async () => {
     const config = loadConfig(readEnvironment());
     const logger = createLogger(config.logLevel);
-    const server = await createServer({ config, logger, clock: systemClock });
+    const server = await createServer({
+        config,
+        logger,
+        clock: systemClock,
+        mailer: createSmtpMailer(config),
+    });
     await server.start();
 
     for (const signal of ['SIGINT', 'SIGTERM']) {

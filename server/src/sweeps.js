@@ -1,6 +1,7 @@
 import { deleteOldCommands, expireCommands } from './commands/expireCommands.js';
 import { markGatewaysOffline } from './gateways/connectivity.js';
 import { deleteExpiredRateLimits } from './http/rateLimits.js';
+import { deleteFailedJobs, unlockAbandonedJobs } from './jobs/jobMaintenance.js';
 import { createSerialTask } from './serialTask.js';
 import { HOUR_MS, SECOND_MS } from './time.js';
 
@@ -10,6 +11,8 @@ const SWEEPS = [
     { sweep: expireCommands, intervalMs: SECOND_MS },
     { sweep: deleteOldCommands, intervalMs: HOUR_MS },
     { sweep: deleteExpiredRateLimits, intervalMs: HOUR_MS },
+    { sweep: unlockAbandonedJobs, intervalMs: 30 * SECOND_MS },
+    { sweep: deleteFailedJobs, intervalMs: HOUR_MS },
 ];
 
 export function createSweepScheduler(runtime) {

@@ -2,7 +2,12 @@ import { expect, test } from 'vitest';
 import { loadConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/database/migrations.js';
 
-const ENVIRONMENT = { DATABASE_URL: 'postgres://localhost/plenum', TRUST_PROXY: 'loopback' };
+const ENVIRONMENT = {
+    DATABASE_URL: 'postgres://localhost/plenum',
+    TRUST_PROXY: 'loopback',
+    SMTP_URL: 'smtp://localhost:2525',
+    MAIL_FROM: 'plenum@example.com',
+};
 
 test('reads a list of proxy addresses', () => {
     const config = loadConfig({ ...ENVIRONMENT, TRUST_PROXY: 'loopback, 10.0.0.0/8' });
@@ -18,6 +23,12 @@ test('requires a certificate or a proxy', () => {
 
 test('refuses to trust every proxy', () => {
     expect(() => loadConfig({ ...ENVIRONMENT, TRUST_PROXY: 'true' })).toThrow('TRUST_PROXY is invalid');
+});
+
+test('refuses a mail server address of another protocol', () => {
+    expect(() => loadConfig({ ...ENVIRONMENT, SMTP_URL: 'https://localhost' })).toThrow(
+        'SMTP_URL is invalid',
+    );
 });
 
 test('has no default database in production', () => {

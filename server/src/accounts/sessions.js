@@ -40,7 +40,9 @@ export async function deleteSession({ database, sessionId }) {
 export function findSessions({ database, clock }, accessTokenHashes) {
     return database.query(sql`
         SELECT sessions.id, access_token_hash,
-            json_build_object('id', users.id, 'email', users.email, 'name', users.name) AS user,
+            json_build_object(
+                'id', users.id, 'email', users.email, 'email_confirmed', email_confirmed, 'name', users.name
+            ) AS user,
             ARRAY(
                 SELECT json_build_object('id', id, 'org_id', org_id, 'role', role, 'site_ids', site_ids)
                 FROM members WHERE user_id = users.id AND status = 'active'

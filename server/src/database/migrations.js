@@ -1,6 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { runMigrations as migrateJobSchema } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { StartupError } from '../startup.js';
@@ -29,6 +30,7 @@ export async function withClient(databaseUrl, callback) {
 /** Resolves to the names of the migrations that it applied. */
 export function migrateDatabase(databaseUrl) {
     return withClient(databaseUrl, async (client) => {
+        await migrateJobSchema({ connectionString: databaseUrl });
         const migrations = await runner({
             dbClient: client,
             dir: MIGRATIONS_DIRECTORY,

@@ -15,12 +15,12 @@ export function createEmail() {
 }
 
 /** Returns an API client with `user`. Its token never expires, so tests can move the clock freely. */
-export function createUser(server, { email = createEmail(), name = null } = {}) {
+export function createUser(server, { email = createEmail(), name = null, isEmailConfirmed = true } = {}) {
     const currentTime = server.clock.getCurrentTime();
     return server.database.runTransaction(async (transaction) => {
         const user = await transaction.queryOne(sql`
-            INSERT INTO users (email, name, password_hash, created_at)
-            VALUES (${email}, ${name}, ${passwordHash}, ${currentTime})
+            INSERT INTO users (email, email_confirmed, name, password_hash, created_at)
+            VALUES (${email}, ${isEmailConfirmed}, ${name}, ${passwordHash}, ${currentTime})
             RETURNING id, email, name`);
         const tokens = await createSession(transaction, user.id, currentTime);
         await transaction.query(sql`

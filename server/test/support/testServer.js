@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import { afterAll, beforeAll, inject } from 'vitest';
 import { createEmptyDatabase, dropDatabase } from '../../dev/databases.js';
+import { DEV_MAIL_FROM, startMailServer } from '../../dev/mailServer.js';
 import { createServer } from '../../src/createServer.js';
 import { createLogger } from '../../src/logger.js';
+import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { addMilliseconds } from '../../src/time.js';
 
 /** A clock that stands still until a test moves it. */
@@ -25,16 +27,20 @@ export async function createTestDatabase() {
 
 /** Starts a server on a free loopback port. A second one takes the first's `clock` and `config`. */
 export async function startTestServer({ config, clock = createManualClock(), ...services }) {
+    const mailServer = await startMailServer();
     const fullConfig = {
         host: '127.0.0.1',
         port: 0,
         trustedProxies: ['loopback'],
         commandTimeoutMs: 30_000,
         validateResponses: true,
+        smtpUrl: mailServer.url,
+        mailFrom: DEV_MAIL_FROM,
         ...config,
     };
     const logger = createLogger(process.env.LOG_LEVEL ?? 'error');
-    const server = await createServer({ config: fullConfig, clock, logger, ...services });
+    const mailer = createSmtpMailer(fullConfig);
+    const server = await createServer({ config: fullConfig, clock, logger, mailer, ...services });
     const port = await server.start();
 
     /** Moves the clock, then runs what has become due. */
@@ -43,7 +49,12 @@ export async function startTestServer({ config, clock = createManualClock(), ...
         await server.runSweeps();
     }
 
-    return { ...server, ...server.runtime, url: `http://127.0.0.1:${port}`, advanceTime };
+    async function stop() {
+        await server.stop();
+        await mailServer.stop();
+    }
+
+    return { ...server, ...server.runtime, mailServer, stop, url: `http://127.0.0.1:${port}`, advanceTime };
 }
 
 /** Gives a test file one server with its own database. The returned object is filled in before the first test. */

@@ -1,0 +1,5 @@
+/**
+ * Every background task by name, as `(runtime, payload) => Promise`. A task that throws is retried, and a crash can
+ * repeat one that succeeded. Each must finish within a minute, or `unlockAbandonedJobs` may start it again.
+ */
+export const TASKS = {};
