@@ -19,6 +19,8 @@ export function ListRow({
     showChevron = Boolean(onPress) && !trailing && !danger,
     ...containerProps
 }) {
+    // One long word, such as an e-mail address, reads better truncated than broken.
+    const titleLineCount = /\s/.test(title) ? 2 : 1;
     const Container = onPress ? Touchable : View;
     return (
         <Container
@@ -29,7 +31,11 @@ export function ListRow({
         >
             {Icon ? <Icon size={sizes.icon} color={danger ? colors.critical : colors.accentText} /> : leading}
             <View style={styles.titles}>
-                <Text variant="bodyMedium" color={danger ? colors.critical : colors.text} numberOfLines={2}>
+                <Text
+                    variant="bodyMedium"
+                    color={danger ? colors.critical : colors.text}
+                    numberOfLines={titleLineCount}
+                >
                     {title}
                 </Text>
                 {subtitle ? <Text variant="caption">{subtitle}</Text> : null}

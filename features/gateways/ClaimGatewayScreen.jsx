@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Router from 'lucide-react-native/icons/router';
 import Tag from 'lucide-react-native/icons/tag';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
@@ -40,6 +41,11 @@ export function ClaimGatewayScreen({ siteId = '' }) {
     const claimError = getClaimError(claim.error);
     const header = <BackHeader title="Claim gateway" />;
 
+    function submitClaim(values) {
+        Keyboard.dismiss();
+        return claim.mutate(values);
+    }
+
     if (!canClaim) {
         return (
             <Screen header={header}>
@@ -56,7 +62,7 @@ export function ClaimGatewayScreen({ siteId = '' }) {
                 label="Claim gateway"
                 loading={claim.isPending}
                 disabled={claim.isDisabled}
-                onPress={form.handleSubmit(claim.mutate)}
+                onPress={form.handleSubmit(submitClaim)}
             />
         </>
     );

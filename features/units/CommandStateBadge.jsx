@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Send from 'lucide-react-native/icons/send';
 import { View } from 'react-native';
 import { Badge } from '../../components/Badge';
 
@@ -7,7 +6,7 @@ import { Badge } from '../../components/Badge';
 export function CommandStateBadge({ state }) {
     return (
         <View aria-live="polite">
-            {state === 'sending' && <Badge label="Sending…" tone="accent" icon={Send} />}
+            {state === 'sending' && <Badge label="Sending…" tone="accent" />}
             {state === 'applied' && <Badge label="Applied" tone="success" icon={Check} />}
         </View>
     );

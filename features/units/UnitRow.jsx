@@ -8,7 +8,8 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
-import { colors, spacing } from '../../constants/theme';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
+import { colors, sizes, spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRow } from '../../hooks/useRow';
@@ -18,14 +19,15 @@ import { describeLastSeen, describeSettings } from './unitDescriptions';
 import { getModeOption } from './unitSettings';
 
 function UnitIcon({ unit, isStale }) {
+    const size = useIsCompactWidth() ? 34 : sizes.touchTarget;
     if (!unit.online) {
-        return <IconCircle icon={CloudOff} tone="neutral" />;
+        return <IconCircle icon={CloudOff} tone="neutral" size={size} />;
     }
     if (!unit.power) {
-        return <IconCircle icon={Power} tone="neutral" />;
+        return <IconCircle icon={Power} tone="neutral" size={size} />;
     }
     const { icon, tone } = getModeOption(unit.mode);
-    return <IconCircle icon={icon} tone={isStale ? 'neutral' : tone} />;
+    return <IconCircle icon={icon} tone={isStale ? 'neutral' : tone} size={size} />;
 }
 
 // A component of its own, so that only the rows of unreachable units run a timer.
@@ -84,7 +86,7 @@ const styles = StyleSheet.create({
     row: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: spacing.md,
+        gap: 10,
         paddingVertical: spacing.md,
         paddingHorizontal: 14,
     },

@@ -7,6 +7,10 @@ import { getCommandStatus } from './commandStatus';
 
 const APPLIED_DISPLAY_MS = 8_000;
 
+function hasSameTarget(firstInput, secondInput) {
+    return firstInput.kind === secondInput.kind && firstInput.param_code === secondInput.param_code;
+}
+
 /** One state for all `statuses`: sending until the last resolves, then failed if any did. */
 function getOverallState(statuses) {
     return ['sending', 'failed', 'applied'].find((state) =>
@@ -16,7 +20,7 @@ function getOverallState(statuses) {
 
 /**
  * Sends commands to a unit and follows them until they resolve. `statuses` holds `{ input, state, reason }` for the
- * latest command of each kind, and `overallState` sums them up. `input` is the request body.
+ * latest command of each kind or parameter, and `overallState` sums them up. `input` is the request body.
  */
 export function useUnitCommands(unitId) {
     const [requests, setRequests] = useState([]);
@@ -42,7 +46,7 @@ export function useUnitCommands(unitId) {
 
     function postCommand(api, input, { idempotencyKey }) {
         setRequests((current) => [
-            ...current.filter((request) => request.input.kind !== input.kind),
+            ...current.filter((request) => !hasSameTarget(request.input, input)),
             { input },
         ]);
         // Parallel requests could reach the server out of order.
