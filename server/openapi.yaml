@@ -36,6 +36,12 @@ paths:
   /units/{unitId}/commands: { $ref: 'openapi/commands.yaml#/paths/unitCommands' }
   /commands/{commandId}: { $ref: 'openapi/commands.yaml#/paths/command' }
 
+  /alerts: { $ref: 'openapi/alerts.yaml#/paths/alerts' }
+  /alerts/count: { $ref: 'openapi/alerts.yaml#/paths/count' }
+  /alerts/trend: { $ref: 'openapi/alerts.yaml#/paths/trend' }
+  /alerts/{alertId}: { $ref: 'openapi/alerts.yaml#/paths/alert' }
+  /alerts/{alertId}/ack: { $ref: 'openapi/alerts.yaml#/paths/acknowledge' }
+
   /audit: { $ref: 'openapi/audit.yaml#/paths/audit' }
 
 components:

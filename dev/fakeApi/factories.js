@@ -98,6 +98,8 @@ export function createUnit(gateway, fields) {
         fan: 'auto',
         error_code: null,
         filter_dirty: false,
+        open_alert_count: 0,
+        worst_alert_severity: null,
         online: true,
         gateway_online: true,
         last_seen: createTimestamp(),

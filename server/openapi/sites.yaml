@@ -90,8 +90,19 @@ schemas:
     allOf:
       - $ref: '#/schemas/Site'
       - type: object
-        required: [gateway_count, online_gateway_count, unit_count, online_unit_count, running_unit_counts]
+        required:
+          [
+            gateway_count,
+            online_gateway_count,
+            unit_count,
+            online_unit_count,
+            running_unit_counts,
+            open_alert_count,
+            worst_alert_severity,
+          ]
         properties:
+          open_alert_count: { type: integer, description: Open and acknowledged alerts. }
+          worst_alert_severity: { $ref: 'alerts.yaml#/schemas/NullableSeverity' }
           gateway_count: { type: integer }
           online_gateway_count: { type: integer }
           unit_count: { type: integer }

@@ -64,6 +64,8 @@ schemas:
         fan,
         error_code,
         filter_dirty,
+        open_alert_count,
+        worst_alert_severity,
         online,
         gateway_online,
         last_seen,
@@ -90,6 +92,8 @@ schemas:
       fan: { type: [string, 'null'], description: "A `FanSpeed`, or the equipment's own word." }
       error_code: { type: [string, 'null'] }
       filter_dirty: { type: [boolean, 'null'] }
+      open_alert_count: { type: integer, description: Open and acknowledged alerts. }
+      worst_alert_severity: { $ref: 'alerts.yaml#/schemas/NullableSeverity' }
       online:
         {
           type: boolean,

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
+import { createAvailabilityMonitor } from './alerts/availability.js';
 import { createChangeBus } from './database/changeBus.js';
 import { createDatabase } from './database/database.js';
 import { requireMigratedDatabase } from './database/migrations.js';
@@ -20,8 +21,8 @@ const REQUEST_CONNECTION_COUNT = 16;
 /**
  * Assembles a server from the services that an entry point hands in. Nothing connects until `start`.
  *
- * The `runtime` that every feature receives is those services plus `database` and `rateLimiters`. A request's
- * `context` is the runtime plus `user`, `sessionId` and `member`.
+ * The `runtime` that every feature receives is those services plus `database`, `rateLimiters` and
+ * `availabilityMonitor`. A request's `context` is the runtime plus `user`, `sessionId` and `member`.
  */
 export async function createServer(services) {
     const { config, logger } = services;
@@ -33,7 +34,12 @@ export async function createServer(services) {
     // Ingest has its own pool, so that a burst of reports cannot starve requests and commands.
     const ingestDatabase = createDatabase({ ...databaseOptions, maxConnections: INGEST_WRITER_COUNT });
 
-    const runtime = { ...services, database, rateLimiters: createRateLimiters(database) };
+    const runtime = {
+        ...services,
+        database,
+        rateLimiters: createRateLimiters(database),
+        availabilityMonitor: createAvailabilityMonitor({ ...services, database }),
+    };
     const ingestQueue = createIngestQueue({ ...runtime, database: ingestDatabase });
     const sweepScheduler = createSweepScheduler(runtime);
     const jobWorker = createJobWorker(runtime, TASKS);
@@ -52,6 +58,7 @@ export async function createServer(services) {
         await changeBus.start();
         await once(httpServer.listen({ host: config.host, port: config.port, backlog: 4096 }), 'listening');
         Object.values(endpoints).forEach((endpoint) => endpoint.start());
+        await runtime.availabilityMonitor.recordHeartbeat();
         sweepScheduler.start();
         jobWorker.start();
 

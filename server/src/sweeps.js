@@ -1,3 +1,5 @@
+import { deleteOldAlerts } from './alerts/alerts.js';
+import { updateGatewayAlerts, updateUnreachableUnitAlerts } from './alerts/connectivityAlerts.js';
 import { deleteOldCommands, expireCommands } from './commands/expireCommands.js';
 import { markGatewaysOffline } from './gateways/connectivity.js';
 import { deleteExpiredRateLimits } from './http/rateLimits.js';
@@ -9,6 +11,9 @@ import { HOUR_MS, SECOND_MS } from './time.js';
 const SWEEPS = [
     { sweep: markGatewaysOffline, intervalMs: SECOND_MS },
     { sweep: expireCommands, intervalMs: SECOND_MS },
+    { sweep: updateGatewayAlerts, intervalMs: SECOND_MS },
+    { sweep: updateUnreachableUnitAlerts, intervalMs: 10 * SECOND_MS },
+    { sweep: deleteOldAlerts, intervalMs: HOUR_MS },
     { sweep: deleteOldCommands, intervalMs: HOUR_MS },
     { sweep: deleteExpiredRateLimits, intervalMs: HOUR_MS },
     { sweep: unlockAbandonedJobs, intervalMs: 30 * SECOND_MS },

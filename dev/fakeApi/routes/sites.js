@@ -28,6 +28,8 @@ function createSiteSummary(state, site) {
         unit_count: units.length,
         online_unit_count: filter(units, 'online').length,
         running_unit_counts: countBy(filter(units, { online: true, power: true }), 'mode'),
+        open_alert_count: 0,
+        worst_alert_severity: null,
     };
 }
 

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { authenticateUser, selectMembership } from '../access/middleware.js';
 import { createAccountRouter, createAuthRouter } from '../accounts/routes.js';
+import { createAlertRouter } from '../alerts/routes.js';
 import { createAuditRouter } from '../audit/routes.js';
 import { createCommandRouter } from '../commands/routes.js';
 import { createGatewayRouter } from '../gateways/routes.js';
@@ -59,6 +60,7 @@ export function createApp(runtime, apiDocument) {
     app.use(createGatewayRouter());
     app.use(createUnitRouter());
     app.use(createCommandRouter());
+    app.use(createAlertRouter());
     app.use(createAuditRouter());
 
     app.use(handleError);

@@ -19,6 +19,8 @@ const PROBLEMS = {
     already_claimed: { status: 409, title: 'Already claimed' },
     gateway_offline: { status: 409, title: 'Gateway offline' },
     unit_unreachable: { status: 409, title: "The unit isn't answering." },
+    alert_acknowledged: { status: 409, title: 'This alert has already been acknowledged.' },
+    alert_cleared: { status: 409, title: 'This alert has already cleared.' },
     idempotency_conflict: { status: 409, title: 'This Idempotency-Key was used for a different request.' },
 
     payload_too_large: { status: 413, title: 'The request is too large.' },

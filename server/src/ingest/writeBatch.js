@@ -1,5 +1,6 @@
 import { isEqual } from 'lodash-es';
 import sql from 'sql-template-tag';
+import { updateReadingAlerts } from '../alerts/readingAlerts.js';
 import { storeCommandResults } from '../commands/resolveCommands.js';
 import { publishConnectivityChange } from '../gateways/connectivity.js';
 import { SECOND_MS } from '../time.js';
@@ -24,6 +25,7 @@ export async function writeBatch({ database, clock }, items) {
             transaction,
             transitions.map((transition) => transition.current),
         );
+        await updateReadingAlerts(transaction, transitions, currentTime);
         await storeCommandResults(
             transaction,
             updates.filter((update) => update.result),
@@ -51,7 +53,8 @@ async function updateGateways(transaction, updates, currentTime) {
     const previousRows = await transaction.query(sql`
         UPDATE gateways
         SET online = true, last_seen = ${currentTime}, last_sequence = batch.last_sequence,
-            unit_summary = batch.unit_summary
+            unit_summary = batch.unit_summary,
+            online_since = CASE WHEN previous.online THEN online_since ELSE ${currentTime} END
         FROM json_to_recordset(${JSON.stringify(rows)})
             AS batch (id uuid, connection_id uuid, last_sequence bigint, unit_summary jsonb)
         CROSS JOIN LATERAL (

@@ -1,6 +1,7 @@
 import { sumBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { matchAccessibleRows, requireSiteAccess } from '../access/authorisation.js';
+import { joinOpenAlertCounts } from '../alerts/alertQueries.js';
 import { requireFound } from '../http/problems.js';
 
 export const SITE_COLUMNS = sql`sites.id, sites.org_id, sites.name, sites.timezone, sites.notes, sites.created_at`;
@@ -21,12 +22,13 @@ export function getAccessibleSite(context, siteId) {
 
 export async function listSiteSummaries({ database, member }) {
     const sites = await database.query(sql`
-        SELECT ${SITE_COLUMNS},
+        SELECT ${SITE_COLUMNS}, open_alert_count, worst_alert_severity,
             (
                 SELECT json_agg(json_build_object('online', online, 'unit_summary', unit_summary))
                 FROM gateways WHERE site_id = sites.id
             ) AS gateways
         FROM sites
+        ${joinOpenAlertCounts(sql`alerts.site_id = sites.id`)}
         WHERE ${matchAccessibleRows(member, sql`sites.org_id`, sql`sites.id`)}
         ORDER BY lower(sites.name), sites.id`);
     return sites.map(({ gateways, ...site }) => ({ ...site, ...summariseGateways(gateways ?? []) }));

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { matchAccessibleRows, requireSiteAccess } from '../access/authorisation.js';
+import { joinOpenAlertCounts } from '../alerts/alertQueries.js';
 import { requireFound } from '../http/problems.js';
 
 /** The one query behind the API's `Unit`. The join with gateways leaves out decommissioned units. */
@@ -7,13 +8,14 @@ export function selectUnits({ database }, clauses) {
     return database.query(sql`
         SELECT units.id, units.org_id, units.site_id, gateway_id, address, units.name, zone, brand,
             modes, fan_speeds, setpoint_min, setpoint_max, setpoint_step,
-            power, mode, setpoint, room_temp, fan, error_code, filter_dirty,
+            power, mode, setpoint, room_temp, fan, error_code, filter_dirty, open_alert_count, worst_alert_severity,
             gateways.online AND reachable AS online, gateways.online AS gateway_online,
             observed_at AS last_seen, updated_at,
             date_part('epoch', statement_timestamp()) AS revision
         FROM units
         JOIN unit_states ON unit_states.unit_id = units.id
         JOIN gateways ON gateways.id = units.gateway_id
+        ${joinOpenAlertCounts(sql`alerts.source_id = units.id`)}
         ${clauses}`);
 }
 

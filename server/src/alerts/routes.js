@@ -1,0 +1,61 @@
+import { Router } from 'express';
+import { requirePermission, requireSiteAccess } from '../access/authorisation.js';
+import { createFieldProblem } from '../http/problems.js';
+import { getAccessibleSite } from '../sites/siteQueries.js';
+import { DAY_MS } from '../time.js';
+import { getAccessibleUnit } from '../units/unitQueries.js';
+import { acknowledgeAlert, describeAcknowledgement } from './acknowledgeAlert.js';
+import { countOpenAlerts, getAlertTrend, getOrganisationAlert, listAlerts } from './alertQueries.js';
+import { addTimeline } from './timeline.js';
+
+const MAX_TREND_DAY_COUNT = 366;
+
+export function createAlertRouter() {
+    const router = Router();
+
+    router.get('/alerts', async ({ context, query }, response) => {
+        await requireValidFilters(context, query);
+        response.json(await listAlerts(context, query));
+    });
+
+    router.get('/alerts/count', async ({ context, query }, response) => {
+        await requireValidFilters(context, query);
+        response.json(await countOpenAlerts(context, query));
+    });
+
+    router.get('/alerts/trend', async ({ context, query }, response) => {
+        await requireValidFilters(context, query);
+        if (Date.parse(query.to) - Date.parse(query.from) >= MAX_TREND_DAY_COUNT * DAY_MS) {
+            throw createFieldProblem('from', `Choose at most ${MAX_TREND_DAY_COUNT} days.`);
+        }
+        response.json({ days: await getAlertTrend(context, query) });
+    });
+
+    router.get('/alerts/:alertId', async ({ context, params }, response) => {
+        const alert = await getOrganisationAlert(context, params.alertId);
+        requireSiteAccess(context, alert.site_id);
+        response.json(await addTimeline(context, alert));
+    });
+
+    router.post('/alerts/:alertId/ack', async ({ context, params, body }, response) => {
+        const alert = await getOrganisationAlert(context, params.alertId);
+        const note = body?.note || null;
+        await requirePermission(context, 'alert.acknowledge', describeAcknowledgement(alert, note));
+        await acknowledgeAlert(context, alert, note);
+        response.json(await addTimeline(context, await getOrganisationAlert(context, alert.id)));
+    });
+
+    return router;
+}
+
+async function requireValidFilters(context, { site_id, unit_id, from, to }) {
+    if (site_id) {
+        await getAccessibleSite(context, site_id);
+    }
+    if (unit_id) {
+        await getAccessibleUnit(context, unit_id);
+    }
+    if (from > to) {
+        throw createFieldProblem('from', 'The first day must not be after the last.');
+    }
+}
