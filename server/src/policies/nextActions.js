@@ -1,0 +1,79 @@
+import { keyBy, minBy, uniq } from 'lodash-es';
+import sql from 'sql-template-tag';
+import { constrainAction, findAutoOff } from './actions.js';
+import { findNextOccurrence } from './occurrences.js';
+import { loadUnitPolicies, MATCH_TARGETED_UNITS } from './policyQueries.js';
+import { getModeLock, getSetpointLimits } from './rules.js';
+import { loadSiteCalendars } from './scheduleExceptions.js';
+
+/** Adds `next_action` to each policy. */
+export async function addNextActions(runtime, policies) {
+    const enabledPolicies = policies.filter((policy) => policy.enabled);
+    const [scheduledActions, autoOffActions] = await Promise.all([
+        listScheduledActions(runtime, enabledPolicies, runtime.clock.getCurrentTime()),
+        listAutoOffActions(runtime, enabledPolicies),
+    ]);
+    const actionsByPolicyId = keyBy([...scheduledActions, ...autoOffActions], 'policy_id');
+    return policies.map((policy) => ({ ...policy, next_action: actionsByPolicyId[policy.id] ?? null }));
+}
+
+/** Resolves to the API's `UnitPolicies`. */
+export async function describeUnitPolicies(runtime, unit) {
+    const policies = (await loadUnitPolicies(runtime.database, [unit])).get(unit.id);
+    const startTime = new Date(Math.max(runtime.clock.getCurrentTime(), unit.maintenance_until ?? 0));
+    const [scheduledActions, autoOffActions] = await Promise.all([
+        listScheduledActions(runtime, policies, startTime),
+        listAutoOffActions(runtime, policies, unit.id),
+    ]);
+    const next = minBy([...scheduledActions, ...autoOffActions], 'at');
+    return {
+        setpoint_limits: getSetpointLimits(policies),
+        mode_lock: getModeLock(policies),
+        next_action: next
+            ? {
+                  ...next,
+                  at: new Date(Math.max(next.at, startTime)),
+                  action: constrainAction(policies, unit, next.action),
+              }
+            : null,
+    };
+}
+
+async function listScheduledActions({ database }, policies, startTime) {
+    const schedules = policies.filter(({ type }) => type === 'schedule');
+    if (schedules.length === 0) {
+        return [];
+    }
+    const calendars = await loadSiteCalendars(database, uniq(schedules.map(({ site_id }) => site_id)), startTime);
+    return schedules.flatMap((policy) => {
+        const occurrence = findNextOccurrence(policy.config.entries, calendars[policy.site_id], startTime);
+        return occurrence ? [createPlannedAction(policy, occurrence.at, occurrence.action)] : [];
+    });
+}
+
+/** Lists each auto-off's first switch-off among its online units, or only that of `unitId`. */
+async function listAutoOffActions({ database }, policies, unitId = null) {
+    const autoOffPolicies = policies.filter(({ type }) => type === 'auto_off');
+    if (autoOffPolicies.length === 0) {
+        return [];
+    }
+    const rows = await database.query(sql`
+        SELECT policies.id, min(powered_on_at) AS powered_on_at
+        FROM policies
+        JOIN units ON ${MATCH_TARGETED_UNITS}
+        JOIN unit_states ON unit_states.unit_id = units.id
+        JOIN gateways ON gateways.id = units.gateway_id
+        WHERE policies.id = ANY(${autoOffPolicies.map(({ id }) => id)})
+            AND (${unitId}::uuid IS NULL OR units.id = ${unitId})
+            AND power AND reachable AND gateways.online
+        GROUP BY policies.id`);
+    const policiesById = keyBy(autoOffPolicies, 'id');
+    return rows.map((row) => {
+        const { policy, at } = findAutoOff([policiesById[row.id]], row);
+        return createPlannedAction(policy, at, { power: false });
+    });
+}
+
+function createPlannedAction(policy, at, action) {
+    return { at, action, policy_id: policy.id, policy_name: policy.name };
+}

@@ -1,0 +1,124 @@
+import { difference } from 'lodash-es';
+import sql from 'sql-template-tag';
+import { writeAuditEntry } from '../audit/writeAuditEntries.js';
+import { Problem, requireFound } from '../http/problems.js';
+import { describeConflict, findConflictingPolicy } from './conflicts.js';
+import { parsePolicy, pickPolicyFields } from './policyInput.js';
+import { listSitePolicies, POLICY_COLUMNS } from './policyQueries.js';
+
+const MAX_POLICIES_PER_SITE = 100;
+
+const EDITED_COLUMNS = sql`
+    name, type, scope, unit_ids, zones, config, enabled, enabled_at, updated_by, updated_at, evaluated_at, next_run_at`;
+
+export function createPolicy(context, siteId, input) {
+    return context.database.runTransaction(async (transaction) => {
+        const { site, policies } = await lockSitePolicies(transaction, siteId);
+        if (policies.length >= MAX_POLICIES_PER_SITE) {
+            throw new Problem('invalid_request', {
+                title: `A site can have at most ${MAX_POLICIES_PER_SITE} policies.`,
+            });
+        }
+        const currentTime = context.clock.getCurrentTime();
+        const draft = parsePolicy(input, { site, currentTime });
+        await requireValidTargets(transaction, draft, policies);
+
+        const policy = await transaction.queryOne(sql`
+            INSERT INTO policies (org_id, site_id, created_at, ${EDITED_COLUMNS})
+            VALUES (${site.org_id}, ${site.id}, ${currentTime}, ${listEditedValues(context, draft, currentTime)})
+            RETURNING ${POLICY_COLUMNS}`);
+        await recordPolicyChange(transaction, context, 'policy.create', { after: policy });
+        return policy;
+    });
+}
+
+export function updatePolicy(context, { id, site_id }, input) {
+    return context.database.runTransaction(async (transaction) => {
+        const { site, policies } = await lockSitePolicies(transaction, site_id);
+        const previous = requireFound(policies.find((policy) => policy.id === id));
+        if (input.version !== undefined && input.version !== previous.version) {
+            throw new Problem('edit_conflict');
+        }
+        const currentTime = context.clock.getCurrentTime();
+        const draft = parsePolicy(input, { site, previous, currentTime });
+        await requireValidTargets(transaction, draft, difference(policies, [previous]));
+
+        const policy = await transaction.queryOne(sql`
+            UPDATE policies
+            SET (${EDITED_COLUMNS}) = (${listEditedValues(context, draft, currentTime)}), version = version + 1
+            WHERE id = ${id}
+            RETURNING ${POLICY_COLUMNS}`);
+        await recordPolicyChange(transaction, context, 'policy.update', { before: previous, after: policy });
+        return policy;
+    });
+}
+
+export function deletePolicy(context, { id, site_id }) {
+    return context.database.runTransaction(async (transaction) => {
+        await lockSitePolicies(transaction, site_id);
+        const policy = requireFound(
+            await transaction.queryOne(sql`DELETE FROM policies WHERE id = ${id} RETURNING ${POLICY_COLUMNS}`),
+        );
+        await recordPolicyChange(transaction, context, 'policy.delete', { before: policy });
+    });
+}
+
+/** Takes units that are leaving a site out of its policies. Call it in the transaction that moves or retires them. */
+export async function removeUnitsFromPolicies(transaction, context, siteId, unitIds) {
+    const { policies } = await lockSitePolicies(transaction, siteId);
+    await transaction.query(sql`DELETE FROM schedule_runs WHERE unit_id = ANY(${unitIds})`);
+    for (const previous of policies) {
+        const remainingIds = difference(previous.unit_ids, unitIds);
+        if (remainingIds.length < previous.unit_ids.length) {
+            const policy = await transaction.queryOne(sql`
+                UPDATE policies SET unit_ids = ${remainingIds}, version = version + 1 WHERE id = ${previous.id}
+                RETURNING ${POLICY_COLUMNS}`);
+            await recordPolicyChange(transaction, context, 'policy.update', { before: previous, after: policy });
+        }
+    }
+}
+
+/** A saved schedule is due at once with nothing to run, which makes the next sweep work out its first entry. */
+function listEditedValues({ user }, draft, currentTime) {
+    const scheduleTime = draft.enabled && draft.type === 'schedule' ? currentTime : null;
+    return sql`
+        ${draft.name}, ${draft.type}, ${draft.scope}, ${draft.unit_ids}, ${draft.zones}, ${draft.config},
+        ${draft.enabled}, ${draft.enabled_at}, ${user.id}, ${currentTime}, ${scheduleTime}, ${scheduleTime}`;
+}
+
+/** Serialises the changes to a site's policies, so that two that conflict cannot both pass the check. */
+async function lockSitePolicies(transaction, siteId) {
+    const site = requireFound(
+        await transaction.queryOne(sql`SELECT id, org_id FROM sites WHERE id = ${siteId} FOR NO KEY UPDATE`),
+    );
+    return { site, policies: await listSitePolicies(transaction, [siteId]) };
+}
+
+async function requireValidTargets(transaction, draft, otherPolicies) {
+    const units = await transaction.query(sql`
+        SELECT id, site_id, zone, gateway_id FROM units WHERE site_id = ${draft.site_id}`);
+    const siteUnitIds = units.map((unit) => unit.id);
+    if (difference(draft.unit_ids, siteUnitIds).length > 0) {
+        throw new Problem('not_found');
+    }
+    const activeUnits = units.filter((unit) => unit.gateway_id !== null);
+    const conflictingPolicy = findConflictingPolicy(draft, otherPolicies, activeUnits);
+    if (conflictingPolicy) {
+        throw new Problem('policy_conflict', {
+            title: describeConflict(conflictingPolicy),
+            policy_name: conflictingPolicy.name,
+        });
+    }
+}
+
+async function recordPolicyChange(transaction, context, action, { before, after }) {
+    const { org_id, site_id, name } = after ?? before;
+    await writeAuditEntry(transaction, context, {
+        action,
+        site_id,
+        policy_name: name,
+        before: before && pickPolicyFields(before),
+        after: after && pickPolicyFields(after),
+    });
+    transaction.publish({ topic: 'policies', org_id, site_id });
+}
