@@ -42,6 +42,12 @@ paths:
   /alerts/{alertId}: { $ref: 'openapi/alerts.yaml#/paths/alert' }
   /alerts/{alertId}/ack: { $ref: 'openapi/alerts.yaml#/paths/acknowledge' }
 
+  /policies: { $ref: 'openapi/policies.yaml#/paths/policies' }
+  /policies/preview: { $ref: 'openapi/policies.yaml#/paths/preview' }
+  /policies/{policyId}: { $ref: 'openapi/policies.yaml#/paths/policy' }
+  /sites/{siteId}/schedule-exceptions: { $ref: 'openapi/policies.yaml#/paths/scheduleExceptions' }
+  /schedule-exceptions/{exceptionId}: { $ref: 'openapi/policies.yaml#/paths/scheduleException' }
+
   /audit: { $ref: 'openapi/audit.yaml#/paths/audit' }
 
 components:

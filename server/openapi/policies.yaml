@@ -129,7 +129,8 @@ paths:
               properties:
                 name: { $ref: 'common.yaml#/schemas/Name' }
                 start_date: { $ref: '#/schemas/CalendarDate' }
-                end_date: { $ref: '#/schemas/CalendarDate', description: Inclusive. Defaults to `start_date`. }
+                end_date:
+                  { $ref: '#/schemas/CalendarDate', description: Inclusive. Defaults to `start_date`. }
       responses:
         '201':
           description: The holiday.
@@ -235,7 +236,21 @@ schemas:
   Policy:
     type: object
     required:
-      [id, site_id, name, type, scope, unit_ids, zones, config, enabled, version, updated_by, updated_at, next_action]
+      [
+        id,
+        site_id,
+        name,
+        type,
+        scope,
+        unit_ids,
+        zones,
+        config,
+        enabled,
+        version,
+        updated_by,
+        updated_at,
+        next_action,
+      ]
     properties:
       id: { $ref: 'common.yaml#/schemas/Id' }
       site_id: { $ref: 'common.yaml#/schemas/Id' }
@@ -269,7 +284,8 @@ schemas:
             unit_name: { type: string }
             before: { type: object, description: The reported values of the fields in `after`. }
             after: { $ref: '#/schemas/UnitAction' }
-      conflict: { type: [string, 'null'], description: 'Why saving would be refused, as a message for the user.' }
+      conflict:
+        { type: [string, 'null'], description: 'Why saving would be refused, as a message for the user.' }
       warnings:
         description: Messages for the user on schedule entries that limits or locks would override.
         type: array
@@ -285,7 +301,11 @@ schemas:
         required: [min, max, policy_names]
         properties:
           min: { type: number }
-          max: { type: number, description: Below `min` when the unit has joined policies that contradict each other. }
+          max:
+            {
+              type: number,
+              description: Below `min` when the unit has joined policies that contradict each other.,
+            }
           policy_names: { type: array, items: { type: string } }
       mode_lock:
         type: [object, 'null']

@@ -115,6 +115,7 @@ schemas:
     allOf:
       - $ref: '#/schemas/Unit'
       - type: object
-        required: [site]
+        required: [site, policies]
         properties:
+          policies: { $ref: 'policies.yaml#/schemas/UnitPolicies' }
           site: { $ref: 'sites.yaml#/schemas/Site' }

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { Problem } from '../http/problems.js';
+import { requireAllowedCommand } from '../policies/checkCommands.js';
 import { COMMAND_COLUMNS } from './commandQueries.js';
 import { describeCurrentValue, describeValue, parseCommandValue } from './commandValues.js';
 import { enqueueCommands } from './enqueueCommands.js';
@@ -26,6 +27,7 @@ export async function createCommand(context, unit, input, idempotencyKey) {
     if (earlierCommand) {
         return earlierCommand;
     }
+    await requireAllowedCommand(context, unit, request, describeCommandAttempt(unit, request));
     if (!unit.online) {
         throw new Problem(unit.gateway_online ? 'unit_unreachable' : 'gateway_offline');
     }

@@ -1,6 +1,7 @@
 import { keyBy, sortBy, uniqBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { canAccessSite, hasPermission } from '../access/roles.js';
+import { describeViolation, findViolatedPolicies } from '../policies/checkCommands.js';
 import { addMilliseconds } from '../time.js';
 import { listUnitsById } from '../units/unitQueries.js';
 import { publishCommands } from './commandQueries.js';
@@ -38,10 +39,14 @@ export function takeDispatchableCommands(runtime, session) {
         );
         const members = keyBy(await listCommandMembers(transaction, session, commands), 'user_id');
 
-        const checkedCommands = commands.map((command) => {
-            const unit = units[command.unit_id];
-            return { command, unit, refusal: findRefusal(command, unit, members[command.user_id]) };
-        });
+        const checks = commands.map((command) => ({ command, unit: units[command.unit_id] }));
+        const violatedPolicies = await findViolatedPolicies(transaction, checks);
+
+        const checkedCommands = checks.map(({ command, unit }, index) => ({
+            command,
+            unit,
+            refusal: findRefusal(command, unit, members[command.user_id], violatedPolicies[index]),
+        }));
         const refusals = checkedCommands
             .filter(({ refusal }) => refusal)
             .map(({ command, refusal }) => ({ id: command.id, state: 'failed', ...refusal }));
@@ -93,7 +98,7 @@ function listCommandMembers(transaction, { gateway }, commands) {
 }
 
 /** Repeats the checks whose outcome can have changed while the command waited. */
-function findRefusal(command, unit, member) {
+function findRefusal(command, unit, member, violatedPolicy) {
     if (!unit) {
         return { reason: 'the unit was retired' };
     }
@@ -102,7 +107,10 @@ function findRefusal(command, unit, member) {
         (member &&
             canAccessSite(member, unit.site_id) &&
             hasPermission(member, getCommandPermission(command)));
-    return isAuthorised ? undefined : { reason: 'access was removed', is_denied: true };
+    if (!isAuthorised) {
+        return { reason: 'access was removed', is_denied: true };
+    }
+    return violatedPolicy && { ...describeViolation(violatedPolicy), is_denied: true };
 }
 
 async function markCommandsSent(transaction, commandsWithUnits, bulkDeadline) {

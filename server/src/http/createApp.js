@@ -10,6 +10,7 @@ import { createAuditRouter } from '../audit/routes.js';
 import { createCommandRouter } from '../commands/routes.js';
 import { createGatewayRouter } from '../gateways/routes.js';
 import { createOrganisationCreationRouter } from '../organisations/routes.js';
+import { createPolicyRouter } from '../policies/routes.js';
 import { createSiteRouter } from '../sites/routes.js';
 import { createUnitRouter } from '../units/routes.js';
 import { handleError } from './errorHandler.js';
@@ -60,6 +61,7 @@ export function createApp(runtime, apiDocument) {
     app.use(createGatewayRouter());
     app.use(createUnitRouter());
     app.use(createCommandRouter());
+    app.use(createPolicyRouter());
     app.use(createAlertRouter());
     app.use(createAuditRouter());
 

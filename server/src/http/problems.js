@@ -21,10 +21,13 @@ const PROBLEMS = {
     unit_unreachable: { status: 409, title: "The unit isn't answering." },
     alert_acknowledged: { status: 409, title: 'This alert has already been acknowledged.' },
     alert_cleared: { status: 409, title: 'This alert has already cleared.' },
+    edit_conflict: { status: 409, title: 'Someone else changed this while you were editing it.' },
     idempotency_conflict: { status: 409, title: 'This Idempotency-Key was used for a different request.' },
 
     payload_too_large: { status: 413, title: 'The request is too large.' },
     unsupported_media_type: { status: 415, title: 'The request must be JSON.' },
+    policy_violation: { status: 422, title: "A policy doesn't allow this." },
+    policy_conflict: { status: 422, title: 'This conflicts with another policy.' },
     rate_limited: { status: 429, title: 'Too many attempts. Try again later.' },
 
     internal_error: { status: 500, title: 'Something went wrong on the server.' },

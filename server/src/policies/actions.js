@@ -42,7 +42,10 @@ export function listBrokenPolicies(policies, { power, mode, setpoint }) {
 
 /** Returns `{ policy, action }` for each of `brokenPolicies` that the unit can be brought back within. */
 export function planCorrections(policies, unit, brokenPolicies) {
-    const targets = { mode_lock: { mode: chooseMode(policies, unit) }, setpoint_limits: { setpoint: unit.setpoint } };
+    const targets = {
+        mode_lock: { mode: chooseMode(policies, unit) },
+        setpoint_limits: { setpoint: unit.setpoint },
+    };
     return brokenPolicies
         .map((policy) => ({ policy, action: constrainAction(policies, unit, targets[policy.type]) }))
         .filter(({ action }) => !isEmpty(action));

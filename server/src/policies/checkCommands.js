@@ -5,14 +5,17 @@ import { findViolatedPolicy } from './rules.js';
 
 /**
  * Resolves to the violated policy, or undefined, of each `{ unit, command }`, in one query at most.
- * A command is `{ kind, value }`, with the canonical value that `parseCommandValue` returns.
+ * A command is `{ kind, value }`, with the canonical value that `parseCommandValue` returns. A decommissioned `unit`
+ * is undefined.
  */
 export async function findViolatedPolicies(database, checks) {
     const constrainedUnits = checks
-        .filter(({ command }) => command.kind === 'setpoint' || command.kind === 'mode')
+        .filter(({ unit, command }) => unit && (command.kind === 'setpoint' || command.kind === 'mode'))
         .map(({ unit }) => unit);
     const policiesByUnitId = await loadUnitPolicies(database, constrainedUnits);
-    return checks.map(({ unit, command }) => findViolatedPolicy(policiesByUnitId.get(unit.id) ?? [], command));
+    return checks.map(({ unit, command }) =>
+        findViolatedPolicy(policiesByUnitId.get(unit?.id) ?? [], command),
+    );
 }
 
 /** Returns the fields that a command's resolution or audit entry takes when `policy` refuses it. */

@@ -44,7 +44,11 @@ async function listScheduledActions({ database }, policies, startTime) {
     if (schedules.length === 0) {
         return [];
     }
-    const calendars = await loadSiteCalendars(database, uniq(schedules.map(({ site_id }) => site_id)), startTime);
+    const calendars = await loadSiteCalendars(
+        database,
+        uniq(schedules.map(({ site_id }) => site_id)),
+        startTime,
+    );
     return schedules.flatMap((policy) => {
         const occurrence = findNextOccurrence(policy.config.entries, calendars[policy.site_id], startTime);
         return occurrence ? [createPlannedAction(policy, occurrence.at, occurrence.action)] : [];

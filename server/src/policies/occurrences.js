@@ -38,8 +38,12 @@ export function* iterateOccurrences(entries, { timezone, exceptions }, startTime
     for (let dayIndex = 0; dayIndex < MAX_SEARCH_DAYS; dayIndex += 1) {
         const day = firstDay.plus({ days: dayIndex });
         const date = day.toISODate();
-        const exception = exceptions.find(({ start_date, end_date }) => start_date <= date && date <= end_date);
-        for (const { time, action } of sortedEntries.filter((entry) => entry.weekdays.includes(day.weekday))) {
+        const exception = exceptions.find(
+            ({ start_date, end_date }) => start_date <= date && date <= end_date,
+        );
+        for (const { time, action } of sortedEntries.filter((entry) =>
+            entry.weekdays.includes(day.weekday),
+        )) {
             const at = resolveLocalTime(date, time, timezone);
             if (at > startTime) {
                 yield { at, action, exception: action.power === true ? exception : undefined };

@@ -57,7 +57,9 @@ export function deletePolicy(context, { id, site_id }) {
     return context.database.runTransaction(async (transaction) => {
         await lockSitePolicies(transaction, site_id);
         const policy = requireFound(
-            await transaction.queryOne(sql`DELETE FROM policies WHERE id = ${id} RETURNING ${POLICY_COLUMNS}`),
+            await transaction.queryOne(
+                sql`DELETE FROM policies WHERE id = ${id} RETURNING ${POLICY_COLUMNS}`,
+            ),
         );
         await recordPolicyChange(transaction, context, 'policy.delete', { before: policy });
     });
@@ -73,7 +75,10 @@ export async function removeUnitsFromPolicies(transaction, context, siteId, unit
             const policy = await transaction.queryOne(sql`
                 UPDATE policies SET unit_ids = ${remainingIds}, version = version + 1 WHERE id = ${previous.id}
                 RETURNING ${POLICY_COLUMNS}`);
-            await recordPolicyChange(transaction, context, 'policy.update', { before: previous, after: policy });
+            await recordPolicyChange(transaction, context, 'policy.update', {
+                before: previous,
+                after: policy,
+            });
         }
     }
 }

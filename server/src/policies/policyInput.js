@@ -84,7 +84,8 @@ function parseSchedule(config) {
         if (isEmpty(action)) {
             refuseField(`config.entries.${index}.action`, 'Choose what this entry sets.');
         }
-        const isDuplicate = (other) => other.time === time && other.weekdays.some((day) => weekdays.includes(day));
+        const isDuplicate = (other) =>
+            other.time === time && other.weekdays.some((day) => weekdays.includes(day));
         if (entries.slice(0, index).some(isDuplicate)) {
             refuseField(`config.entries.${index}.time`, `Another entry runs at ${time} on the same day.`);
         }

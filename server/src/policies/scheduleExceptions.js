@@ -61,7 +61,9 @@ export async function createScheduleException(context, site, { name, start_date,
 export function deleteScheduleException(context, exceptionId) {
     return context.database.runTransaction(async (transaction) => {
         const exception = requireFound(
-            await transaction.queryOne(sql`DELETE FROM schedule_exceptions WHERE id = ${exceptionId} RETURNING *`),
+            await transaction.queryOne(
+                sql`DELETE FROM schedule_exceptions WHERE id = ${exceptionId} RETURNING *`,
+            ),
         );
         await recordExceptionChange(transaction, context, exception, {
             action: 'schedule_exception.delete',

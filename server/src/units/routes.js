@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { createSinglePage } from '../database/pagination.js';
+import { describeUnitPolicies } from '../policies/nextActions.js';
 import { getOrganisationSite } from '../sites/siteQueries.js';
 import { getAccessibleUnit, searchUnits } from './unitQueries.js';
 
@@ -12,7 +13,11 @@ export function createUnitRouter() {
 
     router.get('/units/:unitId', async ({ context, params }, response) => {
         const unit = await getAccessibleUnit(context, params.unitId);
-        response.json({ ...unit, site: await getOrganisationSite(context, unit.site_id) });
+        const [site, policies] = await Promise.all([
+            getOrganisationSite(context, unit.site_id),
+            describeUnitPolicies(context, unit),
+        ]);
+        response.json({ ...unit, site, policies });
     });
 
     return router;
