@@ -28,9 +28,11 @@ function createFakeApiServices() {
 }
 
 export function createDevServices() {
+    // Metro's cache can hold the flag from an earlier export, so a browser test's server takes precedence.
+    const usesFakeApi = process.env.EXPO_PUBLIC_FAKE_API === '1' && !globalThis.PLENUM_API_URL;
     return {
         ...createDeviceServices(getApiUrl()),
         ...(isBrowser && createBrowserServices()),
-        ...(process.env.EXPO_PUBLIC_FAKE_API === '1' && createFakeApiServices()),
+        ...(usesFakeApi && createFakeApiServices()),
     };
 }

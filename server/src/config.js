@@ -69,7 +69,7 @@ export function loadConfig(environment) {
     };
 }
 
-function validateVariables(environment, specification) {
+export function validateVariables(environment, specification) {
     return cleanEnv(environment, specification, {
         reporter({ errors }) {
             const messages = Object.entries(errors).map(([name, error]) =>

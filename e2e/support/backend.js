@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { createEmptyDatabase, dropDatabase } from '../../server/dev/databases.js';
+import { startDemo } from '../../server/dev/demo/startDemo.js';
+import { startDevServer } from '../../server/dev/devServer.js';
+import { createLogger } from '../../server/src/logger.js';
+
+const BRIDGE_TIMING = {
+    pollIntervalMs: 250,
+    subscribedParameterIntervalMs: 250,
+    reconnectMinDelayMs: 20,
+    reconnectMaxDelayMs: 200,
+};
+
+export function generateDatabaseName() {
+    return `plenum_test_${randomBytes(6).toString('hex')}`;
+}
+
+/** Runs like the system clock, plus an offset. */
+function createOffsetClock() {
+    let offsetMs = 0;
+    return {
+        getCurrentTime: () => new Date(Date.now() + offsetMs),
+        advance: (milliseconds) => (offsetMs += milliseconds),
+    };
+}
+
+/** Runs a server and its emulated gateways while `callback` runs. Room temperatures stay constant. */
+export async function withBackend(databaseUrl, callback) {
+    const server = await startDevServer({
+        databaseUrl,
+        clock: createOffsetClock(),
+        logger: createLogger(process.env.LOG_LEVEL ?? 'error'),
+    });
+    let backend;
+    try {
+        backend = await startDemo(server, { bridgeTiming: BRIDGE_TIMING, timeScale: 0 });
+        await callback(backend);
+    } finally {
+        await backend?.stop();
+        await server.stop();
+    }
+}
+
+export async function withDatabaseCopy(templateName, callback) {
+    const databaseName = generateDatabaseName();
+    const databaseUrl = await createEmptyDatabase(databaseName, templateName);
+    try {
+        await callback(databaseUrl);
+    } finally {
+        await dropDatabase(databaseName);
+    }
+}
