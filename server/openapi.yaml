@@ -48,6 +48,11 @@ paths:
   /sites/{siteId}/schedule-exceptions: { $ref: 'openapi/policies.yaml#/paths/scheduleExceptions' }
   /schedule-exceptions/{exceptionId}: { $ref: 'openapi/policies.yaml#/paths/scheduleException' }
 
+  /usage: { $ref: 'openapi/statistics.yaml#/paths/usage' }
+  /usage.csv: { $ref: 'openapi/statistics.yaml#/paths/usageCsv' }
+  /usage/samples: { $ref: 'openapi/statistics.yaml#/paths/usageSamples' }
+  /units/{unitId}/history: { $ref: 'openapi/statistics.yaml#/paths/unitHistory' }
+
   /audit: { $ref: 'openapi/audit.yaml#/paths/audit' }
 
 components:

@@ -5,6 +5,7 @@ import { markGatewaysOffline } from './gateways/connectivity.js';
 import { deleteExpiredRateLimits } from './http/rateLimits.js';
 import { deleteFailedJobs, unlockAbandonedJobs } from './jobs/jobMaintenance.js';
 import { createSerialTask } from './serialTask.js';
+import { maintainUsageTables } from './statistics/maintainUsageTables.js';
 import { HOUR_MS, SECOND_MS } from './time.js';
 
 // Every process runs every sweep, so each one must be safe to run concurrently with itself.
@@ -14,6 +15,7 @@ const SWEEPS = [
     { sweep: updateGatewayAlerts, intervalMs: SECOND_MS },
     { sweep: updateUnreachableUnitAlerts, intervalMs: 10 * SECOND_MS },
     { sweep: deleteOldAlerts, intervalMs: HOUR_MS },
+    { sweep: maintainUsageTables, intervalMs: HOUR_MS },
     { sweep: deleteOldCommands, intervalMs: HOUR_MS },
     { sweep: deleteExpiredRateLimits, intervalMs: HOUR_MS },
     { sweep: unlockAbandonedJobs, intervalMs: 30 * SECOND_MS },

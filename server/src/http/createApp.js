@@ -12,6 +12,7 @@ import { createGatewayRouter } from '../gateways/routes.js';
 import { createOrganisationCreationRouter } from '../organisations/routes.js';
 import { createPolicyRouter } from '../policies/routes.js';
 import { createSiteRouter } from '../sites/routes.js';
+import { createStatisticsRouter } from '../statistics/routes.js';
 import { createUnitRouter } from '../units/routes.js';
 import { handleError } from './errorHandler.js';
 import { createHealthRouter } from './healthRoutes.js';
@@ -63,6 +64,7 @@ export function createApp(runtime, apiDocument) {
     app.use(createCommandRouter());
     app.use(createPolicyRouter());
     app.use(createAlertRouter());
+    app.use(createStatisticsRouter());
     app.use(createAuditRouter());
 
     app.use(handleError);

@@ -1,4 +1,5 @@
 import { OFFLINE_TIMEOUT_MS } from '../gateways/connectivity.js';
+import { advanceOpenBucket } from '../statistics/buckets.js';
 
 // A unit's state is a row of unit_states with its times in epoch milliseconds. These functions never mutate one.
 
@@ -10,19 +11,21 @@ export function applyReading(previous, reading, observedAt) {
     if (!reading.reachable) {
         return previous.reachable ? { ...previous, reachable: false } : previous;
     }
+    const { power, setpoint, room_temp } = normaliseUsageValues(reading);
     const state = {
         ...previous,
         reachable: true,
-        power: reading.power ?? null,
+        power,
         mode: reading.mode ?? null,
-        setpoint: keepIfPlausible(reading.setpoint, PLAUSIBLE_SETPOINTS),
-        room_temp: keepIfPlausible(reading.room_temp, PLAUSIBLE_ROOM_TEMPERATURES),
+        setpoint,
+        room_temp,
         fan: reading.fan ?? null,
         error_code: reading.error_code ?? null,
         filter_dirty: reading.filter_dirty ?? null,
         // Each connection has its own clock offset, and time must not run backwards between two.
         observed_at: Math.max(observedAt, previous.observed_at ?? 0),
     };
+    Object.assign(state, advanceOpenBucket(previous, state.observed_at));
     state.powered_on_at = state.power ? (previous.powered_on_at ?? state.observed_at) : null;
     if (hasControlChange(previous, state)) {
         state.control_changed_at = state.observed_at;
@@ -31,6 +34,15 @@ export function applyReading(previous, reading, observedAt) {
         state.updated_at = state.observed_at;
     }
     return state;
+}
+
+/** Returns the values of a reading that usage is computed from. A missing or impossible one is null. */
+export function normaliseUsageValues(reading) {
+    return {
+        power: reading.power ?? null,
+        setpoint: keepIfPlausible(reading.setpoint, PLAUSIBLE_SETPOINTS),
+        room_temp: keepIfPlausible(reading.room_temp, PLAUSIBLE_ROOM_TEMPERATURES),
+    };
 }
 
 /** True for a unit that still counts as reachable although its gateway has stopped reporting it. */

@@ -14,6 +14,12 @@ const COLUMN_TYPES = {
     updated_at: 'time',
     powered_on_at: 'time',
     control_changed_at: 'time',
+    observed_ms: 'int4',
+    on_ms: 'int4',
+    setpoint_ms: 'int4',
+    setpoint_sum: 'float8',
+    room_temp_ms: 'int4',
+    room_temp_sum: 'float8',
 };
 
 const COLUMNS = Object.entries(COLUMN_TYPES).map(([name, type]) =>

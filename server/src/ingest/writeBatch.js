@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { updateReadingAlerts } from '../alerts/readingAlerts.js';
 import { storeCommandResults } from '../commands/resolveCommands.js';
 import { publishConnectivityChange } from '../gateways/connectivity.js';
+import { storeUsage } from '../statistics/storeUsage.js';
 import { SECOND_MS } from '../time.js';
 import { planUpdate } from './planUpdate.js';
 import { hasVisibleChange } from './unitState.js';
@@ -31,6 +32,8 @@ export async function writeBatch({ database, clock }, items) {
             updates.filter((update) => update.result),
             currentTime,
         );
+        // Usage goes last, because it locks rows that the batches of one site share.
+        await storeUsage(transaction, updates, currentTime);
 
         for (const update of updates) {
             publishUpdate(transaction, update, previousRows.get(update.session.connectionId), currentTime);

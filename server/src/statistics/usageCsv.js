@@ -1,0 +1,29 @@
+import { round } from 'lodash-es';
+
+/** Returns the `headers` and `rows` of a usage export, with one row for each period. */
+export function createUsageTable({ site, unitName }, periods, temperatureUnit) {
+    const convertTemperature = (celsius) =>
+        celsius === null ? null : round(temperatureUnit === 'F' ? celsius * 1.8 + 32 : celsius, 1);
+    return {
+        headers: [
+            'Site',
+            'Unit',
+            'From',
+            'To',
+            'Operating hours',
+            `Average setpoint (°${temperatureUnit})`,
+            `Average room temperature (°${temperatureUnit})`,
+            'Data coverage (%)',
+        ],
+        rows: periods.map((period) => [
+            site.name,
+            unitName ?? 'All units',
+            period.from,
+            period.to,
+            period.operating_hours,
+            convertTemperature(period.avg_setpoint),
+            convertTemperature(period.avg_room_temp),
+            period.coverage === null ? null : round(period.coverage * 100, 1),
+        ]),
+    };
+}
