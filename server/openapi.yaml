@@ -32,6 +32,7 @@ paths:
 
   /units: { $ref: 'openapi/units.yaml#/paths/units' }
   /units/{unitId}: { $ref: 'openapi/units.yaml#/paths/unit' }
+  /units/{unitId}/parameters: { $ref: 'openapi/parameters.yaml#/paths/unitParameters' }
 
   /units/{unitId}/commands: { $ref: 'openapi/commands.yaml#/paths/unitCommands' }
   /commands/{commandId}: { $ref: 'openapi/commands.yaml#/paths/command' }

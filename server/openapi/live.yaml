@@ -45,6 +45,12 @@ schemas:
         properties:
           type: { const: gateways }
           items: { type: array, items: { $ref: 'gateways.yaml#/schemas/Gateway' } }
+      - description: Changed parameters of the units in `parameter_unit_ids`, for the roles that may read them.
+        type: object
+        required: [type, items]
+        properties:
+          type: { const: parameters }
+          items: { type: array, items: { $ref: 'parameters.yaml#/schemas/Parameter' } }
       - description: The user's own commands at any site. One can arrive before the reply that creates it.
         type: object
         required: [type, items]
@@ -61,7 +67,7 @@ schemas:
 
   LiveTopic:
     description: >-
-      `sites`: a site, or the set of its gateways or units. `site_summaries`: the counts in the list of sites.
+      `sites`: a site, or the set of its gateways, units or parameters. `site_summaries`: the counts in the list of sites.
       `members`: a membership, possibly the user's own, or the organisation's name.
     type: string
     enum: [sites, site_summaries, members, policies, alerts]

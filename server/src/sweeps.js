@@ -4,6 +4,7 @@ import { deleteOldCommands, expireCommands } from './commands/expireCommands.js'
 import { markGatewaysOffline } from './gateways/connectivity.js';
 import { deleteExpiredRateLimits } from './http/rateLimits.js';
 import { deleteFailedJobs, unlockAbandonedJobs } from './jobs/jobMaintenance.js';
+import { expireParameterSubscriptions } from './parameters/subscriptions.js';
 import { createSerialTask } from './serialTask.js';
 import { maintainUsageTables } from './statistics/maintainUsageTables.js';
 import { HOUR_MS, SECOND_MS } from './time.js';
@@ -16,6 +17,7 @@ const SWEEPS = [
     { sweep: updateUnreachableUnitAlerts, intervalMs: 10 * SECOND_MS },
     { sweep: deleteOldAlerts, intervalMs: HOUR_MS },
     { sweep: maintainUsageTables, intervalMs: HOUR_MS },
+    { sweep: expireParameterSubscriptions, intervalMs: 10 * SECOND_MS },
     { sweep: deleteOldCommands, intervalMs: HOUR_MS },
     { sweep: deleteExpiredRateLimits, intervalMs: HOUR_MS },
     { sweep: unlockAbandonedJobs, intervalMs: 30 * SECOND_MS },

@@ -1,4 +1,6 @@
 import { createFieldProblem } from '../http/problems.js';
+import { parseDecimal } from '../numbers.js';
+import { describeParameter, parseParameterValue } from '../parameters/parameterValues.js';
 import { snapSetpoint } from '../units/setpoints.js';
 
 const POWER_VALUES = new Map([
@@ -15,16 +17,23 @@ const VALUE_PARSERS = {
     fan: (unit, text) =>
         unit.fan_speeds.includes(text) ? text : refuseValue("This unit doesn't have that fan speed."),
     setpoint: parseSetpoint,
-    parameter: () => refuseValue("This unit doesn't have that parameter."),
 };
 
 /** Returns the canonical text of a value that the unit can take, or throws a field error on `value`. */
-export function parseCommandValue(unit, { kind, value }) {
-    return VALUE_PARSERS[kind](unit, value.toLowerCase());
+export function parseCommandValue(unit, { kind, value, parameter }) {
+    if (kind !== 'parameter') {
+        return VALUE_PARSERS[kind](unit, value.toLowerCase());
+    }
+    const text = parseParameterValue(parameter, value);
+    return parameter.controls ? VALUE_PARSERS[parameter.controls](unit, text) : text;
 }
 
 /** Converts a command's value to audit fields, typed like the unit's own: `{ setpoint: 23.5 }`, `{ power: true }`. */
-export function describeValue({ kind }, text) {
+export function describeValue(command, text) {
+    const { kind } = command;
+    if (kind === 'parameter') {
+        return { ...describeParameter(getParameter(command)), value: text };
+    }
     if (kind === 'power') {
         return { power: POWER_VALUES.get(text) === 'on' };
     }
@@ -32,8 +41,20 @@ export function describeValue({ kind }, text) {
 }
 
 /** Returns the audit fields for the value that a command would replace. */
-export function describeCurrentValue({ kind }, unit) {
-    return { [kind]: unit[kind] };
+export function describeCurrentValue(command, unit) {
+    return command.kind === 'parameter'
+        ? describeParameter(getParameter(command))
+        : { [command.kind]: unit[command.kind] };
+}
+
+/** Returns the command as policies see it: writing a parameter that controls the setpoint is a setpoint command. */
+export function getEffectiveCommand(command) {
+    return { kind: getParameter(command)?.controls ?? command.kind, value: command.value };
+}
+
+/** A request carries its parameter's row, and a stored command keeps a copy in `previous_values`. */
+function getParameter(command) {
+    return command.parameter ?? command.previous_values;
 }
 
 export function getCommandPermission({ kind }) {
@@ -46,10 +67,6 @@ function parseSetpoint(unit, text) {
         refuseValue(`Choose a setpoint from ${unit.setpoint_min} to ${unit.setpoint_max} °C.`);
     }
     return String(snapSetpoint(unit, setpoint));
-}
-
-function parseDecimal(text) {
-    return /^\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : undefined;
 }
 
 function refuseValue(message) {

@@ -1,8 +1,14 @@
+import { isMatch } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { Problem } from '../http/problems.js';
 import { requireAllowedCommand } from '../policies/checkCommands.js';
 import { COMMAND_COLUMNS } from './commandQueries.js';
-import { describeCurrentValue, describeValue, parseCommandValue } from './commandValues.js';
+import {
+    describeCurrentValue,
+    describeValue,
+    getEffectiveCommand,
+    parseCommandValue,
+} from './commandValues.js';
 import { enqueueCommands } from './enqueueCommands.js';
 
 /** Returns the audit fields of a command that was refused before it was stored. */
@@ -20,6 +26,8 @@ export function describeCommandAttempt(unit, input) {
 export async function createCommand(context, unit, input, idempotencyKey) {
     const request = {
         kind: input.kind,
+        parameter: input.parameter,
+        param_code: input.parameter?.code ?? null,
         value: parseCommandValue(unit, input),
         idempotency_key: idempotencyKey,
     };
@@ -27,7 +35,12 @@ export async function createCommand(context, unit, input, idempotencyKey) {
     if (earlierCommand) {
         return earlierCommand;
     }
-    await requireAllowedCommand(context, unit, request, describeCommandAttempt(unit, request));
+    await requireAllowedCommand(
+        context,
+        unit,
+        getEffectiveCommand(request),
+        describeCommandAttempt(unit, request),
+    );
     if (!unit.online) {
         throw new Problem(unit.gateway_online ? 'unit_unreachable' : 'gateway_offline');
     }
@@ -40,13 +53,13 @@ export async function createCommand(context, unit, input, idempotencyKey) {
     return command ?? findRepeatedCommand(context, unit, request);
 }
 
-async function findRepeatedCommand({ database, user }, unit, { kind, value, idempotency_key }) {
+async function findRepeatedCommand({ database, user }, unit, { kind, param_code, value, idempotency_key }) {
     if (idempotency_key === undefined) {
         return undefined;
     }
     const command = await database.queryOne(sql`
         SELECT ${COMMAND_COLUMNS} FROM commands WHERE user_id = ${user.id} AND idempotency_key = ${idempotency_key}`);
-    if (command && (command.unit_id !== unit.id || command.kind !== kind || command.value !== value)) {
+    if (command && !isMatch(command, { unit_id: unit.id, kind, param_code, value })) {
         throw new Problem('idempotency_conflict');
     }
     return command;

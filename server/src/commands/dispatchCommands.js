@@ -5,7 +5,7 @@ import { describeViolation, findViolatedPolicies } from '../policies/checkComman
 import { addMilliseconds } from '../time.js';
 import { listUnitsById } from '../units/unitQueries.js';
 import { publishCommands } from './commandQueries.js';
-import { describeCurrentValue, getCommandPermission } from './commandValues.js';
+import { describeCurrentValue, getCommandPermission, getEffectiveCommand } from './commandValues.js';
 import { resolveCommands } from './resolveCommands.js';
 
 // Bulk commands never fill every slot, so a single command does not wait for a building to switch off.
@@ -40,7 +40,10 @@ export function takeDispatchableCommands(runtime, session) {
         const members = keyBy(await listCommandMembers(transaction, session, commands), 'user_id');
 
         const checks = commands.map((command) => ({ command, unit: units[command.unit_id] }));
-        const violatedPolicies = await findViolatedPolicies(transaction, checks);
+        const violatedPolicies = await findViolatedPolicies(
+            transaction,
+            checks.map(({ command, unit }) => ({ command: getEffectiveCommand(command), unit })),
+        );
 
         const checkedCommands = checks.map(({ command, unit }, index) => ({
             command,
@@ -64,7 +67,7 @@ export function takeDispatchableCommands(runtime, session) {
 /** Lists nothing once the session has ended, so that only one process dispatches. */
 function listOpenCommands(transaction, { gateway, connectionId }, currentTime) {
     return transaction.query(sql`
-        SELECT id, unit_id, actor_type, user_id, is_bulk, kind, param_code, value, state
+        SELECT id, unit_id, actor_type, user_id, is_bulk, kind, param_code, value, previous_values, state
         FROM commands
         WHERE gateway_id = ${gateway.id}
             AND (state = 'sent' OR state = 'pending' AND expires_at > ${currentTime})

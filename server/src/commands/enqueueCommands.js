@@ -9,7 +9,7 @@ const BULK_QUEUE_TIMEOUT_MS = 5 * MINUTE_MS;
 /**
  * Stores validated commands as pending, in the order given, and resolves to their rows.
  * @param {object[]} requests Each has `unit`, `kind`, `value` and `is_bulk`, and either `user_id` or, from the
- *     system, `policy_name`. `param_code`, `group_id` and `idempotency_key` are optional.
+ *     system, `policy_name`. `param_code` with `parameter`, `group_id` and `idempotency_key` are optional.
  */
 export async function enqueueCommands(transaction, { clock, config }, requests) {
     const currentTime = clock.getCurrentTime();

@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { requirePermission } from '../access/authorisation.js';
+import { findParameter } from '../parameters/parameterQueries.js';
 import { getOrganisationUnit } from '../units/unitQueries.js';
 import { getAccessibleCommand } from './commandQueries.js';
 import { getCommandPermission } from './commandValues.js';
@@ -10,8 +11,12 @@ export function createCommandRouter() {
 
     router.post('/units/:unitId/commands', async ({ context, params, headers, body }, response) => {
         const unit = await getOrganisationUnit(context, params.unitId);
-        await requirePermission(context, getCommandPermission(body), describeCommandAttempt(unit, body));
-        response.status(201).json(await createCommand(context, unit, body, headers['idempotency-key']));
+        const { kind, value, param_code } = body;
+        const parameter =
+            kind === 'parameter' ? await findParameter(context, unit.id, param_code) : undefined;
+        const input = { kind, value, parameter };
+        await requirePermission(context, getCommandPermission(input), describeCommandAttempt(unit, input));
+        response.status(201).json(await createCommand(context, unit, input, headers['idempotency-key']));
     });
 
     router.get('/commands/:commandId', async ({ context, params }, response) => {

@@ -81,6 +81,8 @@ export function createGatewayEndpoint(runtime, { changeBus, ingestQueue }) {
             dispatchCommands(ids);
         } else if (topic === 'gateway_sessions') {
             checkSessions(ids);
+        } else if (topic === 'parameter_subscriptions') {
+            ids.flatMap(getConnections).forEach((connection) => connection.sendParameterSubscription());
         }
     }
 

@@ -1,10 +1,9 @@
 import { CLOSE_CODES, PROTOCOL_VERSION, ProtocolError } from 'plenum-bridge/protocol';
-import { takeDispatchableCommands } from '../commands/dispatchCommands.js';
 import { CloseError } from '../http/socketServer.js';
 import { storeInventory } from '../ingest/storeInventory.js';
-import { createSerialTask } from '../serialTask.js';
 import { SECOND_MS } from '../time.js';
 import { OFFLINE_TIMEOUT_MS } from './connectivity.js';
+import { createGatewayConnection } from './gatewayConnection.js';
 import { openGatewaySession } from './gatewaySession.js';
 
 const MAX_CLOCK_LEAD_MS = 5 * SECOND_MS;
@@ -31,6 +30,10 @@ const MESSAGE_HANDLERS = {
         send({ type: 'report_ack', sequence: message.sequence });
     },
 
+    async parameter_report({ ingestQueue, session }, parameterReport) {
+        await ingestQueue.write({ session, parameterReport });
+    },
+
     async command_result(connection, { report, ...result }) {
         const { ingestQueue, session, send } = connection;
         await ingestQueue.write({ session, result, report: report && correctReportTime(connection, report) });
@@ -51,11 +54,11 @@ export async function serveGateway(runtime, endpoint, { credentials, socket, fra
         for await (const frame of frames) {
             const message = endpoint.parseMessage(frame);
             if (connection) {
-                await MESSAGE_HANDLERS[message.type]?.(connection, message);
+                await MESSAGE_HANDLERS[message.type](connection, message);
             } else {
                 requireSupportedHandshake(message);
                 const session = await openGatewaySession(runtime, credentials, message);
-                connection = createConnection(runtime, endpoint, { socket, session });
+                connection = createGatewayConnection(runtime, endpoint, { socket, session });
                 await acknowledgeHandshake(connection);
             }
         }
@@ -81,34 +84,7 @@ function requireSupportedHandshake(message) {
     }
 }
 
-function createConnection(runtime, { ingestQueue, registerConnection }, { socket, session }) {
-    const send = (message) => socket.send(JSON.stringify(message));
-    let isReady = false;
-
-    const dispatchTask = createSerialTask(
-        async () => {
-            if (isReady && socket.readyState === socket.OPEN) {
-                const commands = await takeDispatchableCommands(runtime, session);
-                commands.forEach((command) => send({ type: 'command', ...command }));
-            }
-        },
-        (error) => runtime.logger.error({ err: error, gateway_id: session.gateway.id }, 'dispatch failed'),
-    );
-    const unregisterConnection = registerConnection({ socket, session, dispatchCommands: dispatchTask.run });
-
-    function startDispatching() {
-        isReady = true;
-    }
-
-    function dispose() {
-        unregisterConnection();
-        return dispatchTask.waitUntilIdle();
-    }
-
-    return { runtime, ingestQueue, session, send, startDispatching, dispose };
-}
-
-async function acknowledgeHandshake({ runtime, ingestQueue, session, send, startDispatching }) {
+async function acknowledgeHandshake({ runtime, ingestQueue, session, send, startOutboundTasks }) {
     await ingestQueue.write({ session });
     send({
         type: 'handshake_ack',
@@ -116,7 +92,7 @@ async function acknowledgeHandshake({ runtime, ingestQueue, session, send, start
         last_sequence: session.lastSequence,
     });
     send({ type: 'claim_state', claimed: session.gateway.org_id !== null });
-    startDispatching();
+    startOutboundTasks();
 }
 
 /**

@@ -11,6 +11,7 @@ import { createCommandRouter } from '../commands/routes.js';
 import { createGatewayRouter } from '../gateways/routes.js';
 import { createOrganisationCreationRouter } from '../organisations/routes.js';
 import { createPolicyRouter } from '../policies/routes.js';
+import { createParameterRouter } from '../parameters/routes.js';
 import { createSiteRouter } from '../sites/routes.js';
 import { createStatisticsRouter } from '../statistics/routes.js';
 import { createUnitRouter } from '../units/routes.js';
@@ -61,6 +62,7 @@ export function createApp(runtime, apiDocument) {
     app.use(createSiteRouter());
     app.use(createGatewayRouter());
     app.use(createUnitRouter());
+    app.use(createParameterRouter());
     app.use(createCommandRouter());
     app.use(createPolicyRouter());
     app.use(createAlertRouter());

@@ -8,8 +8,9 @@ const MAX_BATCH_ITEMS = 500;
 const ITEM_ERROR_PATTERN = /^(22|23|40)/;
 
 /**
- * Groups the messages of many gateways into transactions. An item is `{ session, report?, result? }`, and a session
- * has at most one in the queue, so concurrent batches share no rows. Batches grow only while the writers are busy.
+ * Groups the messages of many gateways into transactions. An item is `{ session }` with an optional `report`,
+ * `result` or `parameterReport`. A session has at most one in the queue, so concurrent batches share no units.
+ * Batches grow only while the writers are busy.
  */
 export function createIngestQueue(runtime) {
     const queuedItems = [];

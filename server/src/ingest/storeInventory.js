@@ -2,6 +2,7 @@ import { uniqBy } from 'lodash-es';
 import { MAX_UNITS_PER_GATEWAY, ProtocolError } from 'plenum-bridge/protocol';
 import sql from 'sql-template-tag';
 import { lockGatewaySession } from '../gateways/gatewaySession.js';
+import { storeParameterDefinitions } from '../parameters/storeParameters.js';
 import { getCommandableSetpoints } from '../units/setpoints.js';
 import { loadUnitStates } from './unitStateTable.js';
 
@@ -48,6 +49,7 @@ export async function storeInventory({ database, clock }, session, unitDefinitio
         if (changedUnitIds.length > 0) {
             transaction.publish({ topic: 'units', org_id, site_id, ids: changedUnitIds });
         }
+        await storeParameterDefinitions(transaction, session.gateway, definitions);
         if (newUnitCount === 0) {
             return session.unitStates;
         }

@@ -4,6 +4,7 @@ import { updateReadingAlerts } from '../alerts/readingAlerts.js';
 import { storeCommandResults } from '../commands/resolveCommands.js';
 import { publishConnectivityChange } from '../gateways/connectivity.js';
 import { storeUsage } from '../statistics/storeUsage.js';
+import { storeParameterValues } from '../parameters/storeParameters.js';
 import { SECOND_MS } from '../time.js';
 import { planUpdate } from './planUpdate.js';
 import { hasVisibleChange } from './unitState.js';
@@ -27,6 +28,11 @@ export async function writeBatch({ database, clock }, items) {
             transitions.map((transition) => transition.current),
         );
         await updateReadingAlerts(transaction, transitions, currentTime);
+        await storeParameterValues(
+            transaction,
+            updates.filter((update) => update.parameterReport),
+            currentTime,
+        );
         await storeCommandResults(
             transaction,
             updates.filter((update) => update.result),

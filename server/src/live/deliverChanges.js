@@ -1,7 +1,8 @@
 import { groupBy } from 'lodash-es';
-import { canAccessSite } from '../access/roles.js';
+import { canAccessSite, hasPermission } from '../access/roles.js';
 import { listCommandsById } from '../commands/commandQueries.js';
 import { listGatewaysById } from '../gateways/gatewayQueries.js';
+import { listParametersById } from '../parameters/parameterQueries.js';
 import { listUnitsById } from '../units/unitQueries.js';
 import { authoriseConnections, sendFrame, sendMessage } from './liveConnection.js';
 
@@ -12,6 +13,15 @@ const isSiteSubscribed = (connection, siteId) => connection.siteIds?.includes(si
 const ROW_TOPICS = {
     gateways: { loadRows: listGatewaysById, isSubscribed: isSiteSubscribed },
     units: { loadRows: listUnitsById, isSubscribed: isSiteSubscribed },
+    parameters: {
+        loadRows: listParametersById,
+        isSubscribed: (connection, siteId) =>
+            connection.parameterUnitIds.length > 0 && isSiteSubscribed(connection, siteId),
+        filterRows: (parameters, { connection, member }) =>
+            hasPermission(member, 'parameter.read')
+                ? parameters.filter((parameter) => connection.parameterUnitIds.includes(parameter.unit_id))
+                : [],
+    },
     commands: {
         loadRows: listCommandsById,
         isSubscribed: () => true,

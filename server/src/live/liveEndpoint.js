@@ -8,6 +8,7 @@ import {
     PING_INTERVAL_MS,
     STANDARD_CLOSE_CODES,
 } from '../http/socketServer.js';
+import { renewParameterSubscriptions } from '../parameters/subscriptions.js';
 import { hashToken } from '../secrets.js';
 import { createSerialTask } from '../serialTask.js';
 import { deliverChanges } from './deliverChanges.js';
@@ -45,7 +46,7 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
     }
 
     async function servePhone(socket, frames) {
-        const connection = { socket };
+        const connection = { socket, parameterUnitIds: [] };
         const rateLimiter = new RateLimiterMemory(MESSAGE_RATE_LIMIT);
         try {
             for await (const frame of frames) {
@@ -73,8 +74,11 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
         }
     }
 
-    function subscribe(connection, { site_ids }) {
-        connection.siteIds = site_ids;
+    async function subscribe(connection, { site_ids, parameter_unit_ids = [] }) {
+        Object.assign(connection, { siteIds: site_ids, parameterUnitIds: parameter_unit_ids });
+        for (const { member } of await authoriseConnections(runtime, [connection])) {
+            await renewParameterSubscriptions(runtime, member, parameter_unit_ids);
+        }
         sendMessage(connection, { type: 'subscribed' });
     }
 
@@ -87,8 +91,10 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
     }
 
     async function sendHeartbeats() {
-        const recipients = await authoriseConnections(runtime, [...connections]);
-        recipients.forEach(({ connection }) => sendMessage(connection, { type: 'heartbeat' }));
+        for (const { connection, member } of await authoriseConnections(runtime, [...connections])) {
+            sendMessage(connection, { type: 'heartbeat' });
+            await renewParameterSubscriptions(runtime, member, connection.parameterUnitIds);
+        }
     }
 
     function handleDeliveryError(error) {

@@ -1,0 +1,54 @@
+import { isEqual } from 'lodash-es';
+import { takeDispatchableCommands } from '../commands/dispatchCommands.js';
+import { listSubscribedAddresses } from '../parameters/subscriptions.js';
+import { createSerialTask } from '../serialTask.js';
+
+/** Joins a socket to its session, with the tasks that send to the bridge unasked. They wait for the handshake's end. */
+export function createGatewayConnection(runtime, { ingestQueue, registerConnection }, { socket, session }) {
+    const send = (message) => socket.send(JSON.stringify(message));
+    let isHandshakeComplete = false;
+    let subscribedAddresses = [];
+
+    function createOutboundTask(task) {
+        return createSerialTask(
+            () => isHandshakeComplete && socket.readyState === socket.OPEN && task(),
+            (error) =>
+                runtime.logger.error({ err: error, gateway_id: session.gateway.id }, `${task.name} failed`),
+        );
+    }
+
+    async function dispatchCommands() {
+        const commands = await takeDispatchableCommands(runtime, session);
+        commands.forEach((command) => send({ type: 'command', ...command }));
+    }
+
+    async function sendParameterSubscription() {
+        const addresses = await listSubscribedAddresses(runtime.database, session.gateway.id);
+        if (!isEqual(addresses, subscribedAddresses)) {
+            subscribedAddresses = addresses;
+            send({ type: 'parameter_subscription', addresses });
+        }
+    }
+
+    const dispatchTask = createOutboundTask(dispatchCommands);
+    const subscriptionTask = createOutboundTask(sendParameterSubscription);
+    const unregisterConnection = registerConnection({
+        socket,
+        session,
+        dispatchCommands: dispatchTask.run,
+        sendParameterSubscription: subscriptionTask.run,
+    });
+
+    /** Commands that are already waiting go out with the endpoint's next sweep. */
+    function startOutboundTasks() {
+        isHandshakeComplete = true;
+        subscriptionTask.run();
+    }
+
+    async function dispose() {
+        unregisterConnection();
+        await Promise.all([dispatchTask.waitUntilIdle(), subscriptionTask.waitUntilIdle()]);
+    }
+
+    return { runtime, ingestQueue, session, send, startOutboundTasks, dispose };
+}
