@@ -37,6 +37,10 @@ paths:
   /units/{unitId}/commands: { $ref: 'openapi/commands.yaml#/paths/unitCommands' }
   /commands/{commandId}: { $ref: 'openapi/commands.yaml#/paths/command' }
 
+  /me/notifications: { $ref: 'openapi/notifications.yaml#/paths/settings' }
+  /me/notifications/test: { $ref: 'openapi/notifications.yaml#/paths/test' }
+  /me/push-token: { $ref: 'openapi/notifications.yaml#/paths/pushToken' }
+
   /alerts: { $ref: 'openapi/alerts.yaml#/paths/alerts' }
   /alerts/count: { $ref: 'openapi/alerts.yaml#/paths/count' }
   /alerts/trend: { $ref: 'openapi/alerts.yaml#/paths/trend' }

@@ -1,11 +1,12 @@
 import { createServer } from '../src/createServer.js';
 import { startMailFake } from './fakes/mail.js';
+import { startPushRelayFake } from './fakes/pushRelay.js';
 
 /**
  * Each function starts the fake of one external service. It takes `{ printsMessages }` and resolves to
  * `{ name, config?, services?, stop }`, plus whatever tests read from it as `server.fakes[name]`.
  */
-const FAKE_STARTERS = [startMailFake];
+const FAKE_STARTERS = [startMailFake, startPushRelayFake];
 
 /** Starts the real server on plain HTTP, with fakes in place of its external services. */
 export async function startDevServer({

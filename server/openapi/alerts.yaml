@@ -98,6 +98,7 @@ paths:
       summary: Acknowledge an open alert
       description: Gives 409 `alert_acknowledged` or `alert_cleared` when the alert is no longer open.
       requestBody:
+        required: false
         content:
           application/json:
             schema:

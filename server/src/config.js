@@ -33,6 +33,9 @@ const SERVER_VARIABLES = {
     TRUST_PROXY: addressList({ default: undefined }),
     SMTP_URL: smtpUrl({ desc: "the mail server's address, such as smtp://user:password@host:587" }),
     MAIL_FROM: str({ desc: 'the sender of all mail, such as "Plenum <plenum@example.com>"' }),
+    PUSH_RELAY_URL: url({ default: undefined }),
+    PUSH_RELAY_TOKEN: str({ default: undefined }),
+    PUSH_IOS_BUNDLE_ID: str({ default: 'app.plenum.mobile' }),
     COMMAND_TIMEOUT_MS: num({ default: 30_000 }),
 };
 
@@ -65,6 +68,11 @@ export function loadConfig(environment) {
         trustedProxies,
         smtpUrl: variables.SMTP_URL,
         mailFrom: variables.MAIL_FROM,
+        pushRelay: variables.PUSH_RELAY_URL && {
+            url: variables.PUSH_RELAY_URL,
+            accessToken: variables.PUSH_RELAY_TOKEN,
+            iosBundleId: variables.PUSH_IOS_BUNDLE_ID,
+        },
         commandTimeoutMs: variables.COMMAND_TIMEOUT_MS,
     };
 }

@@ -2,6 +2,7 @@ import { loadConfig, readEnvironment } from './config.js';
 import { createServer } from './createServer.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
+import { createPushRelay } from './notifications/pushRelay.js';
 import { runEntryPoint } from './startup.js';
 import { systemClock } from './time.js';
 
@@ -13,6 +14,7 @@ await runEntryPoint(async () => {
         logger,
         clock: systemClock,
         mailer: createSmtpMailer(config),
+        pushRelay: config.pushRelay && createPushRelay(config.pushRelay),
     });
     await server.start();
 

@@ -4,6 +4,7 @@ import { deleteOldCommands, expireCommands } from './commands/expireCommands.js'
 import { markGatewaysOffline } from './gateways/connectivity.js';
 import { deleteExpiredRateLimits } from './http/rateLimits.js';
 import { deleteFailedJobs, unlockAbandonedJobs } from './jobs/jobMaintenance.js';
+import { enqueueNotifications } from './notifications/enqueueNotifications.js';
 import { expireParameterSubscriptions } from './parameters/subscriptions.js';
 import { createSerialTask } from './serialTask.js';
 import { maintainUsageTables } from './statistics/maintainUsageTables.js';
@@ -15,6 +16,7 @@ const SWEEPS = [
     { sweep: expireCommands, intervalMs: SECOND_MS },
     { sweep: updateGatewayAlerts, intervalMs: SECOND_MS },
     { sweep: updateUnreachableUnitAlerts, intervalMs: 10 * SECOND_MS },
+    { sweep: enqueueNotifications, intervalMs: SECOND_MS },
     { sweep: deleteOldAlerts, intervalMs: HOUR_MS },
     { sweep: maintainUsageTables, intervalMs: HOUR_MS },
     { sweep: expireParameterSubscriptions, intervalMs: 10 * SECOND_MS },

@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time.js';
 import { ALERT_KINDS } from './alertKinds.js';
 
-const REOPEN_WINDOW_MS = 10 * MINUTE_MS;
+export const REOPEN_WINDOW_MS = 10 * MINUTE_MS;
 const RETENTION_MS = 730 * DAY_MS;
 
 /**

@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { DateTime } from 'luxon';
 import { requirePermission, requireSiteAccess } from '../access/authorisation.js';
 import { createFieldProblem } from '../http/problems.js';
 import { getAccessibleSite } from '../sites/siteQueries.js';
@@ -54,6 +55,11 @@ async function requireValidFilters(context, { site_id, unit_id, from, to }) {
     }
     if (unit_id) {
         await getAccessibleUnit(context, unit_id);
+    }
+    for (const [field, date] of Object.entries({ from, to })) {
+        if (date && !DateTime.fromISO(date).isValid) {
+            throw createFieldProblem(field, "This day doesn't exist.");
+        }
     }
     if (from > to) {
         throw createFieldProblem('from', 'The first day must not be after the last.');

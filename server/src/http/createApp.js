@@ -9,6 +9,7 @@ import { createAlertRouter } from '../alerts/routes.js';
 import { createAuditRouter } from '../audit/routes.js';
 import { createCommandRouter } from '../commands/routes.js';
 import { createGatewayRouter } from '../gateways/routes.js';
+import { createNotificationRouter } from '../notifications/routes.js';
 import { createOrganisationCreationRouter } from '../organisations/routes.js';
 import { createPolicyRouter } from '../policies/routes.js';
 import { createParameterRouter } from '../parameters/routes.js';
@@ -41,6 +42,10 @@ export function createApp(runtime, apiDocument) {
         next();
     });
     app.use(express.json({ limit: MAX_BODY_SIZE, reviver: normaliseText }));
+    if (runtime.additionalRouter) {
+        // An entry point's own routes, which are not part of the API's contract.
+        app.use(runtime.additionalRouter);
+    }
     app.use(
         createOpenApiValidator({
             apiSpec: apiDocument,
@@ -56,6 +61,7 @@ export function createApp(runtime, apiDocument) {
 
     app.use(authenticateUser);
     app.use(createAccountRouter());
+    app.use(createNotificationRouter());
     app.use(createOrganisationCreationRouter());
 
     app.use(selectMembership);

@@ -22,6 +22,7 @@ const PROBLEMS = {
     alert_acknowledged: { status: 409, title: 'This alert has already been acknowledged.' },
     alert_cleared: { status: 409, title: 'This alert has already cleared.' },
     edit_conflict: { status: 409, title: 'Someone else changed this while you were editing it.' },
+    notifications_disabled: { status: 409, title: 'Switch on push or e-mail notifications first.' },
     idempotency_conflict: { status: 409, title: 'This Idempotency-Key was used for a different request.' },
 
     payload_too_large: { status: 413, title: 'The request is too large.' },

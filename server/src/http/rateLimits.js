@@ -10,6 +10,7 @@ const RATE_LIMITS = {
     signUpPerIp: { attemptCount: 100, windowMs: HOUR_MS },
     signInPerIp: { attemptCount: 100, windowMs: 15 * MINUTE_MS },
     signInPerIpAndEmail: { attemptCount: 10, windowMs: 15 * MINUTE_MS },
+    testNotificationPerUser: { attemptCount: 10, windowMs: HOUR_MS },
     claimPerUser: { attemptCount: 5, windowMs: HOUR_MS },
     claimPerSerialAndBoot: { attemptCount: 25, windowMs: HOUR_MS },
 };

@@ -1,5 +1,12 @@
+import { sendAlertMail, sendAlertPush, sendTestMail, sendTestPush } from '../notifications/tasks.js';
+
 /**
  * Every background task by name, as `(runtime, payload) => Promise`. A task that throws is retried, and a crash can
  * repeat one that succeeded. Each must finish within a minute, or `unlockAbandonedJobs` may start it again.
  */
-export const TASKS = {};
+export const TASKS = {
+    sendAlertMail,
+    sendAlertPush,
+    sendTestMail,
+    sendTestPush,
+};
