@@ -7,9 +7,14 @@ import { createLogger } from '../../server/src/logger.js';
 const BRIDGE_TIMING = {
     pollIntervalMs: 250,
     subscribedParameterIntervalMs: 250,
+    // Every poll reports all units, so that their readings follow a jump of the clock.
+    fullReportIntervalMs: 0,
     reconnectMinDelayMs: 20,
     reconnectMaxDelayMs: 200,
 };
+
+// Shorter than the 2 min after which a gateway is offline.
+const MAX_CLOCK_STEP_MS = 90_000;
 
 export function generateDatabaseName() {
     return `plenum_test_${randomBytes(6).toString('hex')}`;
@@ -22,6 +27,15 @@ function createOffsetClock() {
         getCurrentTime: () => new Date(Date.now() + offsetMs),
         advance: (milliseconds) => (offsetMs += milliseconds),
     };
+}
+
+/** Moves the clock in steps and lets the gateways report in between, so that only stopped ones go offline. */
+export async function advanceBackendTime({ server, waitForReports }, milliseconds) {
+    for (let remainingMs = milliseconds; remainingMs > 0; remainingMs -= MAX_CLOCK_STEP_MS) {
+        server.clock.advance(Math.min(remainingMs, MAX_CLOCK_STEP_MS));
+        await waitForReports(server.clock.getCurrentTime());
+        await server.runSweeps();
+    }
 }
 
 /** Runs a server and its emulated gateways while `callback` runs. Room temperatures stay constant. */

@@ -3,7 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { REPOSITORY_DIRECTORY } from '../../scripts/expoCli.js';
 import { getCredentials, seedMembers, seedOrganisation } from '../../server/dev/demo/accounts.js';
 import { addClaimedGateway, addSite } from '../../server/dev/demo/sites.js';
-import { withBackend, withDatabaseCopy } from './backend.js';
+import { advanceBackendTime, withBackend, withDatabaseCopy } from './backend.js';
 import { servePreview } from './preview.js';
 import { captureScreenshots } from './screenshots.js';
 import { getControl, submitSignIn } from './userActions.js';
@@ -70,11 +70,10 @@ export const test = baseTest.extend({
     },
 
     /** `advanceTime(milliseconds)` moves the clock of server, bridges and page, then runs what has become due. */
-    async advanceTime({ backend: { server }, context }, provide) {
+    async advanceTime({ backend, context }, provide) {
         await provide(async (milliseconds) => {
-            server.clock.advance(milliseconds);
-            await context.clock.setSystemTime(server.clock.getCurrentTime());
-            await server.runSweeps();
+            await advanceBackendTime(backend, milliseconds);
+            await context.clock.setSystemTime(backend.server.clock.getCurrentTime());
         });
     },
 

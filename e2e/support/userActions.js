@@ -55,3 +55,10 @@ export async function restartApp(page) {
     });
     await page.reload();
 }
+
+/** Chooses °F in Settings, then opens `route`. */
+export async function openInFahrenheit(page, route) {
+    await page.goto('/settings');
+    await pressButton(page, '°F', 'radio');
+    await page.goto(route);
+}

@@ -61,5 +61,5 @@ export async function startEmulatedGateway(server, { credentials, equipment, bri
     }
 
     await powerOn();
-    return { ...credentials, emulator, powerOn, powerOff, stop };
+    return { ...credentials, emulator, isPoweredOn: () => bridge !== null, powerOn, powerOff, stop };
 }

@@ -36,6 +36,16 @@ export async function startGatewayFleet(server, { bridgeTiming, timeScale }) {
         return startGateway({ credentials, equipment });
     }
 
+    /** Waits until the server has heard from each running, claimed gateway at `time` or later. */
+    function waitForReports(time) {
+        return waitUntil(`all running gateways have reported after ${time.toISOString()}`, async () => {
+            const ids = gateways.filter((gateway) => gateway.isPoweredOn()).map(({ id }) => id);
+            const lateGateway = await database.queryOne(sql`
+                SELECT FROM gateways WHERE id = ANY(${ids}) AND org_id IS NOT NULL AND last_seen < ${time}`);
+            return !lateGateway;
+        });
+    }
+
     await database.query(sql`CREATE SCHEMA IF NOT EXISTS dev`);
     await database.query(sql`CREATE TABLE IF NOT EXISTS dev.gateways (credentials jsonb, equipment jsonb)`);
     const storedGateways = await database.query(sql`SELECT credentials, equipment FROM dev.gateways`);
@@ -43,6 +53,7 @@ export async function startGatewayFleet(server, { bridgeTiming, timeScale }) {
 
     return {
         addGateway,
+        waitForReports,
         getGateway: (gatewayId) => gateways.find((gateway) => gateway.id === gatewayId),
         stop: () => Promise.all(gateways.map((gateway) => gateway.stop())),
     };

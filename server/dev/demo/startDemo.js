@@ -62,6 +62,7 @@ export async function startDemo(server, fleetOptions) {
             ROLES.map((role) => [role, createApiClient(server, getCredentials(role))]),
         ),
         addGateway: fleet.addGateway,
+        waitForReports: fleet.waitForReports,
         getSite,
         getUnit,
         getGateway,
