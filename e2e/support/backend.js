@@ -31,6 +31,8 @@ function createOffsetClock() {
 
 /** Moves the clock in steps and lets the gateways report in between, so that only stopped ones go offline. */
 export async function advanceBackendTime({ server, waitForReports }, milliseconds) {
+    // A server that has not yet swept would count the first step as its own downtime.
+    await server.runSweeps();
     for (let remainingMs = milliseconds; remainingMs > 0; remainingMs -= MAX_CLOCK_STEP_MS) {
         server.clock.advance(Math.min(remainingMs, MAX_CLOCK_STEP_MS));
         await waitForReports(server.clock.getCurrentTime());
