@@ -57,7 +57,15 @@ CREATE TABLE unit_automation_states (
     org_id uuid NOT NULL,
     external_change_at timestamptz,
     auto_off_at timestamptz,
-    -- The corrections of the last 24 hours.
-    correction_times timestamptz[] NOT NULL DEFAULT '{}',
     next_check_at timestamptz
 );
+
+-- The corrections of the last 24 hours. They count against a unit's write limits even after their policy is deleted.
+CREATE TABLE policy_corrections (
+    unit_id uuid NOT NULL REFERENCES units ON DELETE CASCADE,
+    org_id uuid NOT NULL,
+    policy_id uuid NOT NULL,
+    at timestamptz NOT NULL,
+    PRIMARY KEY (unit_id, at)
+);
+CREATE INDEX ON policy_corrections (policy_id);

@@ -249,6 +249,8 @@ schemas:
         version,
         updated_by,
         updated_at,
+        unit_count,
+        correction_count,
         next_action,
       ]
     properties:
@@ -264,6 +266,8 @@ schemas:
       version: { type: integer, description: Increases with each change. }
       updated_by: { $ref: 'common.yaml#/schemas/NullableId' }
       updated_at: { $ref: 'common.yaml#/schemas/Timestamp' }
+      unit_count: { type: integer, description: The units that it targets now. }
+      correction_count: { type: integer, description: Its corrections in the last 24 hours. }
       next_action:
         description: A schedule's next entry, holidays considered, or the next switch-off of an auto-off.
         $ref: '#/schemas/PlannedAction'

@@ -6,6 +6,9 @@ import { deleteExpiredRateLimits } from './http/rateLimits.js';
 import { deleteFailedJobs, unlockAbandonedJobs } from './jobs/jobMaintenance.js';
 import { enqueueNotifications } from './notifications/enqueueNotifications.js';
 import { expireParameterSubscriptions } from './parameters/subscriptions.js';
+import { deleteOldCorrections, enforcePolicies } from './policies/enforcePolicies.js';
+import { runDueSchedules } from './policies/runSchedules.js';
+import { retryScheduleRuns } from './policies/scheduleRuns.js';
 import { createSerialTask } from './serialTask.js';
 import { maintainUsageTables } from './statistics/maintainUsageTables.js';
 import { HOUR_MS, SECOND_MS } from './time.js';
@@ -14,6 +17,10 @@ import { HOUR_MS, SECOND_MS } from './time.js';
 const SWEEPS = [
     { sweep: markGatewaysOffline, intervalMs: SECOND_MS },
     { sweep: expireCommands, intervalMs: SECOND_MS },
+    { sweep: runDueSchedules, intervalMs: SECOND_MS },
+    { sweep: retryScheduleRuns, intervalMs: 10 * SECOND_MS },
+    { sweep: enforcePolicies, intervalMs: 10 * SECOND_MS },
+    { sweep: deleteOldCorrections, intervalMs: HOUR_MS },
     { sweep: updateGatewayAlerts, intervalMs: SECOND_MS },
     { sweep: updateUnreachableUnitAlerts, intervalMs: 10 * SECOND_MS },
     { sweep: enqueueNotifications, intervalMs: SECOND_MS },

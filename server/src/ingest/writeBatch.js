@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { updateReadingAlerts } from '../alerts/readingAlerts.js';
 import { storeCommandResults } from '../commands/resolveCommands.js';
 import { publishConnectivityChange } from '../gateways/connectivity.js';
+import { recordExternalChanges } from '../policies/externalChanges.js';
 import { storeUsage } from '../statistics/storeUsage.js';
 import { storeParameterValues } from '../parameters/storeParameters.js';
 import { SECOND_MS } from '../time.js';
@@ -33,6 +34,7 @@ export async function writeBatch({ database, clock }, items) {
             updates.filter((update) => update.parameterReport),
             currentTime,
         );
+        await recordExternalChanges(transaction, transitions, currentTime);
         await storeCommandResults(
             transaction,
             updates.filter((update) => update.result),

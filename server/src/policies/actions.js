@@ -1,6 +1,6 @@
 import { clamp, isEmpty, minBy, pickBy } from 'lodash-es';
-import { snapSetpoint } from '../units/setpoints.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
+import { snapSetpoint } from '../units/setpoints.js';
 import { getModeLock, getSetpointLimits } from './rules.js';
 
 // Pure functions that decide what automation asks of a unit. An action holds any of a unit's control fields.
@@ -65,16 +65,33 @@ export function findAutoOff(policies, { powered_on_at }) {
     return minBy(deadlines, 'at');
 }
 
-/** Converts `{ policy, action }` steps to requests for `enqueueCommands`. The last step to set a field wins. */
-export function createCommandRequests(unit, steps) {
+/**
+ * Converts `{ policy, action }` steps to requests for `enqueueCommands`. The last step to set a field wins, and a
+ * value that the unit already shows is not sent, unless an open command is about to change it.
+ */
+export function createCommandRequests(unit, steps, openCommandKinds = []) {
     return CONTROL_FIELDS.flatMap((kind) => {
         const step = steps.findLast(({ action }) => kind in action);
-        if (!step || isSameValue(kind, unit[kind], step.action[kind])) {
+        if (!step || (isSameValue(kind, unit[kind], step.action[kind]) && !openCommandKinds.includes(kind))) {
             return [];
         }
-        const value = kind === 'power' ? (step.action.power ? 'on' : 'off') : String(step.action[kind]);
-        return [{ unit, kind, value, is_bulk: true, policy_name: step.policy.name }];
+        return [
+            {
+                unit,
+                kind,
+                value: formatValue(step.action[kind]),
+                is_bulk: true,
+                policy_name: step.policy.name,
+            },
+        ];
     });
+}
+
+function formatValue(value) {
+    if (typeof value === 'boolean') {
+        return value ? 'on' : 'off';
+    }
+    return String(value);
 }
 
 function listAllowedModes(policies, unit) {

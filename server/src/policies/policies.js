@@ -48,6 +48,7 @@ export function updatePolicy(context, { id, site_id }, input) {
             SET (${EDITED_COLUMNS}) = (${listEditedValues(context, draft, currentTime)}), version = version + 1
             WHERE id = ${id}
             RETURNING ${POLICY_COLUMNS}`);
+        await transaction.query(sql`DELETE FROM schedule_runs WHERE policy_id = ${id}`);
         await recordPolicyChange(transaction, context, 'policy.update', { before: previous, after: policy });
         return policy;
     });

@@ -2,7 +2,7 @@ import { isEmpty, pick, sortBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { requireFound } from '../http/problems.js';
 import { findAutoOff, listBrokenPolicies, planCorrections } from './actions.js';
-import { selectAutomationUnits } from './automationUnits.js';
+import { isInMaintenance, selectAutomationUnits } from './automationUnits.js';
 import { describeConflict, findConflictingPolicy, listScheduleWarnings } from './conflicts.js';
 import { parsePolicy } from './policyInput.js';
 import { listSitePolicies } from './policyQueries.js';
@@ -22,7 +22,7 @@ export async function previewPolicy({ database, clock }, site, input) {
     const conflictingPolicy = findConflictingPolicy(draft, otherPolicies, units);
 
     const changes = targetedUnits
-        .filter((unit) => draft.enabled && !(unit.maintenance_until > currentTime))
+        .filter((unit) => draft.enabled && !isInMaintenance(unit, currentTime))
         .map((unit) => {
             const after = planChange(draft, filterUnitPolicies(otherPolicies, unit), unit, currentTime);
             return { unit_id: unit.id, unit_name: unit.name, before: pick(unit, Object.keys(after)), after };

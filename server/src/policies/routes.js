@@ -2,7 +2,7 @@ import { Router } from 'express';
 import { requirePermission, requireReadPermission } from '../access/authorisation.js';
 import { createSinglePage } from '../database/pagination.js';
 import { getAccessibleSite, getOrganisationSite } from '../sites/siteQueries.js';
-import { addNextActions } from './nextActions.js';
+import { describePolicies } from './describePolicies.js';
 import { createPolicy, deletePolicy, updatePolicy } from './policies.js';
 import { pickPolicyFields } from './policyInput.js';
 import { getAccessiblePolicy, getOrganisationPolicy, listPolicies } from './policyQueries.js';
@@ -23,7 +23,7 @@ export function createPolicyRouter() {
             await getAccessibleSite(context, query.site_id);
         }
         const page = await listPolicies(context, query);
-        response.json({ ...page, items: await addNextActions(context, page.items) });
+        response.json({ ...page, items: await describePolicies(context, page.items) });
     });
 
     router.post('/policies', async ({ context, body }, response) => {
@@ -34,7 +34,7 @@ export function createPolicyRouter() {
             policy_name: body.name,
             after: pickPolicyFields(body),
         });
-        response.status(201).json(await addNextAction(context, await createPolicy(context, site.id, body)));
+        response.status(201).json(await describePolicy(context, await createPolicy(context, site.id, body)));
     });
 
     router.post('/policies/preview', async ({ context, body }, response) => {
@@ -44,7 +44,7 @@ export function createPolicyRouter() {
     });
 
     router.get('/policies/:policyId', async ({ context, params }, response) => {
-        response.json(await addNextAction(context, await getAccessiblePolicy(context, params.policyId)));
+        response.json(await describePolicy(context, await getAccessiblePolicy(context, params.policyId)));
     });
 
     router.put('/policies/:policyId', async ({ context, params, body }, response) => {
@@ -53,7 +53,7 @@ export function createPolicyRouter() {
             ...describeAttempt('policy.update', policy),
             after: pickPolicyFields(body),
         });
-        response.json(await addNextAction(context, await updatePolicy(context, policy, body)));
+        response.json(await describePolicy(context, await updatePolicy(context, policy, body)));
     });
 
     router.delete('/policies/:policyId', async ({ context, params }, response) => {
@@ -96,7 +96,7 @@ function describeAttempt(action, policy) {
     return { action, site_id: policy.site_id, policy_name: policy.name, before: pickPolicyFields(policy) };
 }
 
-async function addNextAction(context, policy) {
-    const [describedPolicy] = await addNextActions(context, [policy]);
+async function describePolicy(context, policy) {
+    const [describedPolicy] = await describePolicies(context, [policy]);
     return describedPolicy;
 }

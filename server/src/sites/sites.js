@@ -3,6 +3,7 @@ import { IANAZone } from 'luxon';
 import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { createFieldProblem, Problem, requireFound } from '../http/problems.js';
+import { resetSchedules } from '../policies/runSchedules.js';
 import { SITE_COLUMNS } from './siteQueries.js';
 
 export function pickSiteFields(site) {
@@ -35,6 +36,9 @@ export async function updateSite(context, siteId, { name, timezone, notes }) {
             UPDATE sites SET name = ${name}, timezone = ${zoneName}, notes = ${notes || null}
             WHERE id = ${siteId}
             RETURNING ${SITE_COLUMNS}`);
+        if (site.timezone !== previousSite.timezone) {
+            await resetSchedules(transaction, siteId, context.clock.getCurrentTime());
+        }
         await recordSiteChange(transaction, context, site, {
             action: 'site.update',
             before: pickSiteFields(previousSite),

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { createSinglePage } from '../database/pagination.js';
-import { describeUnitPolicies } from '../policies/nextActions.js';
+import { describeUnitPolicies } from '../policies/describePolicies.js';
 import { getOrganisationSite } from '../sites/siteQueries.js';
 import { getAccessibleUnit, searchUnits } from './unitQueries.js';
 

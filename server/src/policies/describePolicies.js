@@ -1,20 +1,29 @@
 import { keyBy, minBy, uniq } from 'lodash-es';
 import sql from 'sql-template-tag';
+import { addMilliseconds, DAY_MS } from '../time.js';
 import { constrainAction, findAutoOff } from './actions.js';
 import { findNextOccurrence } from './occurrences.js';
 import { loadUnitPolicies, MATCH_TARGETED_UNITS } from './policyQueries.js';
 import { getModeLock, getSetpointLimits } from './rules.js';
 import { loadSiteCalendars } from './scheduleExceptions.js';
 
-/** Adds `next_action` to each policy. */
-export async function addNextActions(runtime, policies) {
+/** Resolves to the API's `Policy` of each stored policy. */
+export async function describePolicies(runtime, policies) {
+    const currentTime = runtime.clock.getCurrentTime();
     const enabledPolicies = policies.filter((policy) => policy.enabled);
-    const [scheduledActions, autoOffActions] = await Promise.all([
-        listScheduledActions(runtime, enabledPolicies, runtime.clock.getCurrentTime()),
+    const [counts, scheduledActions, autoOffActions] = await Promise.all([
+        listPolicyCounts(runtime, policies, currentTime),
+        listScheduledActions(runtime, enabledPolicies, currentTime),
         listAutoOffActions(runtime, enabledPolicies),
     ]);
+    const countsById = keyBy(counts, 'id');
     const actionsByPolicyId = keyBy([...scheduledActions, ...autoOffActions], 'policy_id');
-    return policies.map((policy) => ({ ...policy, next_action: actionsByPolicyId[policy.id] ?? null }));
+    return policies.map((policy) => ({
+        ...policy,
+        unit_count: countsById[policy.id]?.unit_count ?? 0,
+        correction_count: countsById[policy.id]?.correction_count ?? 0,
+        next_action: actionsByPolicyId[policy.id] ?? null,
+    }));
 }
 
 /** Resolves to the API's `UnitPolicies`. */
@@ -37,6 +46,17 @@ export async function describeUnitPolicies(runtime, unit) {
               }
             : null,
     };
+}
+
+function listPolicyCounts({ database }, policies, currentTime) {
+    return database.query(sql`
+        SELECT id,
+            (SELECT count(*) FROM units WHERE ${MATCH_TARGETED_UNITS}) AS unit_count,
+            (
+                SELECT count(*) FROM policy_corrections
+                WHERE policy_id = policies.id AND at > ${addMilliseconds(currentTime, -DAY_MS)}
+            ) AS correction_count
+        FROM policies WHERE id = ANY(${policies.map(({ id }) => id)})`);
 }
 
 async function listScheduledActions({ database }, policies, startTime) {
