@@ -1,26 +1,17 @@
 import xor from 'lodash/xor';
-import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../constants/theme';
+import { FlatList, StyleSheet } from 'react-native';
+import { spacing } from '../constants/theme';
 import { playSelectionHaptic } from '../utils/haptics';
 import { matchesSearch } from '../utils/search';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Divider } from './Divider';
-import { ListRow } from './ListRow';
 import { NoResultsState } from './NoResultsState';
+import { OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
 
 const MAX_OPTIONS_WITHOUT_SEARCH = 8;
-
-function SelectionMark({ isSelected, multiple }) {
-    return (
-        <View style={[styles.mark, multiple && styles.squareMark, isSelected && styles.selectedMark]}>
-            {isSelected && <Check size={14} strokeWidth={3} color={colors.textOnAccent} />}
-        </View>
-    );
-}
 
 /**
  * Chooses among `options` of the form `{ value, label, description, icon, keywords }`. A single choice closes
@@ -64,15 +55,13 @@ export function OptionSheet({
     }
 
     function renderOption({ item: option }) {
-        const isSelected = selectedValues.includes(option.value);
         return (
-            <ListRow
-                role={multiple ? 'checkbox' : 'radio'}
-                aria-checked={isSelected}
+            <OptionRow
+                multiple={multiple}
+                isSelected={selectedValues.includes(option.value)}
                 title={option.label}
                 subtitle={option.description}
                 icon={option.icon}
-                trailing={<SelectionMark isSelected={isSelected} multiple={multiple} />}
                 onPress={() => selectOption(option)}
             />
         );
@@ -113,15 +102,4 @@ export function OptionSheet({
 const styles = StyleSheet.create({
     search: { marginHorizontal: spacing.gutter, marginBottom: spacing.xs },
     list: { paddingHorizontal: spacing.gutter },
-    mark: {
-        width: 24,
-        height: 24,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: radii.pill,
-        borderWidth: 1.5,
-        borderColor: colors.textSecondary,
-    },
-    squareMark: { borderRadius: radii.small },
-    selectedMark: { borderColor: colors.accent, backgroundColor: colors.accent },
 });

@@ -5,6 +5,7 @@ const ROW_VERSION_GETTERS = {
     units: (unit) => unit.revision,
     // Going offline leaves `last_seen` unchanged, so the offline copy is the later one.
     gateways: (gateway) => (Date.parse(gateway.last_seen) || 0) + (gateway.online ? 0 : 0.5),
+    parameters: (parameter) => parameter.revision,
     commands: (command) => COMMAND_STATE_ORDER[command.state],
 };
 
@@ -13,6 +14,8 @@ const ROW_EXTRACTORS = {
     '/sites/{siteId}': ({ units, gateways }) => ({ units, gateways }),
     '/units': ({ items }) => ({ units: items }),
     '/units/{unitId}': ({ site, ...unit }) => ({ units: [unit] }),
+    '/units/{unitId}/parameters': ({ items }) => ({ parameters: items }),
+    '/gateways/{gatewayId}': ({ site, units, ...gateway }) => ({ units, gateways: [gateway] }),
     '/commands/{commandId}': (command) => ({ commands: [command] }),
 };
 

@@ -6,6 +6,7 @@ import {
     createUnit,
     createUser,
 } from './factories';
+import { createSampleParameters } from './parameters';
 
 const ROLES = ['admin', 'manager', 'technician', 'viewer'];
 
@@ -14,6 +15,7 @@ export function createState() {
     const organisation = createOrganisation();
     const site = createSite(organisation.id);
     const gateway = createGateway(site);
+    const unit = createUnit(gateway);
 
     return {
         organisations: [organisation],
@@ -32,7 +34,7 @@ export function createState() {
         /** These gateways neither report nor answer commands. */
         disconnectedGatewayIds: new Set(),
         units: [
-            createUnit(gateway),
+            unit,
             createUnit(gateway, {
                 address: 'L1.101',
                 name: 'Spa',
@@ -42,6 +44,7 @@ export function createState() {
             }),
             createUnit(gateway, { address: 'L1.201', name: 'Room 201', zone: 'Second floor', power: false }),
         ],
+        parameters: createSampleParameters(unit),
         commands: [],
     };
 }

@@ -1,4 +1,5 @@
 import { createTimestamp } from './factories';
+import { setParameterValue } from './parameters';
 
 const COMMAND_TIMEOUT_MS = 30_000;
 const GATEWAY_TIMEOUT_MS = 120_000;
@@ -8,7 +9,6 @@ const COMMAND_EFFECTS = {
     mode: (value) => ({ mode: value }),
     setpoint: (value) => ({ setpoint: Number(value) }),
     fan: (value) => ({ fan: value }),
-    parameter: () => ({}),
 };
 
 export function updateUnit({ live }, unit, changes) {
@@ -21,10 +21,18 @@ function resolveCommand({ live }, command, outcome) {
     live.publish({ type: 'commands', items: [command] });
 }
 
+function applyCommand(context, unit, { kind, param_code, value }) {
+    if (kind === 'parameter') {
+        setParameterValue(context, { unit_id: unit.id, code: param_code }, value);
+    } else {
+        updateUnit(context, unit, COMMAND_EFFECTS[kind](value));
+    }
+}
+
 function advanceCommand(context, command) {
     const unit = context.state.units.find(({ id }) => id === command.unit_id);
     if (unit && !context.state.disconnectedGatewayIds.has(unit.gateway_id)) {
-        updateUnit(context, unit, COMMAND_EFFECTS[command.kind](command.value));
+        applyCommand(context, unit, command);
         resolveCommand(context, command, { state: 'applied' });
     } else if (Date.now() - Date.parse(command.created_at) >= COMMAND_TIMEOUT_MS) {
         resolveCommand(context, command, { state: 'expired', reason: 'no reply from the gateway' });

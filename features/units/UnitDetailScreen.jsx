@@ -3,6 +3,7 @@ import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
 import { radii } from '../../constants/theme';
+import { ParametersButton } from '../parameters/ParametersButton';
 import { UnitFaultNotice } from './UnitFaultNotice';
 import { UnitControls } from './UnitControls';
 import { UnitInformation } from './UnitInformation';
@@ -16,7 +17,13 @@ export function UnitDetailScreen({ unitId }) {
         <ConnectedScreen
             resource={resource}
             subject="unit"
-            header={<BackHeader title={unit?.name ?? 'Unit'} subtitle={location} />}
+            header={
+                <BackHeader
+                    title={unit?.name ?? 'Unit'}
+                    subtitle={location}
+                    actions={resource.data && <ParametersButton unitId={unitId} />}
+                />
+            }
             skeleton={
                 <SkeletonList rowCount={2}>
                     <Skeleton height={400} radius={radii.card} />

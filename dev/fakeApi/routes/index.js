@@ -2,6 +2,7 @@ import { ACCOUNT_ROUTES } from './accounts';
 import { COMMAND_ROUTES } from './commands';
 import { GATEWAY_ROUTES } from './gateways';
 import { ORGANISATION_ROUTES } from './organisations';
+import { PARAMETER_ROUTES } from './parameters';
 import { SITE_ROUTES } from './sites';
 import { UNIT_ROUTES } from './units';
 
@@ -15,6 +16,7 @@ export const ROUTES = {
     ...COMMAND_ROUTES,
     ...GATEWAY_ROUTES,
     ...ORGANISATION_ROUTES,
+    ...PARAMETER_ROUTES,
     ...SITE_ROUTES,
     ...UNIT_ROUTES,
 };

@@ -70,5 +70,6 @@ export function describeMismatch(target, actualValue) {
     if (target.value_type === 'bool' || target.value_type === 'text') {
         return 'the unit kept its previous setting';
     }
-    return `the unit reports ${actualValue}${target.quantity === 'temperature' ? ' °C' : ''} instead`;
+    // The reader may use °F. The app shows the reported temperature beside this reason, in their unit.
+    return `the unit reports ${target.quantity ? 'another temperature' : actualValue} instead`;
 }

@@ -50,7 +50,7 @@ test('fails a command that is accepted but reads back differently', async () => 
     expect(result).toMatchObject({
         outcome: 'failed',
         value: '22',
-        reason: 'the unit reports 22 °C instead',
+        reason: 'the unit reports another temperature instead',
     });
 });
 

@@ -1,0 +1,117 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../components/Divider';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useRow } from '../../hooks/useRow';
+import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { CommandFailureNotice } from '../units/CommandFailureNotice';
+import { CommandStateBadge } from '../units/CommandStateBadge';
+import { describeParameterValue, formatParameterValue, getParameterSymbol } from './parameterValues';
+
+function ParameterValue({ parameter, isStale }) {
+    const temperatureUnit = useTemperatureUnit();
+    const symbol = parameter.value !== null && getParameterSymbol(parameter, temperatureUnit);
+    return (
+        <Text
+            variant={parameter.value_type === 'number' ? 'heading' : 'subheading'}
+            color={isStale ? colors.textSecondary : colors.text}
+            align="right"
+            tabular
+            numberOfLines={2}
+            style={styles.value}
+        >
+            {formatParameterValue(parameter, parameter.value, temperatureUnit)}
+            {symbol ? <Text variant="caption"> {symbol}</Text> : null}
+        </Text>
+    );
+}
+
+function WriteStatus({ parameter, status: { input, state, reason } }) {
+    const requestedValue = describeParameterValue(parameter, input.value, useTemperatureUnit());
+    return (
+        <View style={styles.status}>
+            {state === 'failed' ? (
+                <CommandFailureNotice reason={reason} description={requestedValue} />
+            ) : (
+                <View style={styles.progress}>
+                    <CommandStateBadge state={state} />
+                    {state === 'sending' && (
+                        <Text variant="caption" style={styles.texts}>
+                            Changing to {requestedValue}
+                        </Text>
+                    )}
+                </View>
+            )}
+        </View>
+    );
+}
+
+/**
+ * Subscribes to its own parameter, so a live update renders one row. Consecutive rows form one card, from `isFirst`
+ * to `isLast`. `onPress` receives `parameterId`, and `writeStatus` is one of the `statuses` of `useUnitCommands`.
+ */
+export const ParameterRow = memo(function ParameterRowContent({
+    parameterId,
+    isFirst,
+    isLast,
+    isStale,
+    writeStatus,
+    disabled,
+    onPress,
+}) {
+    const parameter = useRow(parameterId);
+    if (!parameter) {
+        return null;
+    }
+    const Icon = parameter.writable ? Pencil : Lock;
+    const Container = onPress ? Touchable : View;
+
+    return (
+        <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+            {!isFirst && <Divider />}
+            <Container
+                accessible
+                {...(onPress && { onPress: () => onPress(parameterId), disabled, dimmed: false })}
+                style={styles.row}
+            >
+                <View style={styles.texts}>
+                    <Text variant="bodyMedium">{parameter.label}</Text>
+                    <Text variant="caption">
+                        {parameter.code} · {parameter.writable ? 'Writable' : 'Read-only'}
+                    </Text>
+                </View>
+                <ParameterValue parameter={parameter} isStale={isStale} />
+                <Icon
+                    size={sizes.smallIcon}
+                    color={parameter.writable && !disabled ? colors.accentText : colors.inactive}
+                />
+            </Container>
+            {writeStatus && <WriteStatus parameter={parameter} status={writeStatus} />}
+        </View>
+    );
+});
+
+const styles = StyleSheet.create({
+    cell: {
+        paddingHorizontal: spacing.lg,
+        borderLeftWidth: 1,
+        borderRightWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.card,
+    },
+    firstCell: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+    lastCell: {
+        borderBottomWidth: 1,
+        borderBottomLeftRadius: radii.card,
+        borderBottomRightRadius: radii.card,
+    },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+    texts: { flex: 1 },
+    value: { maxWidth: '45%' },
+    status: { paddingBottom: spacing.md },
+    progress: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

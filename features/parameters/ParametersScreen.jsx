@@ -1,0 +1,72 @@
+import Radio from 'lucide-react-native/icons/radio';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { BackHeader } from '../../components/BackHeader';
+import { Badge } from '../../components/Badge';
+import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
+import { EmptyState } from '../../components/EmptyState';
+import { Skeleton } from '../../components/Skeleton';
+import { SkeletonList } from '../../components/SkeletonList';
+import { radii } from '../../constants/theme';
+import { useConnectivity } from '../../hooks/useConnectivity';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useLiveSubscription } from '../../hooks/useLiveSubscription';
+import { useResource } from '../../hooks/useResource';
+import { useUnitDetail } from '../units/useUnitDetail';
+import { ParameterList } from './ParameterList';
+
+function LiveBadge() {
+    const isLive = useConnectivity((connectivity) => connectivity.isLive);
+    const isOffline = useIsOffline();
+    return isLive && !isOffline && <Badge label="Live" tone="success" icon={Radio} />;
+}
+
+export function ParametersScreen({ unitId }) {
+    const { resource: unitResource, unit } = useUnitDetail(unitId);
+    const resource = useResource('/units/{unitId}/parameters', {
+        params: { path: { unitId } },
+        topics: ['sites'],
+        siteId: unit?.site_id,
+    });
+    // The server polls a subscribed unit's parameters fast, and sends their changes.
+    useLiveSubscription({ parameterUnitId: unit?.id });
+    const hasParameters = resource.data?.items.length > 0;
+
+    return (
+        <ConnectedScreen
+            resource={unit ? resource : unitResource}
+            subject="unit"
+            scrollable={!hasParameters}
+            header={
+                <BackHeader
+                    title="Service parameters"
+                    subtitle={unit && `${unit.name} · ${unit.address}`}
+                    actions={hasParameters && unit?.online && <LiveBadge />}
+                />
+            }
+            skeleton={
+                <SkeletonList rowCount={7} rowHeight={64}>
+                    <Skeleton height={48} radius={radii.pill} />
+                    <Skeleton width="80%" height={36} radius={radii.pill} />
+                </SkeletonList>
+            }
+        >
+            {({ items }) =>
+                hasParameters ? (
+                    <ParameterList
+                        key={unit.id}
+                        unit={unit}
+                        parameters={items}
+                        refreshing={resource.isRefreshing}
+                        onRefresh={resource.refresh}
+                    />
+                ) : (
+                    <EmptyState
+                        icon={Wrench}
+                        title="No service parameters"
+                        message="The gateway reports none for this unit. Pull down to check again."
+                    />
+                )
+            }
+        </ConnectedScreen>
+    );
+}
