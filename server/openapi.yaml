@@ -21,9 +21,21 @@ paths:
   /auth/signin: { $ref: 'openapi/accounts.yaml#/paths/signIn' }
   /auth/refresh: { $ref: 'openapi/accounts.yaml#/paths/refresh' }
   /auth/signout: { $ref: 'openapi/accounts.yaml#/paths/signOut' }
+  /auth/forgot-password: { $ref: 'openapi/accounts.yaml#/paths/forgotPassword' }
+  /auth/reset-password: { $ref: 'openapi/accounts.yaml#/paths/resetPassword' }
   /me: { $ref: 'openapi/accounts.yaml#/paths/me' }
+  /me/password: { $ref: 'openapi/accounts.yaml#/paths/password' }
+  /me/email/send-code: { $ref: 'openapi/accounts.yaml#/paths/sendEmailCode' }
+  /me/email/confirm: { $ref: 'openapi/accounts.yaml#/paths/confirmEmail' }
+  /me/sole-admin-organisations: { $ref: 'openapi/accounts.yaml#/paths/soleAdminOrganisations' }
 
   /organisations: { $ref: 'openapi/organisations.yaml#/paths/organisations' }
+  /organisation: { $ref: 'openapi/organisations.yaml#/paths/organisation' }
+
+  /users: { $ref: 'openapi/members.yaml#/paths/members' }
+  /users/{memberId}: { $ref: 'openapi/members.yaml#/paths/member' }
+  /users/{memberId}/resend: { $ref: 'openapi/members.yaml#/paths/resendInvite' }
+  /invites/accept: { $ref: 'openapi/members.yaml#/paths/acceptInvite' }
 
   /sites: { $ref: 'openapi/sites.yaml#/paths/sites' }
   /sites/{siteId}: { $ref: 'openapi/sites.yaml#/paths/site' }

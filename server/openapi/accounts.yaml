@@ -67,6 +67,54 @@ paths:
         '204': { description: The session has ended. }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
+  forgotPassword:
+    post:
+      operationId: requestPasswordReset
+      summary: Mail a code for resetting the password
+      description: An unknown address gets the same answer, and no mail.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [email]
+              properties:
+                email: { $ref: '#/schemas/Email' }
+      responses:
+        '202':
+          description: The id to send back with the code.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [reset_id]
+                properties:
+                  reset_id: { $ref: 'common.yaml#/schemas/Id' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  resetPassword:
+    post:
+      operationId: resetPassword
+      summary: Set a new password with the mailed code, end all sessions and start a new one
+      description: A wrong, used or expired code gives 400 `code_invalid`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [reset_id, code, new_password]
+              properties:
+                reset_id: { $ref: 'common.yaml#/schemas/Id' }
+                code: { $ref: '#/schemas/Code' }
+                new_password: { $ref: '#/schemas/NewPassword' }
+      responses:
+        '200': { $ref: '#/responses/Tokens' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
   me:
     get:
       operationId: getProfile
@@ -74,6 +122,118 @@ paths:
       responses:
         '200': { $ref: '#/responses/Profile' }
         default: { $ref: 'common.yaml#/responses/Problem' }
+    patch:
+      operationId: updateProfile
+      summary: Change the user's name
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: { type: string, maxLength: 60, description: An empty name removes it. }
+      responses:
+        '200': { $ref: '#/responses/Profile' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+    delete:
+      operationId: deleteAccount
+      summary: Delete the account and anonymise its audit entries
+      description: |
+        Each organisation in which the user is the only active admin must be listed with its name, and is deleted
+        too. Otherwise the answer is 409 `last_admin`.
+      requestBody:
+        required: false
+        content:
+          application/json:
+            schema:
+              type: object
+              properties:
+                organisations:
+                  type: array
+                  maxItems: 1000
+                  items:
+                    type: object
+                    required: [id, name]
+                    properties:
+                      id: { $ref: 'common.yaml#/schemas/Id' }
+                      name: { $ref: 'organisations.yaml#/schemas/TypedName' }
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  password:
+    put:
+      operationId: changePassword
+      summary: Change the password and end the user's other sessions
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [current_password, new_password]
+              properties:
+                current_password: { $ref: '#/schemas/Password' }
+                new_password: { $ref: '#/schemas/NewPassword' }
+      responses:
+        '204': { description: The password is changed. }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  sendEmailCode:
+    post:
+      operationId: requestEmailConfirmation
+      summary: Mail a code for confirming the user's address
+      responses:
+        '204': { description: The mail is queued. }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  confirmEmail:
+    post:
+      operationId: confirmEmail
+      summary: Confirm the user's address, which accepts every open invite to it
+      description: A wrong, used or expired code gives 400 `code_invalid`.
+      requestBody: { $ref: '#/requestBodies/Code' }
+      responses:
+        '204': { description: The address is confirmed. }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+  soleAdminOrganisations:
+    get:
+      operationId: listSoleAdminOrganisations
+      summary: List the organisations in which the user is the only active admin
+      responses:
+        '200':
+          description: The organisations, on one page.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items, next_cursor]
+                properties:
+                  items:
+                    type: array
+                    items:
+                      type: object
+                      required: [id, name, other_member_count]
+                      properties:
+                        id: { $ref: 'common.yaml#/schemas/Id' }
+                        name: { type: string }
+                        other_member_count: { type: integer, description: Invites are not counted. }
+                  next_cursor: { $ref: 'common.yaml#/schemas/NextCursor' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+requestBodies:
+  Code:
+    required: true
+    content:
+      application/json:
+        schema:
+          type: object
+          required: [code]
+          properties:
+            code: { $ref: '#/schemas/Code' }
 
 responses:
   Tokens:
@@ -95,6 +255,11 @@ schemas:
     description: Case and outer spaces are ignored.
   Password: { type: string, minLength: 1, maxLength: 128 }
   NewPassword: { type: string, minLength: 10, maxLength: 128 }
+  Code:
+    type: string
+    minLength: 1
+    maxLength: 40
+    description: Ten base32 characters. Case, spaces and dashes are ignored.
 
   Tokens:
     type: object

@@ -13,14 +13,56 @@ paths:
               properties:
                 name: { $ref: 'common.yaml#/schemas/Name' }
       responses:
-        '201':
-          description: The new organisation.
-          content:
-            application/json:
-              schema: { $ref: '#/schemas/Organisation' }
+        '201': { $ref: '#/responses/Organisation' }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
+  organisation:
+    put:
+      operationId: renameOrganisation
+      summary: Rename the selected organisation
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: { $ref: 'common.yaml#/schemas/Name' }
+      responses:
+        '200': { $ref: '#/responses/Organisation' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+    delete:
+      operationId: deleteOrganisation
+      summary: Delete the selected organisation with all its records, and unclaim its gateways
+      description: Gives 409 `other_admins` unless the caller is the only active admin.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [name]
+              properties:
+                name: { $ref: '#/schemas/TypedName' }
+      responses:
+        '204': { description: The organisation is deleted. }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
+responses:
+  Organisation:
+    description: The organisation.
+    content:
+      application/json:
+        schema: { $ref: '#/schemas/Organisation' }
+
 schemas:
+  TypedName:
+    type: string
+    minLength: 1
+    maxLength: 120
+    description: The organisation's name, typed to confirm its deletion. Case and extra spaces are ignored.
+
   Organisation:
     type: object
     required: [id, name, created_at]

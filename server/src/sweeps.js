@@ -1,3 +1,4 @@
+import { deleteExpiredCodes } from './accounts/mailedCodes.js';
 import { deleteOldAlerts } from './alerts/alerts.js';
 import { updateGatewayAlerts, updateUnreachableUnitAlerts } from './alerts/connectivityAlerts.js';
 import { deleteOldCommands, expireCommands } from './commands/expireCommands.js';
@@ -29,6 +30,7 @@ const SWEEPS = [
     { sweep: expireParameterSubscriptions, intervalMs: 10 * SECOND_MS },
     { sweep: deleteOldCommands, intervalMs: HOUR_MS },
     { sweep: deleteExpiredRateLimits, intervalMs: HOUR_MS },
+    { sweep: deleteExpiredCodes, intervalMs: HOUR_MS },
     { sweep: unlockAbandonedJobs, intervalMs: 30 * SECOND_MS },
     { sweep: deleteFailedJobs, intervalMs: HOUR_MS },
 ];

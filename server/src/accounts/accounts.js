@@ -2,17 +2,16 @@ import sql from 'sql-template-tag';
 import { PERMISSIONS_BY_ROLE } from '../access/roles.js';
 import { createFieldProblem, Problem } from '../http/problems.js';
 import { consumeAttempt, limitFailedAttempts } from '../http/rateLimits.js';
-import { verifySecret } from '../secrets.js';
-import { hashNewPassword } from './passwords.js';
+import { activateInvites } from '../members/activateInvites.js';
+import { hashSecret, verifySecret } from '../secrets.js';
+import { requireStrongPassword } from './passwords.js';
 import { createSession } from './sessions.js';
-
-export function normaliseEmail(email) {
-    return email.normalize('NFC').toLowerCase();
-}
+import { lockUser, normaliseEmail } from './users.js';
 
 export async function signUp(context, { email, password, name }, ipAddress) {
     await consumeAttempt(context, { signUpPerIp: ipAddress });
-    const passwordHash = await hashNewPassword(password, 'password');
+    requireStrongPassword(password, 'password');
+    const passwordHash = await hashSecret(password);
     const currentTime = context.clock.getCurrentTime();
 
     return context.database.runTransaction(async (transaction) => {
@@ -41,9 +40,26 @@ export async function signIn(context, credentials, ipAddress) {
     if (!isPasswordCorrect) {
         throw new Problem('invalid_credentials');
     }
-    return database.runTransaction((transaction) =>
-        createSession(transaction, user.id, clock.getCurrentTime()),
-    );
+    return database.runTransaction(async (transaction) => {
+        // A reset that committed since the check has ended every session, and the old password must not open one.
+        const lockedUser = await lockUser(transaction, user.id);
+        if (lockedUser.password_hash !== user.password_hash) {
+            throw new Problem('invalid_credentials');
+        }
+        if (lockedUser.email_confirmed) {
+            await activateInvites(transaction, context, lockedUser);
+        }
+        return createSession(transaction, user.id, clock.getCurrentTime());
+    });
+}
+
+export async function updateProfile({ database, user, members }, input) {
+    const name = input.name || null;
+    await database.runTransaction(async (transaction) => {
+        await transaction.query(sql`UPDATE users SET name = ${name} WHERE id = ${user.id}`);
+        members.forEach(({ org_id }) => transaction.publish({ topic: 'members', org_id }));
+    });
+    return getProfile({ database, user: { ...user, name } });
 }
 
 export async function getProfile({ database, user }) {

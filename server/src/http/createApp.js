@@ -9,10 +9,11 @@ import { createAlertRouter } from '../alerts/routes.js';
 import { createAuditRouter } from '../audit/routes.js';
 import { createCommandRouter } from '../commands/routes.js';
 import { createGatewayRouter } from '../gateways/routes.js';
+import { createInviteRouter, createMemberRouter } from '../members/routes.js';
 import { createNotificationRouter } from '../notifications/routes.js';
-import { createOrganisationCreationRouter } from '../organisations/routes.js';
-import { createPolicyRouter } from '../policies/routes.js';
+import { createOrganisationCreationRouter, createOrganisationRouter } from '../organisations/routes.js';
 import { createParameterRouter } from '../parameters/routes.js';
+import { createPolicyRouter } from '../policies/routes.js';
 import { createSiteRouter } from '../sites/routes.js';
 import { createStatisticsRouter } from '../statistics/routes.js';
 import { createUnitRouter } from '../units/routes.js';
@@ -63,8 +64,11 @@ export function createApp(runtime, apiDocument) {
     app.use(createAccountRouter());
     app.use(createNotificationRouter());
     app.use(createOrganisationCreationRouter());
+    app.use(createInviteRouter());
 
     app.use(selectMembership);
+    app.use(createOrganisationRouter());
+    app.use(createMemberRouter());
     app.use(createSiteRouter());
     app.use(createGatewayRouter());
     app.use(createUnitRouter());

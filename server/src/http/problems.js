@@ -15,6 +15,16 @@ const PROBLEMS = {
     method_not_allowed: { status: 405, title: 'This method is not supported here.' },
 
     email_taken: { status: 409, title: 'An account with this e-mail already exists.' },
+    member_exists: { status: 409, title: 'This person is already a member or invited.' },
+    invite_closed: { status: 409, title: 'This invite has already been accepted or revoked.' },
+    last_admin: {
+        status: 409,
+        title: 'An organisation needs at least one admin. Make someone else an admin first.',
+    },
+    other_admins: {
+        status: 409,
+        title: 'Only the last admin can delete an organisation. Remove the other admins first.',
+    },
     site_has_gateways: { status: 409, title: "Move or release this site's gateways before deleting it." },
     already_claimed: { status: 409, title: 'Already claimed' },
     gateway_offline: { status: 409, title: 'Gateway offline' },

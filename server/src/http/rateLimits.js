@@ -11,6 +11,13 @@ const RATE_LIMITS = {
     signInPerIp: { attemptCount: 100, windowMs: 15 * MINUTE_MS },
     signInPerIpAndEmail: { attemptCount: 10, windowMs: 15 * MINUTE_MS },
     testNotificationPerUser: { attemptCount: 10, windowMs: HOUR_MS },
+    passwordChangePerSession: { attemptCount: 10, windowMs: 15 * MINUTE_MS },
+    resetMailPerIp: { attemptCount: 50, windowMs: HOUR_MS },
+    resetMailPerIpAndEmail: { attemptCount: 5, windowMs: HOUR_MS },
+    confirmationMailPerUser: { attemptCount: 5, windowMs: HOUR_MS },
+    codePerIp: { attemptCount: 50, windowMs: 15 * MINUTE_MS },
+    invitePerUser: { attemptCount: 100, windowMs: HOUR_MS },
+    invitePerOrganisationAndEmail: { attemptCount: 5, windowMs: HOUR_MS },
     claimPerUser: { attemptCount: 5, windowMs: HOUR_MS },
     claimPerSerialAndBoot: { attemptCount: 25, windowMs: HOUR_MS },
 };

@@ -1,3 +1,5 @@
+import { sendConfirmationMail, sendPasswordResetMail } from '../accounts/accountMails.js';
+import { sendInviteMail } from '../members/sendInviteMail.js';
 import { sendAlertMail, sendAlertPush, sendTestMail, sendTestPush } from '../notifications/tasks.js';
 
 /**
@@ -9,4 +11,7 @@ export const TASKS = {
     sendAlertPush,
     sendTestMail,
     sendTestPush,
+    sendConfirmationMail,
+    sendInviteMail,
+    sendPasswordResetMail,
 };

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
+import { lockOrganisationAsAdmin } from '../members/adminGuards.js';
 
 export function createOrganisation(context, { name }) {
     const { database, clock, user } = context;
@@ -18,6 +19,23 @@ export function createOrganisation(context, { name }) {
             { ...context, member },
             { action: 'organisation.create', after: { name } },
         );
+        return organisation;
+    });
+}
+
+export function renameOrganisation(context, { name }) {
+    return context.database.runTransaction(async (transaction) => {
+        const previousOrganisation = await lockOrganisationAsAdmin(transaction, context.member);
+        const organisation = await transaction.queryOne(sql`
+            UPDATE organisations SET name = ${name} WHERE id = ${previousOrganisation.id}
+            RETURNING id, name, created_at`);
+        await writeAuditEntry(transaction, context, {
+            action: 'organisation.update',
+            before: { name: previousOrganisation.name },
+            after: { name },
+        });
+        // The name is part of each membership.
+        transaction.publish({ topic: 'members', org_id: organisation.id });
         return organisation;
     });
 }

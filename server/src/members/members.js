@@ -1,0 +1,38 @@
+import sql from 'sql-template-tag';
+import { lockOrganisationAsAdmin, requireOtherAdmin } from './adminGuards.js';
+import { getMember, lockAssignedSites } from './memberQueries.js';
+import { recordMemberChange } from './recordMemberChange.js';
+
+export function updateMember(context, memberId, input) {
+    return context.database.runTransaction(async (transaction) => {
+        const { id: orgId } = await lockOrganisationAsAdmin(transaction, context.member);
+        const before = await getMember(transaction, orgId, memberId);
+        if (input.role !== 'admin') {
+            await requireOtherAdmin(transaction, before);
+        }
+        const siteIds = await lockAssignedSites(transaction, orgId, input);
+        await transaction.query(sql`
+            UPDATE members SET role = ${input.role}, site_ids = ${siteIds} WHERE id = ${memberId}`);
+
+        const after = { ...before, role: input.role, site_ids: siteIds };
+        await recordMemberChange(transaction, context, { action: 'member.update', before, after });
+        return after;
+    });
+}
+
+/** Removes a member or revokes an invite. The row stays, so that audit entries still name the person. */
+export function removeMember(context, memberId) {
+    return context.database.runTransaction(async (transaction) => {
+        const { id: orgId } = await lockOrganisationAsAdmin(transaction, context.member);
+        const before = await getMember(transaction, orgId, memberId);
+        await requireOtherAdmin(transaction, before);
+        await transaction.query(sql`
+            UPDATE members SET status = 'removed', invite_expires_at = NULL WHERE id = ${memberId}`);
+        await transaction.query(sql`DELETE FROM mailed_codes WHERE member_id = ${memberId}`);
+        await recordMemberChange(transaction, context, { action: getRemovalAction(before), before });
+    });
+}
+
+export function getRemovalAction(member) {
+    return member.status === 'invited' ? 'member.revoke_invite' : 'member.remove';
+}
