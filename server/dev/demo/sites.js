@@ -4,6 +4,8 @@ import { SITES } from './siteDefinitions.js';
 
 export async function seedSites(demo) {
     await Promise.all(SITES.map((definition) => addSite(demo, definition)));
+    // Mail about the demo's standing faults would scroll the logins off the terminal.
+    await demo.server.database.query(sql`UPDATE alerts SET notified_at = raised_at`);
 }
 
 /** Creates a site as the admin, and resolves to it once all units of its `gateways` have reported. */

@@ -43,7 +43,7 @@ export function listSiteUnits(runtime, siteId) {
     return selectUnits(runtime, sql`WHERE units.site_id = ${siteId} ORDER BY address, units.id`);
 }
 
-/** Finds the units in whose name, zone and address every word of `search` occurs. */
+/** Finds the units in whose name, zone and address every word of `search` occurs. Matches by name alone come first. */
 export function searchUnits(context, { search, limit }) {
     const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
     return selectUnits(
@@ -52,8 +52,9 @@ export function searchUnits(context, { search, limit }) {
                 SELECT id FROM units
                 WHERE ${matchAccessibleRows(context.member, sql`org_id`, sql`site_id`)} AND gateway_id IS NOT NULL
                     AND concat_ws(' ', name, zone, address) ILIKE ALL (${patterns})
+                ORDER BY name ILIKE ALL (${patterns}) DESC, lower(name), id
                 LIMIT ${limit}
             )
-            ORDER BY lower(units.name), units.id`,
+            ORDER BY units.name ILIKE ALL (${patterns}) DESC, lower(units.name), units.id`,
     );
 }

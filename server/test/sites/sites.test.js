@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS } from '../../src/time.js';
-import { createAdmin, createSite, createSiteFixture, listAuditEntries } from '../support/fixtures.js';
+import {
+    createAdmin,
+    createClaimedGateway,
+    createSite,
+    createSiteFixture,
+    listAuditEntries,
+} from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -86,6 +92,15 @@ test('finds a unit by words in any case and order', async () => {
     const { body } = await viewer.get('/units', { search: ' ROOM  server' });
 
     expect(body.items).toMatchObject([{ id: unit.id }]);
+});
+
+test('ranks a match by name above a match by address', async () => {
+    const { admin, site } = await createSiteFixture(server, { definition: { name: 'Annex room' } });
+    await createClaimedGateway(server, admin, site, { definition: { name: 'Room 100' } });
+
+    const { body } = await admin.get('/units', { search: 'room 100', limit: 1 });
+
+    expect(body.items).toMatchObject([{ name: 'Room 100' }]);
 });
 
 test('treats a percent sign in a search as text', async () => {
