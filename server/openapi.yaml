@@ -69,6 +69,7 @@ paths:
   /usage.csv: { $ref: 'openapi/statistics.yaml#/paths/usageCsv' }
   /usage/samples: { $ref: 'openapi/statistics.yaml#/paths/usageSamples' }
   /units/{unitId}/history: { $ref: 'openapi/statistics.yaml#/paths/unitHistory' }
+  /sites/{siteId}/report: { $ref: 'openapi/reports.yaml#/paths/siteReport' }
 
   /audit: { $ref: 'openapi/audit.yaml#/paths/audit' }
 

@@ -1,7 +1,21 @@
 // A calendar date is a 'YYYY-MM-DD' string. It has no time zone, so all arithmetic here is in UTC.
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const MONTH_NAMES = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const LONG_MONTH_NAMES = [
+    'January',
+    'February',
+    'March',
+    'April',
+    'May',
+    'June',
+    'July',
+    'August',
+    'September',
+    'October',
+    'November',
+    'December',
+];
+const MONTH_NAMES = LONG_MONTH_NAMES.map((name) => name.slice(0, 3));
 const WEEKDAY_NAMES = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
 
 function parseDate(date) {
@@ -21,6 +35,18 @@ export function getMonthStart(date) {
     return `${date.slice(0, 7)}-01`;
 }
 
+/** The first day of the month that is `monthCount` months after that of `date`. */
+export function addMonths(date, monthCount) {
+    const monthStart = parseDate(getMonthStart(date));
+    monthStart.setUTCMonth(monthStart.getUTCMonth() + monthCount);
+    return monthStart.toISOString().slice(0, 10);
+}
+
+/** The Monday of the week of `date`. */
+export function getWeekStart(date) {
+    return addDays(date, -((parseDate(date).getUTCDay() + 6) % 7));
+}
+
 /** "Thu" */
 export function formatWeekday(date) {
     return WEEKDAY_NAMES[parseDate(date).getUTCDay()];
@@ -29,6 +55,11 @@ export function formatWeekday(date) {
 /** "Sep 2026" */
 export function formatMonth(date) {
     return `${MONTH_NAMES[parseDate(date).getUTCMonth()]} ${date.slice(0, 4)}`;
+}
+
+/** "September 2026" */
+export function formatLongMonth(date) {
+    return `${LONG_MONTH_NAMES[parseDate(date).getUTCMonth()]} ${date.slice(0, 4)}`;
 }
 
 /** "10 Sep" */

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 import Building2 from 'lucide-react-native/icons/building-2';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
 
 import { TabBar } from '../../components/TabBar';
@@ -16,6 +17,7 @@ export function TabsLayout() {
             screenOptions={{ headerShown: false }}
             tabBar={(props) => <TabBar {...props} primaryRouteName="index" />}
         >
+            <Tabs.Screen name="statistics" options={createTabOptions('Statistics', ChartColumn)} />
             <Tabs.Screen name="index" options={createTabOptions('Sites', Building2)} />
             <Tabs.Screen name="settings" options={createTabOptions('Settings', Settings)} />
         </Tabs>

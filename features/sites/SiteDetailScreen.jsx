@@ -1,16 +1,23 @@
+import { StyleSheet, View } from 'react-native';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
-import { radii } from '../../constants/theme';
+import { radii, spacing } from '../../constants/theme';
 import { GatewayList } from '../gateways/GatewayList';
 import { NoUnitsState } from './NoUnitsState';
 import { SiteHeader } from './SiteHeader';
+import { SiteShortcuts } from './SiteShortcuts';
 import { SiteUnitList } from './SiteUnitList';
 import { useSite } from './useSites';
 
 /** The sections above the units. */
 function SiteOverview({ site }) {
-    return site.gateways.length > 0 && <GatewayList gateways={site.gateways} />;
+    return (
+        <View style={styles.overview}>
+            <SiteShortcuts siteId={site.id} />
+            {site.gateways.length > 0 && <GatewayList gateways={site.gateways} />}
+        </View>
+    );
 }
 
 export function SiteDetailScreen({ siteId }) {
@@ -39,3 +46,7 @@ export function SiteDetailScreen({ siteId }) {
         </ConnectedScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    overview: { gap: spacing.md },
+});

@@ -4,6 +4,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
 import { radii } from '../../constants/theme';
 import { ParametersButton } from '../parameters/ParametersButton';
+import { UnitHistoryCard } from '../statistics/UnitHistoryCard';
 import { UnitFaultNotice } from './UnitFaultNotice';
 import { UnitControls } from './UnitControls';
 import { UnitInformation } from './UnitInformation';
@@ -34,6 +35,7 @@ export function UnitDetailScreen({ unitId }) {
                 <>
                     <UnitFaultNotice unit={unit} />
                     <UnitControls key={unit.id} unit={unit} />
+                    <UnitHistoryCard unitId={unit.id} timeZone={resource.data.site.timezone} />
                     <UnitInformation unit={unit} />
                 </>
             )}

@@ -7,11 +7,13 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatAge } from '../../utils/time';
+import { UnitStatisticsRow } from '../statistics/UnitStatisticsRow';
 
 export function UnitInformation({ unit }) {
     const currentTime = useCurrentTime();
     return (
         <ListGroup>
+            <UnitStatisticsRow unit={unit} />
             {unit.filter_dirty ? (
                 <ListRow
                     icon={Grid3x3}

@@ -4,6 +4,7 @@ import { GATEWAY_ROUTES } from './gateways';
 import { ORGANISATION_ROUTES } from './organisations';
 import { PARAMETER_ROUTES } from './parameters';
 import { SITE_ROUTES } from './sites';
+import { STATISTICS_ROUTES } from './statistics';
 import { UNIT_ROUTES } from './units';
 
 /**
@@ -18,5 +19,6 @@ export const ROUTES = {
     ...ORGANISATION_ROUTES,
     ...PARAMETER_ROUTES,
     ...SITE_ROUTES,
+    ...STATISTICS_ROUTES,
     ...UNIT_ROUTES,
 };

@@ -14,6 +14,7 @@ import { createNotificationRouter } from '../notifications/routes.js';
 import { createOrganisationCreationRouter, createOrganisationRouter } from '../organisations/routes.js';
 import { createParameterRouter } from '../parameters/routes.js';
 import { createPolicyRouter } from '../policies/routes.js';
+import { createReportRouter } from '../reports/routes.js';
 import { createSiteRouter } from '../sites/routes.js';
 import { createStatisticsRouter } from '../statistics/routes.js';
 import { createUnitRouter } from '../units/routes.js';
@@ -77,6 +78,7 @@ export function createApp(runtime, apiDocument) {
     app.use(createPolicyRouter());
     app.use(createAlertRouter());
     app.use(createStatisticsRouter());
+    app.use(createReportRouter());
     app.use(createAuditRouter());
 
     app.use(handleError);

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { useMembership } from '../../hooks/useMembership';
+
+// `dismissTo` returns to the tabs that are already in the stack, where `push` would add a second set.
+const SHORTCUTS = [
+    {
+        title: 'Statistics',
+        icon: ChartColumn,
+        open: (siteId) => router.dismissTo({ pathname: '/statistics', params: { siteId } }),
+    },
+];
+
+/** The screens that open filtered to the site. A shortcut with a `permission` is shown only to those who have it. */
+export function SiteShortcuts({ siteId }) {
+    const { permissions } = useMembership();
+    const shortcuts = SHORTCUTS.filter(({ permission }) => !permission || permissions.includes(permission));
+
+    return (
+        <View style={styles.row}>
+            {shortcuts.map(({ title, icon: Icon, open }) => (
+                <Card key={title} label={title} onPress={() => open(siteId)} style={styles.tile}>
+                    <Icon size={sizes.icon} color={colors.accentText} />
+                    <Text variant="captionMedium" color={colors.text} numberOfLines={1} adjustsFontSizeToFit>
+                        {title}
+                    </Text>
+                </Card>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', gap: spacing.sm },
+    tile: {
+        flex: 1,
+        alignItems: 'center',
+        gap: spacing.xs,
+        paddingHorizontal: spacing.xxs,
+        paddingVertical: 10,
+        borderRadius: radii.tile,
+    },
+});
