@@ -48,6 +48,11 @@ paths:
 
   /units/{unitId}/commands: { $ref: 'openapi/commands.yaml#/paths/unitCommands' }
   /commands/{commandId}: { $ref: 'openapi/commands.yaml#/paths/command' }
+  /sites/{siteId}/command-groups: { $ref: 'openapi/control.yaml#/paths/commandGroups' }
+  /command-groups/{groupId}: { $ref: 'openapi/control.yaml#/paths/commandGroup' }
+
+  /sites/{siteId}/units: { $ref: 'openapi/control.yaml#/paths/siteUnits' }
+  /units/{unitId}/maintenance: { $ref: 'openapi/control.yaml#/paths/unitMaintenance' }
 
   /me/notifications: { $ref: 'openapi/notifications.yaml#/paths/settings' }
   /me/notifications/test: { $ref: 'openapi/notifications.yaml#/paths/test' }

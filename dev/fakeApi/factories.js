@@ -100,6 +100,8 @@ export function createUnit(gateway, fields) {
         filter_dirty: false,
         open_alert_count: 0,
         worst_alert_severity: null,
+        maintenance_until: null,
+        maintenance_by_name: null,
         online: true,
         gateway_online: true,
         last_seen: createTimestamp(),

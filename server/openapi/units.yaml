@@ -66,6 +66,8 @@ schemas:
         filter_dirty,
         open_alert_count,
         worst_alert_severity,
+        maintenance_until,
+        maintenance_by_name,
         online,
         gateway_online,
         last_seen,
@@ -94,6 +96,8 @@ schemas:
       filter_dirty: { type: [boolean, 'null'] }
       open_alert_count: { type: integer, description: Open and acknowledged alerts. }
       worst_alert_severity: { $ref: 'alerts.yaml#/schemas/NullableSeverity' }
+      maintenance_until: { $ref: 'common.yaml#/schemas/NullableTimestamp' }
+      maintenance_by_name: { type: [string, 'null'], description: Null also once that account is deleted. }
       online:
         {
           type: boolean,

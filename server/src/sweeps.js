@@ -1,6 +1,7 @@
 import { deleteExpiredCodes } from './accounts/mailedCodes.js';
 import { deleteOldAlerts } from './alerts/alerts.js';
 import { updateGatewayAlerts, updateUnreachableUnitAlerts } from './alerts/connectivityAlerts.js';
+import { deleteOldCommandGroups } from './commands/commandGroups.js';
 import { deleteOldCommands, expireCommands } from './commands/expireCommands.js';
 import { markGatewaysOffline } from './gateways/connectivity.js';
 import { deleteExpiredRateLimits } from './http/rateLimits.js';
@@ -13,6 +14,7 @@ import { retryScheduleRuns } from './policies/scheduleRuns.js';
 import { createSerialTask } from './serialTask.js';
 import { maintainUsageTables } from './statistics/maintainUsageTables.js';
 import { HOUR_MS, SECOND_MS } from './time.js';
+import { endExpiredMaintenance } from './units/maintenance.js';
 
 // Every process runs every sweep, so each one must be safe to run concurrently with itself.
 const SWEEPS = [
@@ -28,6 +30,8 @@ const SWEEPS = [
     { sweep: deleteOldAlerts, intervalMs: HOUR_MS },
     { sweep: maintainUsageTables, intervalMs: HOUR_MS },
     { sweep: expireParameterSubscriptions, intervalMs: 10 * SECOND_MS },
+    { sweep: endExpiredMaintenance, intervalMs: 10 * SECOND_MS },
+    { sweep: deleteOldCommandGroups, intervalMs: HOUR_MS },
     { sweep: deleteOldCommands, intervalMs: HOUR_MS },
     { sweep: deleteExpiredRateLimits, intervalMs: HOUR_MS },
     { sweep: deleteExpiredCodes, intervalMs: HOUR_MS },

@@ -1,10 +1,16 @@
 import sql from 'sql-template-tag';
 
 /** Writes the entry of a request's user. `entry` needs `action`; `result` defaults to ok. */
-export function writeAuditEntry(transaction, { member, user, clock }, entry) {
-    return writeAuditEntries(transaction, [
-        { org_id: member.org_id, actor_type: 'user', user_id: user.id, at: clock.getCurrentTime(), ...entry },
-    ]);
+export function writeAuditEntry(transaction, context, entry) {
+    return writeUserAuditEntries(transaction, context, [entry]);
+}
+
+export function writeUserAuditEntries(transaction, { member, user, clock }, entries) {
+    const actor = { org_id: member.org_id, actor_type: 'user', user_id: user.id, at: clock.getCurrentTime() };
+    return writeAuditEntries(
+        transaction,
+        entries.map((entry) => ({ ...actor, ...entry })),
+    );
 }
 
 /**

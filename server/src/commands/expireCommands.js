@@ -3,7 +3,7 @@ import { addMilliseconds, DAY_MS } from '../time.js';
 import { resolveCommands } from './resolveCommands.js';
 
 // The audit trail is the lasting record of a command.
-const COMMAND_RETENTION_MS = 7 * DAY_MS;
+export const COMMAND_RETENTION_MS = 7 * DAY_MS;
 
 /** Expires commands past their deadline, and the queue of a gateway that has gone offline. */
 export function expireCommands({ database, clock }) {

@@ -9,6 +9,8 @@ export function selectUnits({ database }, clauses) {
         SELECT units.id, units.org_id, units.site_id, gateway_id, address, units.name, zone, brand,
             modes, fan_speeds, setpoint_min, setpoint_max, setpoint_step,
             power, mode, setpoint, room_temp, fan, error_code, filter_dirty, open_alert_count, worst_alert_severity,
+            maintenance_until,
+            (SELECT coalesce(users.name, email) FROM users WHERE users.id = maintenance_by) AS maintenance_by_name,
             gateways.online AND reachable AS online, gateways.online AS gateway_online,
             observed_at AS last_seen, updated_at,
             date_part('epoch', statement_timestamp()) AS revision

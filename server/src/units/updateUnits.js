@@ -1,0 +1,96 @@
+import { isEmpty, keyBy, pick, pickBy } from 'lodash-es';
+import sql from 'sql-template-tag';
+import { writeUserAuditEntries } from '../audit/writeAuditEntries.js';
+import { createFieldProblem, requireFound } from '../http/problems.js';
+import { filterUnitPolicies, isSatisfiable } from '../policies/rules.js';
+
+/** Applies `changes`, each `{ id, name?, zone? }`, to units of one site. Only real changes are audited. */
+export function updateUnits(context, siteId, changes) {
+    return context.database.runTransaction(async (transaction) => {
+        // The site's lock serialises this with other changes of its zones and policies.
+        await transaction.query(sql`SELECT FROM sites WHERE id = ${siteId} FOR NO KEY UPDATE`);
+        const units = await transaction.query(sql`
+            SELECT id, site_id, name, zone FROM units WHERE site_id = ${siteId} AND gateway_id IS NOT NULL`);
+        const policies = await transaction.query(sql`SELECT * FROM policies WHERE site_id = ${siteId}`);
+        // A zone that a policy targets keeps its spelling while no unit is in it.
+        const zones = [...policies.flatMap((policy) => policy.zones), ...units.map((unit) => unit.zone)];
+
+        const updates = planUpdates(keyBy(units, 'id'), Object.values(keyBy(changes, 'id')), zones);
+        updates.forEach((update) => requireSatisfiablePolicies(policies, update));
+        if (updates.length > 0) {
+            await storeUpdates(transaction, context, siteId, updates);
+        }
+    });
+}
+
+/** A zone's policy can contradict one that targets the unit itself, which would leave it no allowed setting. */
+function requireSatisfiablePolicies(sitePolicies, { unit, after }) {
+    const policies = filterUnitPolicies(sitePolicies, { ...unit, ...after });
+    if (!after.zone || isSatisfiable(policies)) {
+        return;
+    }
+    const names = policies
+        .filter(({ type }) => !isSatisfiable(policies.filter((policy) => policy.type === type)))
+        .map((policy) => `“${policy.name}”`);
+    const message = `In this zone, policies would contradict each other for ${unit.name}: ${names.join(', ')}.`;
+    throw createFieldProblem('zone', message, 'policy_conflict');
+}
+
+/** Returns `{ unit, after }` for each unit that changes. `after` holds only the changed fields. */
+function planUpdates(unitsById, changes, existingZones) {
+    const resolveZone = createZoneResolver(existingZones);
+    return changes
+        .map(({ id, name, zone }) => {
+            const unit = requireFound(unitsById[id]);
+            const values = {
+                name: name === undefined ? unit.name : normaliseLabel(name),
+                zone: zone === undefined ? unit.zone : resolveZone(zone),
+            };
+            return { unit, after: pickBy(values, (value, field) => value !== unit[field]) };
+        })
+        .filter(({ after }) => !isEmpty(after));
+}
+
+function normaliseLabel(text) {
+    return text.normalize('NFC').replace(/\s+/g, ' ');
+}
+
+/** Policies match zones by exact text, so the first spelling of a zone is used for all later ones. */
+function createZoneResolver(existingZones) {
+    const zonesByKey = new Map();
+
+    function resolveZone(text) {
+        if (!text) {
+            return null;
+        }
+        const zone = normaliseLabel(text);
+        const key = zone.toLowerCase();
+        zonesByKey.set(key, zonesByKey.get(key) ?? zone);
+        return zonesByKey.get(key);
+    }
+
+    existingZones.forEach(resolveZone);
+    return resolveZone;
+}
+
+async function storeUpdates(transaction, context, siteId, updates) {
+    const rows = updates.map(({ unit, after }) => ({ ...unit, ...after }));
+    await transaction.query(sql`
+        UPDATE units SET name = batch.name, zone = batch.zone
+        FROM json_to_recordset(${JSON.stringify(rows)}) AS batch (id uuid, name text, zone text)
+        WHERE units.id = batch.id`);
+    await writeUserAuditEntries(
+        transaction,
+        context,
+        updates.map(({ unit, after }) => ({
+            action: 'unit.update',
+            site_id: siteId,
+            unit_id: unit.id,
+            before: pick(unit, Object.keys(after)),
+            after,
+        })),
+    );
+    const scope = { org_id: context.member.org_id, site_id: siteId };
+    transaction.publish({ topic: 'units', ...scope, ids: rows.map((row) => row.id) });
+    transaction.publish({ topic: 'sites', ...scope });
+}

@@ -1,0 +1,18 @@
+export function postCommandGroup(member, units, kind, value) {
+    return member.post(`/sites/${units[0].site_id}/command-groups`, {
+        unit_ids: units.map((unit) => unit.id),
+        kind,
+        value,
+    });
+}
+
+export async function createCommandGroup(member, units, kind, value) {
+    const response = await postCommandGroup(member, units, kind, value).expect(201);
+    return response.body;
+}
+
+/** Resolves to the group's current commands, in the order of its units. */
+export async function listGroupCommands(member, group) {
+    const response = await member.get(`/command-groups/${group.id}`).expect(200);
+    return response.body.results.map((result) => result.command);
+}
