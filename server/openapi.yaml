@@ -41,9 +41,13 @@ paths:
   /sites/{siteId}: { $ref: 'openapi/sites.yaml#/paths/site' }
 
   /gateways/claim: { $ref: 'openapi/gateways.yaml#/paths/claim' }
+  /gateways/{gatewayId}: { $ref: 'openapi/gatewayLifeCycle.yaml#/paths/gateway' }
+  /gateways/{gatewayId}/move: { $ref: 'openapi/gatewayLifeCycle.yaml#/paths/move' }
+  /gateways/{gatewayId}/replace: { $ref: 'openapi/gatewayLifeCycle.yaml#/paths/replace' }
 
   /units: { $ref: 'openapi/units.yaml#/paths/units' }
   /units/{unitId}: { $ref: 'openapi/units.yaml#/paths/unit' }
+  /units/{unitId}/decommission: { $ref: 'openapi/gatewayLifeCycle.yaml#/paths/decommissionUnit' }
   /units/{unitId}/parameters: { $ref: 'openapi/parameters.yaml#/paths/unitParameters' }
 
   /units/{unitId}/commands: { $ref: 'openapi/commands.yaml#/paths/unitCommands' }

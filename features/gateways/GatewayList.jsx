@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import Router from 'lucide-react-native/icons/router';
 import { Badge } from '../../components/Badge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePermission } from '../../hooks/usePermission';
 import { useRow } from '../../hooks/useRow';
 import { describeLastSeen } from '../units/unitDescriptions';
 
@@ -22,12 +24,15 @@ export function GatewayStateBadge({ gateway }) {
 function GatewayRow({ gatewayId }) {
     const gateway = useRow(gatewayId);
     const currentTime = useCurrentTime();
+    const canOpen = usePermission('gateway.read');
     return (
         <ListRow
             icon={Router}
             title={gateway.name}
             subtitle={describeLastSeen(gateway.last_seen, currentTime)}
             trailing={<GatewayStateBadge gateway={gateway} />}
+            showChevron={canOpen}
+            onPress={canOpen ? () => router.push(`/gateways/${gatewayId}`) : undefined}
         />
     );
 }

@@ -3,6 +3,7 @@ import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
 import { radii } from '../../constants/theme';
+import { DecommissionUnitSection } from '../gateways/DecommissionUnitSection';
 import { ParametersButton } from '../parameters/ParametersButton';
 import { UnitHistoryCard } from '../statistics/UnitHistoryCard';
 import { UnitFaultNotice } from './UnitFaultNotice';
@@ -37,6 +38,7 @@ export function UnitDetailScreen({ unitId }) {
                     <UnitControls key={unit.id} unit={unit} />
                     <UnitHistoryCard unitId={unit.id} timeZone={resource.data.site.timezone} />
                     <UnitInformation unit={unit} />
+                    <DecommissionUnitSection unit={unit} />
                 </>
             )}
         </ConnectedScreen>

@@ -5,6 +5,7 @@ import { createBridge, startBridge, stopBridge } from '../bridge/src/bridge.js';
 import { createCoolMasterDriver } from '../bridge/src/drivers/coolmaster/driver.js';
 import { createDriver } from '../bridge/src/drivers/createDriver.js';
 import { startCoolMasterEmulator } from './emulators/coolMasterEmulator.js';
+import { startJsmodbusServer } from './emulators/jsmodbusServer.js';
 import { startModbusEmulator } from './emulators/modbusEmulator.js';
 
 const EQUIPMENT_BY_DRIVER = {
@@ -16,11 +17,17 @@ const EQUIPMENT_BY_DRIVER = {
         startEmulator: startModbusEmulator,
         createEmulatorDriver: (emulator) => createDriver(emulator.driverConfiguration),
     },
+    // Plain registers, which the Modbus driver reads with the profile named in `configuration`.
+    jsmodbus: {
+        startEmulator: startJsmodbusServer,
+        createEmulatorDriver: ({ host, port }, { configuration }) =>
+            createDriver({ driver: 'modbus', host, port, ...configuration }),
+    },
 };
 
 /**
  * Starts a real bridge in front of an emulator, in this process and on the server's clock.
- * `equipment` is `driver` ('coolmaster' or 'modbus') plus that emulator's options.
+ * `equipment` is `driver` (a key of EQUIPMENT_BY_DRIVER) plus that emulator's options.
  */
 export async function startEmulatedGateway(server, { credentials, equipment, bridgeTiming }) {
     const { driver = 'coolmaster', ...emulatorOptions } = equipment;
@@ -33,7 +40,7 @@ export async function startEmulatedGateway(server, { credentials, equipment, bri
     async function powerOn() {
         if (bridge === null) {
             bridge = createBridge({
-                driver: createEmulatorDriver(emulator),
+                driver: createEmulatorDriver(emulator, emulatorOptions),
                 serverUrl: `${server.url.replace('http', 'ws')}/gateway`,
                 serial: credentials.serial,
                 secret: credentials.secret,

@@ -14,14 +14,8 @@ paths:
               type: object
               required: [serial, claim_code, site_id]
               properties:
-                serial:
-                  description: 8 to 20 letters or digits. Case, spaces and dashes are ignored.
-                  type: string
-                  pattern: '^[\s-]*([A-Za-z0-9][\s-]*){8,20}$'
-                claim_code:
-                  description: 6 digits. Spaces and dashes are ignored.
-                  type: string
-                  pattern: '^[\s-]*([0-9][\s-]*){6}$'
+                serial: { $ref: '#/schemas/Serial' }
+                claim_code: { $ref: '#/schemas/ClaimCode' }
                 site_id: { $ref: 'common.yaml#/schemas/Id' }
                 name: { type: string, maxLength: 60, description: Defaults to the serial. }
       responses:
@@ -33,6 +27,15 @@ paths:
         default: { $ref: 'common.yaml#/responses/Problem' }
 
 schemas:
+  Serial:
+    description: 8 to 20 letters or digits. Case, spaces and dashes are ignored.
+    type: string
+    pattern: '^[\s-]*([A-Za-z0-9][\s-]*){8,20}$'
+  ClaimCode:
+    description: 6 digits. Spaces and dashes are ignored.
+    type: string
+    pattern: '^[\s-]*([0-9][\s-]*){6}$'
+
   Gateway:
     type: object
     required: [id, org_id, site_id, serial, name, model, firmware, online, last_seen]

@@ -8,16 +8,21 @@ function normalizeCode(text) {
     return text.replace(/[\s-]/g, '').toUpperCase();
 }
 
+export function getClaimableSerial(state, label) {
+    const serial = normalizeCode(label.serial);
+    const device = state.unclaimedGateways.find((candidate) => candidate.serial === serial);
+    if (device?.claim_code !== normalizeCode(label.claim_code)) {
+        throw new ProblemError(CODE_INVALID);
+    }
+    if (state.gateways.some((gateway) => gateway.serial === serial)) {
+        throw new ProblemError(ALREADY_CLAIMED);
+    }
+    return serial;
+}
+
 export const GATEWAY_ROUTES = {
     'POST /gateways/claim': ({ state, body }) => {
-        const serial = normalizeCode(body.serial);
-        const device = state.unclaimedGateways.find((candidate) => candidate.serial === serial);
-        if (device?.claim_code !== normalizeCode(body.claim_code)) {
-            throw new ProblemError(CODE_INVALID);
-        }
-        if (state.gateways.some((gateway) => gateway.serial === serial)) {
-            throw new ProblemError(ALREADY_CLAIMED);
-        }
+        const serial = getClaimableSerial(state, body);
         const gateway = createGateway(findOrFail(state.sites, body.site_id), {
             serial,
             name: body.name || serial,

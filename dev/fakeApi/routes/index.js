@@ -1,5 +1,6 @@
 import { ACCOUNT_ROUTES } from './accounts';
 import { COMMAND_ROUTES } from './commands';
+import { GATEWAY_LIFE_CYCLE_ROUTES } from './gatewayLifeCycle';
 import { GATEWAY_ROUTES } from './gateways';
 import { ORGANISATION_ROUTES } from './organisations';
 import { PARAMETER_ROUTES } from './parameters';
@@ -16,6 +17,7 @@ export const ROUTES = {
     ...ACCOUNT_ROUTES,
     ...COMMAND_ROUTES,
     ...GATEWAY_ROUTES,
+    ...GATEWAY_LIFE_CYCLE_ROUTES,
     ...ORGANISATION_ROUTES,
     ...PARAMETER_ROUTES,
     ...SITE_ROUTES,

@@ -4,6 +4,7 @@ import { Problem } from '../http/problems.js';
 import { limitFailedAttempts } from '../http/rateLimits.js';
 import { verifySecret } from '../secrets.js';
 import { normaliseLabelText } from './credentials.js';
+import { publishSiteEquipment } from './gatewayChanges.js';
 import { GATEWAY_COLUMNS } from './gatewayQueries.js';
 import { endGatewaySessions } from './gatewaySession.js';
 
@@ -12,20 +13,17 @@ export async function claimGateway(context, site, input) {
 
     return context.database.runTransaction(async (transaction) => {
         const { serial } = await lockClaimableGateway(transaction, gatewayId);
-        const gateway = await transaction.queryOne(sql`
-            UPDATE gateways
-            SET org_id = ${site.org_id}, site_id = ${site.id}, name = ${input.name || serial},
-                claimed_at = ${context.clock.getCurrentTime()}
-            WHERE id = ${gatewayId}
-            RETURNING ${GATEWAY_COLUMNS}`);
-        await endGatewaySessions(transaction, [gatewayId]);
+        const gateway = await assignGateway(
+            transaction,
+            gatewayId,
+            { org_id: site.org_id, site_id: site.id, name: input.name || serial },
+            context.clock.getCurrentTime(),
+        );
         await writeAuditEntry(transaction, context, {
             action: 'gateway.claim',
             site_id: site.id,
             after: { serial, name: gateway.name },
         });
-        transaction.publish({ topic: 'sites', org_id: site.org_id, site_id: site.id });
-        transaction.publish({ topic: 'site_summaries', org_id: site.org_id, site_id: site.id });
         return gateway;
     });
 }
@@ -57,5 +55,16 @@ export async function lockClaimableGateway(transaction, gatewayId) {
     if (!gateway.online) {
         throw new Problem('gateway_offline');
     }
+    return gateway;
+}
+
+/** Gives a gateway that passed `lockClaimableGateway` its owner, and makes its bridge reconnect as claimed. */
+export async function assignGateway(transaction, gatewayId, { org_id, site_id, name }, currentTime) {
+    const gateway = await transaction.queryOne(sql`
+        UPDATE gateways SET org_id = ${org_id}, site_id = ${site_id}, name = ${name}, claimed_at = ${currentTime}
+        WHERE id = ${gatewayId}
+        RETURNING ${GATEWAY_COLUMNS}`);
+    await endGatewaySessions(transaction, [gatewayId]);
+    publishSiteEquipment(transaction, gateway);
     return gateway;
 }

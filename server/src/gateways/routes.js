@@ -3,6 +3,7 @@ import { requirePermission } from '../access/authorisation.js';
 import { getOrganisationSite } from '../sites/siteQueries.js';
 import { claimGateway } from './claimGateway.js';
 import { normaliseLabelText } from './credentials.js';
+import { createGatewayLifeCycleRouter } from './lifeCycleRoutes.js';
 
 export function createGatewayRouter() {
     const router = Router();
@@ -15,6 +16,8 @@ export function createGatewayRouter() {
         });
         response.status(201).json(await claimGateway(context, site, body));
     });
+
+    router.use(createGatewayLifeCycleRouter());
 
     return router;
 }

@@ -33,6 +33,7 @@ const PROBLEMS = {
     alert_cleared: { status: 409, title: 'This alert has already cleared.' },
     edit_conflict: { status: 409, title: 'Someone else changed this while you were editing it.' },
     notifications_disabled: { status: 409, title: 'Switch on push or e-mail notifications first.' },
+    unit_online: { status: 409, title: "This unit is answering, so it can't be retired." },
     idempotency_conflict: { status: 409, title: 'This Idempotency-Key was used for a different request.' },
 
     payload_too_large: { status: 413, title: 'The request is too large.' },

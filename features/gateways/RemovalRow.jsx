@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { ListRow } from '../../components/ListRow';
+import { useSheet } from '../../components/useSheet';
+import { useMutation } from '../../hooks/useMutation';
+import { ConsequenceList } from './ConsequenceList';
+
+/**
+ * A row that removes equipment from the site `siteId` after a confirmation, then returns to that site.
+ * `sendRequest` is as for `useMutation`. The other props are the ListRow's.
+ */
+export function RemovalRow({ siteId, sendRequest, question, consequences, confirmLabel, ...rowProps }) {
+    const sheet = useSheet();
+    const removal = useMutation(sendRequest, {
+        // The sheet shows the error.
+        onError: () => true,
+        // Waiting for the sheet to close would let the reload of the removed equipment unmount it first.
+        onSuccess: () => router.dismissTo(`/sites/${siteId}`),
+    });
+
+    return (
+        <>
+            <ListRow danger disabled={removal.isDisabled} onPress={sheet.open} {...rowProps} />
+            <ConfirmationSheet
+                {...sheet.props}
+                danger
+                title={question}
+                confirmLabel={confirmLabel}
+                confirmDisabled={removal.isDisabled}
+                loading={removal.isPending}
+                error={removal.error?.message}
+                onConfirm={() => removal.mutate()}
+            >
+                <ConsequenceList items={consequences} />
+            </ConfirmationSheet>
+        </>
+    );
+}

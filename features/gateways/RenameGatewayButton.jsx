@@ -1,0 +1,60 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Tag from 'lucide-react-native/icons/tag';
+import { useForm } from 'react-hook-form';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { FormTextField } from '../../components/FormTextField';
+import { IconButton } from '../../components/IconButton';
+import { useSheet } from '../../components/useSheet';
+import { useMutation } from '../../hooks/useMutation';
+
+const NAME_RULES = { validate: (name) => name.trim().length >= 2 || 'Use at least 2 characters.' };
+
+export function RenameGatewayButton({ gateway }) {
+    const sheet = useSheet();
+    const form = useForm({ defaultValues: { name: gateway.name } });
+    const renaming = useMutation(
+        (api, body) =>
+            api.PATCH('/gateways/{gatewayId}', { params: { path: { gatewayId: gateway.id } }, body }),
+        // The sheet shows the error.
+        { form, onError: () => true, onSuccess: sheet.close },
+    );
+    const submit = form.handleSubmit(renaming.mutate);
+
+    function openSheet() {
+        form.reset({ name: gateway.name });
+        sheet.open();
+    }
+
+    return (
+        <>
+            <IconButton
+                icon={Pencil}
+                label="Rename gateway"
+                disabled={renaming.isDisabled}
+                onPress={openSheet}
+            />
+            <ConfirmationSheet
+                {...sheet.props}
+                title="Rename gateway"
+                subtitle={`Serial ${gateway.serial}`}
+                confirmLabel="Save"
+                confirmDisabled={renaming.isDisabled}
+                loading={renaming.isPending}
+                error={form.formState.isSubmitted && renaming.error?.message}
+                onConfirm={submit}
+            >
+                <FormTextField
+                    control={form.control}
+                    name="name"
+                    rules={NAME_RULES}
+                    label="Name"
+                    icon={Tag}
+                    maxLength={60}
+                    autoFocus
+                    enterKeyHint="done"
+                    onSubmitEditing={submit}
+                />
+            </ConfirmationSheet>
+        </>
+    );
+}

@@ -1,0 +1,50 @@
+import AirVent from 'lucide-react-native/icons/air-vent';
+import Router from 'lucide-react-native/icons/router';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { BackHeader } from '../../components/BackHeader';
+import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
+import { SkeletonList } from '../../components/SkeletonList';
+import { ClaimFormScreen } from './ClaimFormScreen';
+import { ConsequenceList } from './ConsequenceList';
+import { GatewayLabelFields } from './GatewayLabelFields';
+import { useGatewayDetail } from './useGatewayDetail';
+
+function listConsequences(gateway) {
+    return [
+        { icon: Router, text: 'Connect the new gateway to the same equipment, then copy its label.' },
+        { icon: AirVent, text: 'Units with the same address keep their names, policies and history.' },
+        { icon: Unplug, text: `The old gateway, ${gateway.serial}, is released.` },
+    ];
+}
+
+export function ReplaceGatewayScreen({ gatewayId }) {
+    const { resource, gateway } = useGatewayDetail(gatewayId);
+    const header = <BackHeader title="Replace gateway" subtitle={gateway?.name} />;
+
+    if (!resource.data) {
+        return (
+            <ConnectedScreen
+                resource={resource}
+                subject="gateway"
+                header={header}
+                skeleton={<SkeletonList rowCount={3} />}
+            />
+        );
+    }
+    return (
+        <ClaimFormScreen
+            header={header}
+            submitLabel="Replace gateway"
+            sendRequest={(api, body) =>
+                api.POST('/gateways/{gatewayId}/replace', { params: { path: { gatewayId } }, body })
+            }
+        >
+            {(form) => (
+                <>
+                    <ConsequenceList items={listConsequences(gateway)} />
+                    <GatewayLabelFields form={form} />
+                </>
+            )}
+        </ClaimFormScreen>
+    );
+}

@@ -1,0 +1,137 @@
+import { CLOSE_CODES } from 'plenum-bridge/protocol';
+import { expect, test } from 'vitest';
+import { MINUTE_MS } from '../../src/time.js';
+import { listAlerts } from '../support/alerts.js';
+import { createAdmin, createSite, createSiteFixture, listAuditEntries } from '../support/fixtures.js';
+import { connectWithUnits, getSiteDetail, getSiteSummary, openCommand } from '../support/gateways.js';
+import { createPolicy } from '../support/policyFixtures.js';
+import { connectLive } from '../support/socketClient.js';
+import { setUpTestServer } from '../support/testServer.js';
+import { getUsage, reportForMinutes } from '../support/usage.js';
+
+const server = setUpTestServer();
+
+async function createMoveFixture() {
+    const fixture = await createSiteFixture(server);
+    const { admin, gateway } = fixture;
+    const newSite = await createSite(admin, { name: 'Annex' });
+    const move = (site = newSite) => admin.post(`/gateways/${gateway.id}/move`, { site_id: site.id });
+    return { ...fixture, newSite, move };
+}
+
+async function getOperatingHours(member, site) {
+    const { totals } = await getUsage(member, { site_id: site.id, from: '2026-03-01', to: '2026-03-31' });
+    return totals.operating_hours;
+}
+
+test('takes the units to the new site', async () => {
+    const { admin, site, newSite, unit, move } = await createMoveFixture();
+
+    await move().expect(200);
+
+    expect(await getSiteDetail(admin, site)).toMatchObject({ gateways: [], units: [] });
+    expect((await getSiteDetail(admin, newSite)).units).toMatchObject([{ id: unit.id }]);
+});
+
+test("ends the access of the old site's members", async () => {
+    const { manager, unit, move } = await createMoveFixture();
+
+    await move();
+
+    expect((await manager.get(`/units/${unit.id}`)).status).toBe(404);
+});
+
+test('makes the bridge reconnect', async () => {
+    const { bridge, move } = await createMoveFixture();
+
+    await move();
+
+    expect((await bridge.closed).code).toBe(CLOSE_CODES.sessionEnded);
+});
+
+test("takes the units out of the old site's policies", async () => {
+    const { admin, site, unit, move } = await createMoveFixture();
+    const policy = await createPolicy(admin, site, { unit_ids: [unit.id] });
+
+    await move();
+
+    expect((await admin.get(`/policies/${policy.id}`)).body.unit_ids).toEqual([]);
+});
+
+test('leaves past usage with the old site, the open bucket included', async () => {
+    const { admin, site, newSite, gateway, bridge, move } = await createMoveFixture();
+    await reportForMinutes(server, bridge, 6);
+
+    await move();
+    await reportForMinutes(server, await connectWithUnits(server, gateway), 12);
+
+    expect(await getOperatingHours(admin, site)).toBeCloseTo(0.1);
+    expect(await getOperatingHours(admin, newSite)).toBeCloseTo(0.2);
+});
+
+test('leaves an alert with the old site, and raises a lasting fault again at the new one', async () => {
+    const { admin, site, newSite, gateway, bridge, move } = await createMoveFixture();
+    await bridge.sendReport([{ error_code: 'E5' }]);
+
+    await move();
+    await connectWithUnits(server, gateway, [{ address: 'L1.100', error_code: 'E5' }]);
+
+    expect(await listAlerts(admin, { site_id: site.id })).toMatchObject([{ state: 'cleared' }]);
+    expect(await listAlerts(admin, { site_id: newSite.id })).toMatchObject([{ state: 'open' }]);
+});
+
+test('fails open commands', async () => {
+    const { admin, unit, move } = await createMoveFixture();
+    const getCommand = await openCommand(admin, unit);
+
+    await move();
+
+    expect(await getCommand()).toMatchObject({ state: 'failed', reason: 'the gateway was moved' });
+});
+
+test('counts the units of an offline gateway at the new site', async () => {
+    const { admin, newSite, move } = await createMoveFixture();
+    await server.advanceTime(3 * MINUTE_MS);
+
+    await move();
+
+    expect(await getSiteSummary(admin, newSite)).toMatchObject({ unit_count: 1, online_unit_count: 0 });
+});
+
+test('audits the move at both sites', async () => {
+    const { admin, site, newSite, move } = await createMoveFixture();
+
+    await move();
+
+    const change = { before: { site_name: 'Library' }, after: { site_name: 'Annex' } };
+    expect(await listAuditEntries(admin, 'gateway.move')).toMatchObject([
+        { site_id: newSite.id, ...change },
+        { site_id: site.id, ...change },
+    ]);
+});
+
+test('announces the move for both sites', async () => {
+    const { admin, site, newSite, move } = await createMoveFixture();
+    const live = await connectLive(server, admin, { site_ids: [] });
+    const takeInvalidation = ({ id }) =>
+        live.takeMessage('invalidate', ({ topic, site_id }) => topic === 'sites' && site_id === id);
+
+    await move();
+
+    await expect(Promise.all([site, newSite].map(takeInvalidation))).resolves.toHaveLength(2);
+});
+
+test('refuses the site that the gateway is at', async () => {
+    const { site, move } = await createMoveFixture();
+
+    const response = await move(site);
+
+    expect(response.body.errors).toMatchObject([{ field: 'site_id' }]);
+});
+
+test("refuses another organisation's site", async () => {
+    const { move } = await createMoveFixture();
+    const foreignSite = await createSite(await createAdmin(server));
+
+    expect((await move(foreignSite)).status).toBe(404);
+});
