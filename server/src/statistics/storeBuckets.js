@@ -13,6 +13,11 @@ import {
 
 const ADD_TOTALS = listTotals((name) => `${name} = stored.${name} + excluded.${name}`);
 
+export const ADD_TO_MONTH = sql`
+    ON CONFLICT (unit_id, month, site_id) DO UPDATE SET ${ADD_TOTALS},
+        first_bucket_start = least(stored.first_bucket_start, excluded.first_bucket_start),
+        last_bucket_start = greatest(stored.last_bucket_start, excluded.last_bucket_start)`;
+
 /**
  * Adds buckets, each with `unit_id` and `site_id`, to the history and to every roll-up.
  *
@@ -71,9 +76,7 @@ export async function storeBuckets(transaction, allBuckets, currentTime) {
             SELECT unit_id, org_id, site_id, date_trunc('month', day), min(bucket_start), max(bucket_start),
                 ${TOTAL_SUMS}
             FROM buckets GROUP BY 1, 2, 3, 4
-            ON CONFLICT (unit_id, month, site_id) DO UPDATE SET ${ADD_TOTALS},
-                first_bucket_start = least(stored.first_bucket_start, excluded.first_bucket_start),
-                last_bucket_start = greatest(stored.last_bucket_start, excluded.last_bucket_start)
+            ${ADD_TO_MONTH}
         )
         INSERT INTO site_usage_days AS stored (site_id, day, org_id, ${TOTAL_COLUMNS})
         SELECT site_id, day, org_id, ${TOTAL_SUMS} FROM buckets GROUP BY 1, 2, 3 ORDER BY 1, 2
