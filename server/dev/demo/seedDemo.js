@@ -1,12 +1,14 @@
 import sql from 'sql-template-tag';
 import { seedMembers, seedOrganisation } from './accounts.js';
 import { seedSites } from './sites.js';
+import { seedUsage } from './usage.js';
 
 // Each step takes the result of `startDemo`. They run once per database, in this order.
 const SEED_STEPS = [
     seedOrganisation,
     seedSites,
     seedMembers,
+    seedUsage,
     // Must stay last.
     markSeeded,
 ];
