@@ -81,6 +81,8 @@ paths:
   /sites/{siteId}/report: { $ref: 'openapi/reports.yaml#/paths/siteReport' }
 
   /audit: { $ref: 'openapi/audit.yaml#/paths/audit' }
+  /audit.csv: { $ref: 'openapi/audit.yaml#/paths/auditCsv' }
+  /audit/filters: { $ref: 'openapi/audit.yaml#/paths/filters' }
 
 components:
   securitySchemes:

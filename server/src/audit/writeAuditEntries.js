@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { getActionType } from './actionTypes.js';
 
 /** Writes the entry of a request's user. `entry` needs `action`; `result` defaults to ok. */
 export function writeAuditEntry(transaction, context, entry) {
@@ -21,14 +22,15 @@ export async function writeAuditEntries(transaction, entries) {
     if (entries.length === 0) {
         return;
     }
+    const rows = entries.map((entry) => ({ ...entry, action_type: getActionType(entry) }));
     await transaction.query(sql`
         INSERT INTO audit_entries (
             org_id, site_id, site_name, unit_id, unit_name, actor_type, user_id, policy_name,
-            action, before, after, result, reason, at
+            action, action_type, before, after, result, reason, at
         )
         SELECT org_id,
             site_id, (SELECT name FROM sites WHERE id = entry.site_id),
             unit_id, (SELECT name FROM units WHERE id = entry.unit_id),
-            actor_type, user_id, policy_name, action, before, after, coalesce(result, 'ok'), reason, at
-        FROM jsonb_populate_recordset(NULL::audit_entries, ${JSON.stringify(entries)}) AS entry`);
+            actor_type, user_id, policy_name, action, action_type, before, after, coalesce(result, 'ok'), reason, at
+        FROM jsonb_populate_recordset(NULL::audit_entries, ${JSON.stringify(rows)}) AS entry`);
 }
