@@ -25,6 +25,7 @@ export function createState() {
                 memberships: [createMembership(organisation, role, [site.id])],
             }),
         ),
+        invites: [],
         /** Token to user id. */
         accessTokens: new Map(),
         refreshTokens: new Map(),

@@ -15,6 +15,10 @@ export const PROBLEMS = {
 
 const DEFAULT_PAGE_SIZE = 50;
 
+export function createFieldProblem(field, message, code = 'invalid_request') {
+    return { status: 400, code, title: message, errors: [{ field, message }] };
+}
+
 export function findOrFail(rows, id) {
     const row = rows.find((candidate) => candidate.id === id);
     if (!row) {

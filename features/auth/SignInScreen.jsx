@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { useSession } from '../../hooks/useSession';
 import { EmailField } from './EmailField';
+import { ForgotPasswordLink } from './ForgotPasswordLink';
 import { OnboardingScreen } from './OnboardingScreen';
 import { PasswordField } from './PasswordField';
 import { useAuthentication } from './useAuthentication';
@@ -39,6 +40,7 @@ export function SignInScreen() {
                 disabled={signIn.isDisabled}
                 onPress={submitForm}
             />
+            <ForgotPasswordLink form={form} />
         </OnboardingScreen>
     );
 }

@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { Button } from '../../components/Button';
 import { TextButton } from '../../components/TextButton';
 import { EmailField } from './EmailField';
+import { ForgotPasswordLink } from './ForgotPasswordLink';
 import { OnboardingScreen } from './OnboardingScreen';
 import { PasswordField } from './PasswordField';
 import { useAuthentication } from './useAuthentication';
@@ -33,6 +34,9 @@ export function SignUpScreen() {
                 disabled={signUp.isDisabled}
                 onPress={submitForm}
             />
+            {signUp.error?.code === 'email_taken' && (
+                <ForgotPasswordLink form={form} prefix="Is it your address?" label="Reset the password" />
+            )}
         </OnboardingScreen>
     );
 }

@@ -1,11 +1,14 @@
-import { Redirect } from 'expo-router';
+import { Redirect, router } from 'expo-router';
+import Ticket from 'lucide-react-native/icons/ticket';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
+import { spacing } from '../../constants/theme';
 import { useMembership } from '../../hooks/useMembership';
 import { useMutation } from '../../hooks/useMutation';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -15,7 +18,7 @@ import { useSignOut } from '../auth/useSignOut';
 import { OrganisationNameField } from './OrganisationNameField';
 import { useSwitchOrganisation } from './useSwitchOrganisation';
 
-function SignOutLink() {
+function AccountLinks() {
     const email = useSession((session) => session.profile?.email);
     const { signOut, isPending } = useSignOut();
     return (
@@ -23,7 +26,10 @@ function SignOutLink() {
             <Text variant="caption" align="center" numberOfLines={1}>
                 Signed in as {email}
             </Text>
-            <TextButton label="Sign out" disabled={isPending} onPress={signOut} />
+            <View style={styles.links}>
+                <TextButton label="Sign out" disabled={isPending} onPress={signOut} />
+                <TextButton label="Delete account" onPress={() => router.push('/delete-account')} />
+            </View>
         </>
     );
 }
@@ -52,9 +58,9 @@ export function CreateOrganisationScreen() {
     return (
         <OnboardingScreen
             title="Name your organisation"
-            subtitle="It holds your sites, gateways and team. You will be its admin."
+            subtitle={`It holds your sites, gateways and team. ${isFirstOrganisation ? 'Invited to one? Enter your code instead.' : 'You will be its admin.'}`}
             header={!isFirstOrganisation && <BackHeader title="New organisation" />}
-            links={isFirstOrganisation && <SignOutLink />}
+            links={isFirstOrganisation && <AccountLinks />}
         >
             <OrganisationNameField control={form.control} onSubmitEditing={submitForm} />
             <Button
@@ -63,6 +69,18 @@ export function CreateOrganisationScreen() {
                 disabled={createOrganisation.isDisabled}
                 onPress={submitForm}
             />
+            {isFirstOrganisation && (
+                <Button
+                    label="Enter invite code"
+                    variant="secondary"
+                    icon={Ticket}
+                    onPress={() => router.push('/accept-invite')}
+                />
+            )}
         </OnboardingScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.xxl },
+});

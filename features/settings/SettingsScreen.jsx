@@ -4,7 +4,9 @@ import { useSession } from '../../hooks/useSession';
 import { OrganisationHeader } from '../organisations/OrganisationHeader';
 import { AccountSection } from './AccountSection';
 import { AppVersion } from './AppVersion';
+import { DeletionSection } from './DeletionSection';
 import { DisplaySection } from './DisplaySection';
+import { OrganisationSection } from './OrganisationSection';
 import { ProfileSection } from './ProfileSection';
 
 export function SettingsScreen() {
@@ -16,8 +18,10 @@ export function SettingsScreen() {
             header={<OrganisationHeader title="Settings" />}
         >
             <ProfileSection />
+            <OrganisationSection />
             <DisplaySection />
             <AccountSection />
+            <DeletionSection />
             <AppVersion />
         </Screen>
     );

@@ -2,8 +2,10 @@ import { ACCOUNT_ROUTES } from './accounts';
 import { COMMAND_ROUTES } from './commands';
 import { GATEWAY_LIFE_CYCLE_ROUTES } from './gatewayLifeCycle';
 import { GATEWAY_ROUTES } from './gateways';
+import { MEMBER_ROUTES } from './members';
 import { ORGANISATION_ROUTES } from './organisations';
 import { PARAMETER_ROUTES } from './parameters';
+import { PROFILE_ROUTES } from './profile';
 import { SITE_ROUTES } from './sites';
 import { STATISTICS_ROUTES } from './statistics';
 import { UNIT_ROUTES } from './units';
@@ -18,8 +20,10 @@ export const ROUTES = {
     ...COMMAND_ROUTES,
     ...GATEWAY_ROUTES,
     ...GATEWAY_LIFE_CYCLE_ROUTES,
+    ...MEMBER_ROUTES,
     ...ORGANISATION_ROUTES,
     ...PARAMETER_ROUTES,
+    ...PROFILE_ROUTES,
     ...SITE_ROUTES,
     ...STATISTICS_ROUTES,
     ...UNIT_ROUTES,

@@ -1,0 +1,1 @@
+export { DeleteOrganisationScreen as default } from '../../../features/organisations/DeleteOrganisationScreen';

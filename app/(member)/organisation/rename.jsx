@@ -1,0 +1,1 @@
+export { RenameOrganisationScreen as default } from '../../../features/organisations/RenameOrganisationScreen';

@@ -1,0 +1,47 @@
+import { useForm } from 'react-hook-form';
+
+import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { FormScreen } from '../../components/connected/FormScreen';
+import { Notice } from '../../components/Notice';
+import { useMutation } from '../../hooks/useMutation';
+import { useToast } from '../../hooks/useToast';
+import { PasswordField } from '../auth/PasswordField';
+
+export function ChangePasswordScreen() {
+    const { showToast } = useToast();
+    const form = useForm({ defaultValues: { current_password: '', new_password: '' } });
+    const change = useMutation((api, body) => api.PUT('/me/password', { body }), {
+        form,
+        onSuccess: () => {
+            showToast({ message: 'Password changed.', tone: 'success' });
+            navigateBack();
+        },
+    });
+    const submitForm = form.handleSubmit(change.mutate);
+
+    return (
+        <FormScreen
+            header={<BackHeader title="Change password" />}
+            mutation={change}
+            submitLabel="Save password"
+            onSubmit={submitForm}
+        >
+            <PasswordField
+                control={form.control}
+                name="current_password"
+                label="Current password"
+                returnKeyType="next"
+                submitBehavior="submit"
+                onSubmitEditing={() => form.setFocus('new_password')}
+            />
+            <PasswordField
+                control={form.control}
+                name="new_password"
+                label="New password"
+                isNew
+                onSubmitEditing={submitForm}
+            />
+            <Notice message="You stay signed in here. Your other devices are signed out." />
+        </FormScreen>
+    );
+}
