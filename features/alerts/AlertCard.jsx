@@ -1,0 +1,91 @@
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { IconCircle } from '../../components/IconCircle';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors, sizes, spacing } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { formatShortDate } from '../../utils/calendarDate';
+import { formatAge, formatTime, getCalendarDate } from '../../utils/time';
+import { getAlertIcon, getAlertTone, getSeverity } from './alertAppearance';
+import { describeDuration, describeLocation } from './alertDescriptions';
+
+function describeRaisedTime({ state, raised_at: raisedAt, timezone }, currentTime) {
+    return state === 'cleared'
+        ? `${formatShortDate(getCalendarDate(raisedAt, timezone))}, ${formatTime(raisedAt, timezone)}`
+        : formatAge(raisedAt, currentTime);
+}
+
+function Outcome({ icon: Icon, label }) {
+    return (
+        <View style={styles.outcome}>
+            <Icon size={sizes.smallIcon} color={colors.success} />
+            <Text variant="caption">{label}</Text>
+        </View>
+    );
+}
+
+/** Without `onAcknowledge`, an open alert has no button. */
+export function AlertCard({ alert, currentTime, onAcknowledge }) {
+    const isOffline = useIsOffline();
+
+    // The card is not one button, because a screen reader could not reach a second one inside it.
+    return (
+        <Card style={styles.card}>
+            <Touchable onPress={() => router.push(`/alerts/${alert.id}`)} style={styles.header}>
+                <IconCircle icon={getAlertIcon(alert)} tone={getAlertTone(alert)} />
+                <View style={styles.titles}>
+                    <Text variant="subheading" numberOfLines={2}>
+                        {alert.title}
+                    </Text>
+                    <Text variant="caption" numberOfLines={2}>
+                        {describeLocation(alert)}
+                    </Text>
+                </View>
+            </Touchable>
+            <View style={styles.footer}>
+                <Badge label={getSeverity(alert.severity).label} tone={alert.severity} />
+                <Text variant="caption" style={styles.time}>
+                    {describeRaisedTime(alert, currentTime)}
+                    {alert.occurrence_count > 1 && ` · ${alert.occurrence_count} times`}
+                </Text>
+                {alert.state === 'open' && onAcknowledge && (
+                    <Button
+                        label="Acknowledge"
+                        size="small"
+                        disabled={isOffline}
+                        onPress={() => onAcknowledge(alert)}
+                    />
+                )}
+                {alert.state === 'acknowledged' && <Outcome icon={CheckCheck} label="Acknowledged" />}
+                {alert.state === 'cleared' && <Outcome icon={Check} label={describeDuration(alert)} />}
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { padding: 0 },
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.md,
+        padding: spacing.lg,
+        paddingBottom: 10,
+    },
+    titles: { flex: 1 },
+    footer: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingBottom: 14,
+    },
+    time: { flex: 1 },
+    outcome: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
+});

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand';
+import { useRuntime } from '../../hooks/useRuntime';
+
+export function usePushState(selector) {
+    return useStore(useRuntime().pushStore, selector);
+}
