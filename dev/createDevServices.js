@@ -3,7 +3,9 @@ import { Platform } from 'react-native';
 
 import { createDeviceServices } from '../services/createDeviceServices';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { presentBrowserNotification } from './browser/presentBrowserNotification';
 import { createFakeApi } from './fakeApi/createFakeApi';
+import { createDevPushServices } from './push/createDevPushServices';
 
 const DEFAULT_API_PORT = 4000;
 const isBrowser = Platform.OS === 'web';
@@ -34,5 +36,10 @@ export function createDevServices() {
         ...createDeviceServices(getApiUrl()),
         ...(isBrowser && createBrowserServices()),
         ...(usesFakeApi && createFakeApiServices()),
+        ...createDevPushServices({
+            apiUrl: getApiUrl(),
+            fakeApi: globalThis.fakeApi,
+            presentNotification: isBrowser ? presentBrowserNotification : undefined,
+        }),
     };
 }

@@ -18,9 +18,10 @@ import { secureStorage } from './secureStorage';
  * @property {typeof subscribeToNetwork} subscribeToNetwork
  * @property {typeof subscribeToForeground} subscribeToForeground
  * @property {typeof fileExporter} fileExporter
+ * @property {(api: object) => import('./push/registerPushToken').PushService} createPushService
  */
 
-/** @returns {Services} */
+/** @returns {Omit<Services, 'createPushService'>} */
 export function createDeviceServices(apiUrl) {
     return {
         apiUrl: apiUrl.replace(/\/+$/, ''),

@@ -10,6 +10,7 @@ import { createCacheStore } from './cacheStore';
 import { createConnectivityStore } from './connectivityStore';
 import { createCacheLoader } from './createCacheLoader';
 import { createInvalidationBus } from './createInvalidationBus';
+import { createPushStore } from './pushStore';
 import { createSessionStore, selectMembership } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
 import { createTokenStore } from './tokenStore';
@@ -36,6 +37,9 @@ export function createRuntime(services) {
         onRefreshRefused: () => endSession('expired'),
         onConnectionFailure: connectivityStore.getState().reportConnectionFailure,
     });
+
+    const pushService = services.createPushService(api);
+    const pushStore = createPushStore({ pushService, sessionStore, settingsStore, connectivityStore });
 
     const liveConnection = createLiveConnection({
         apiUrl: services.apiUrl,
@@ -95,6 +99,9 @@ export function createRuntime(services) {
     /** @param {'expired' | 'signed_out'} reason */
     function endSession(reason) {
         tokenStore.setState({ sessionId: null, tokens: null });
+        if (reason === 'signed_out') {
+            settingsStore.setState({ isPushTokenObsolete: true });
+        }
         sessionStore.getState().clearProfile(reason);
         cacheStore.getState().clear();
         cachePersistence.flush();
@@ -118,6 +125,8 @@ export function createRuntime(services) {
         api,
         sendRequest,
         liveConnection,
+        pushService,
+        pushStore,
         invalidationBus,
         sessionStore,
         settingsStore,

@@ -19,7 +19,8 @@ export function createPushStore({ pushService, sessionStore, settingsStore, conn
     async function updatePermission() {
         const permission = await pushService.getPermission();
         // Android would ask a second time. One refusal is final until the user changes it in the system's settings.
-        const isRefused = permission === 'undetermined' && settingsStore.getState().hasRequestedPushPermission;
+        const isRefused =
+            permission === 'undetermined' && settingsStore.getState().hasRequestedPushPermission;
         pushStore.setState({ permission: isRefused ? 'denied' : permission });
     }
 

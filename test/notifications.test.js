@@ -1,6 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createGateway, createMembership, createOrganisation, createSite, createUnit } from '../dev/fakeApi/factories';
+import {
+    createGateway,
+    createMembership,
+    createOrganisation,
+    createSite,
+    createUnit,
+} from '../dev/fakeApi/factories';
 import { PROBLEMS } from '../dev/fakeApi/replies';
 import { advanceTime, renderApp } from './support/renderApp';
 import { pressButton } from './support/userActions';
@@ -229,7 +235,8 @@ test("switches to the organisation of a push's alert", async () => {
 
 test("switches to the push's organisation from a cold start", async () => {
     await renderApp({
-        arrange: async (app) => app.device.push.tapNotification(createPush(await raiseAlertInOtherOrganisation(app))),
+        arrange: async (app) =>
+            app.device.push.tapNotification(createPush(await raiseAlertInOtherOrganisation(app))),
     });
 
     expect(screen.getByText('Workshop')).toBeOnTheScreen();

@@ -10,14 +10,19 @@ export function summariseAlerts(state, isIncluded) {
         .map((alert) => alert.severity);
     return {
         open_alert_count: severities.length,
-        worst_alert_severity: SEVERITIES_WORST_FIRST.find((severity) => severities.includes(severity)) ?? null,
+        worst_alert_severity:
+            SEVERITIES_WORST_FIRST.find((severity) => severities.includes(severity)) ?? null,
     };
 }
 
 export function publishAlertChange({ state, live }, alert) {
     const unit = state.units.find(({ id }) => id === alert.unit_id);
     if (unit) {
-        updateUnit({ live }, unit, summariseAlerts(state, ({ unit_id: unitId }) => unitId === unit.id));
+        updateUnit(
+            { live },
+            unit,
+            summariseAlerts(state, ({ unit_id: unitId }) => unitId === unit.id),
+        );
     }
     for (const topic of ['alerts', 'site_summaries']) {
         live.publish({ type: 'invalidate', topic, site_id: alert.site_id });

@@ -1,3 +1,4 @@
+import { clearAlert, raiseAlert } from './alerts';
 import { CLOSE_CODE_TOKEN_REFUSED, createFakeLive } from './createFakeLive';
 import { createState } from './createState';
 import { advanceEquipment, updateUnit } from './equipment';
@@ -130,6 +131,8 @@ export function createFakeApi({ onReply, onError = console.error } = {}) {
         stallRoute: (route) => overrideRoute(route, () => new Promise(() => {})),
         getRequests: (route) => requests.filter((request) => !route || request.route === route),
         updateUnit: (unit, changes) => updateUnit({ live }, unit, changes),
+        raiseAlert: (fields) => raiseAlert({ state, live }, fields),
+        clearAlert: (alert) => clearAlert({ state, live }, alert),
         startEquipment,
         stop: () => clearInterval(equipmentTimer),
 

@@ -47,5 +47,11 @@ export function createState() {
         ],
         parameters: createSampleParameters(unit),
         commands: [],
+        /** Newest first. */
+        alerts: [],
+        /** By user id, where they differ from the defaults. */
+        notificationSettings: {},
+        /** The body of the last PUT /me/push-token. */
+        pushRegistration: null,
     };
 }

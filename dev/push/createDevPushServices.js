@@ -47,7 +47,10 @@ export function createDevPushServices({ apiUrl, fakeApi, presentNotification = p
     if (fakeApi) {
         fakePush.emitCriticalAlert = () => emitCriticalAlert(fakeApi, fakePush);
     } else {
-        setInterval(() => fakePush.state.permission === 'granted' && pollRelay(apiUrl, fakePush), POLL_INTERVAL_MS);
+        setInterval(
+            () => fakePush.state.permission === 'granted' && pollRelay(apiUrl, fakePush),
+            POLL_INTERVAL_MS,
+        );
     }
     return { createPushService: fakePush.createPushService };
 }

@@ -8,7 +8,13 @@ import { registerPushToken } from '../../services/push/registerPushToken';
  * @param {(notification: object, tap: () => void) => void} [options.presentNotification] Shows the banner.
  */
 export function createFakePush({ token, permission = 'undetermined', presentNotification }) {
-    const state = { token, permission, promptAnswer: 'granted', isTokenDeleted: false, areSettingsOpen: false };
+    const state = {
+        token,
+        permission,
+        promptAnswer: 'granted',
+        isTokenDeleted: false,
+        areSettingsOpen: false,
+    };
     const notificationHandlers = new Set();
     const tokenHandlers = new Set();
     let unhandledTap = null;

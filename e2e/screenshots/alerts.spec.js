@@ -21,7 +21,9 @@ test('open alerts and history', async ({ page, backend, signIn, capture, advance
     await pressButton(page, 'Any severity');
     await capture('severity-filter');
     await pressButton(page, 'Critical', 'radio');
-    await getControl(page, / · (Harbour|Central|Riverside)/).first().click();
+    await getControl(page, / · (Harbour|Central|Riverside)/)
+        .first()
+        .click();
     await expect(getText(page, 'Cleared')).toBeVisible();
     await capture('detail-cleared');
 });

@@ -13,7 +13,8 @@ export function AcknowledgeSheet({ sheet, alert }) {
     const [errorMessage, setErrorMessage] = useState(null);
     const note = notesByAlertId[alert?.id] ?? '';
     const acknowledgement = useMutation(
-        (api) => api.POST('/alerts/{alertId}/ack', { params: { path: { alertId: alert.id } }, body: { note } }),
+        (api) =>
+            api.POST('/alerts/{alertId}/ack', { params: { path: { alertId: alert.id } }, body: { note } }),
         {
             onSuccess() {
                 playSuccessHaptic();

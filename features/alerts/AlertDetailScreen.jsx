@@ -23,7 +23,12 @@ function AcknowledgeButton({ onPress }) {
                     Only managers and admins can acknowledge alerts.
                 </Text>
             )}
-            <Button label="Acknowledge" icon={CheckCheck} disabled={!canAcknowledge || isOffline} onPress={onPress} />
+            <Button
+                label="Acknowledge"
+                icon={CheckCheck}
+                disabled={!canAcknowledge || isOffline}
+                onPress={onPress}
+            />
         </>
     );
 }

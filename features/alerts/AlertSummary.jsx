@@ -31,8 +31,12 @@ export function AlertSummary({ alert }) {
                 ) : (
                     <Badge label={`Open for ${duration}`} icon={Clock} />
                 )}
-                {alert.state === 'acknowledged' && <Badge label="Acknowledged" tone="success" icon={CheckCheck} />}
-                {alert.occurrence_count > 1 && <Badge label={`${alert.occurrence_count} times`} icon={Repeat} />}
+                {alert.state === 'acknowledged' && (
+                    <Badge label="Acknowledged" tone="success" icon={CheckCheck} />
+                )}
+                {alert.occurrence_count > 1 && (
+                    <Badge label={`${alert.occurrence_count} times`} icon={Repeat} />
+                )}
             </View>
             {alert.state !== 'cleared' && <Text color={colors.textSecondary}>{alert.description}</Text>}
         </Card>

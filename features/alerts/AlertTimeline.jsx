@@ -25,7 +25,11 @@ function describeEvent(event, alert) {
                 note: alert.ack_note,
             };
         case 'source_removed':
-            return { title: 'Closed: the equipment was moved or taken out of service', icon: X, tone: 'neutral' };
+            return {
+                title: 'Closed: the equipment was moved or taken out of service',
+                icon: X,
+                tone: 'neutral',
+            };
         default:
             return { title: 'Cleared', icon: Check, tone: 'success' };
     }

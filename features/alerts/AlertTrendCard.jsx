@@ -45,7 +45,9 @@ export function AlertTrendCard({ trend }) {
         <ChartCard title="Alerts per day" trailing={<ChartLegend series={SERIES} />}>
             {trend.data && <TrendChart days={trend.data.days} />}
             {trend.isLoading && <Skeleton height={CHART_HEIGHT} radius={radii.tile} />}
-            {!trend.data && !trend.isLoading && <Text variant="caption">The chart isn’t available right now.</Text>}
+            {!trend.data && !trend.isLoading && (
+                <Text variant="caption">The chart isn’t available right now.</Text>
+            )}
         </ChartCard>
     );
 }

@@ -93,7 +93,12 @@ export function AlertsScreen() {
                 onEndReached={alerts.loadMore}
                 ListHeaderComponent={
                     <>
-                        <SegmentedControl label="Alerts to show" options={stateOptions} value={state} onChange={setState} />
+                        <SegmentedControl
+                            label="Alerts to show"
+                            options={stateOptions}
+                            value={state}
+                            onChange={setState}
+                        />
                         <AlertFilters
                             {...{ sites, siteId, severity, range, today }}
                             onSiteChange={setSiteId}

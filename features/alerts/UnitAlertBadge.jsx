@@ -11,5 +11,7 @@ function getLabel({ error_code: errorCode, filter_dirty: isFilterDirty, open_ale
 
 export function UnitAlertBadge({ unit, style }) {
     const severity = getSeverity(unit.error_code ? 'critical' : unit.worst_alert_severity);
-    return severity ? <Badge label={getLabel(unit)} tone={severity.value} icon={severity.icon} style={style} /> : null;
+    return severity ? (
+        <Badge label={getLabel(unit)} tone={severity.value} icon={severity.icon} style={style} />
+    ) : null;
 }

@@ -27,7 +27,13 @@ function PermissionNotice({ permission }) {
             tone="warning"
             icon={BellOff}
             message="Notifications for Plenum are switched off in your phone’s settings."
-            action={<TextButton label="Open" aria-label="Open phone settings" onPress={pushService.openSettings} />}
+            action={
+                <TextButton
+                    label="Open"
+                    aria-label="Open phone settings"
+                    onPress={pushService.openSettings}
+                />
+            }
         />
     );
 }

@@ -23,7 +23,9 @@ export function SeveritySwitches({ channel, minSeverity, onChange, disabled }) {
                             label={`${label} alerts by ${channel}`}
                             value={index <= lastEnabledIndex}
                             disabled={disabled}
-                            onValueChange={(isOn) => onChange(isOn ? value : (SEVERITIES[index - 1]?.value ?? null))}
+                            onValueChange={(isOn) =>
+                                onChange(isOn ? value : (SEVERITIES[index - 1]?.value ?? null))
+                            }
                         />
                     }
                 />

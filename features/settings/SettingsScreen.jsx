@@ -1,6 +1,7 @@
 import { ConnectionBanner } from '../../components/connected/ConnectionBanner';
 import { Screen } from '../../components/Screen';
 import { useSession } from '../../hooks/useSession';
+import { NotificationSection } from '../notifications/NotificationSection';
 import { OrganisationHeader } from '../organisations/OrganisationHeader';
 import { AccountSection } from './AccountSection';
 import { AppVersion } from './AppVersion';
@@ -19,6 +20,7 @@ export function SettingsScreen() {
         >
             <ProfileSection />
             <OrganisationSection />
+            <NotificationSection />
             <DisplaySection />
             <AccountSection />
             <DeletionSection />

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useMembership } from '../../hooks/useMembership';
 import { useSession } from '../../hooks/useSession';
 import { selectIsSignedIn } from '../../stores/sessionStore';
+import { usePushNavigation } from '../notifications/usePushNavigation';
 
 function SignInRedirect() {
     const keepIntendedRoute = useSession((session) => session.keepIntendedRoute);
@@ -39,6 +40,7 @@ function MemberStack() {
 export function MemberLayout() {
     const isSignedIn = useSession(selectIsSignedIn);
     const membership = useMembership();
+    usePushNavigation({ enabled: Boolean(membership) });
 
     if (!isSignedIn) {
         return <SignInRedirect />;

@@ -6,6 +6,7 @@ import { colors } from '../../constants/theme';
 import { useRuntimeSync } from '../../hooks/useRuntimeSync';
 import { useSession } from '../../hooks/useSession';
 import { selectIsSignedIn } from '../../stores/sessionStore';
+import { usePushRegistration } from '../notifications/usePushRegistration';
 import { ToastHost } from './ToastHost';
 import { useAppStartup } from './useAppStartup';
 
@@ -15,6 +16,7 @@ const NAVIGATION_THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, backgrou
 function RootStack() {
     const isSignedIn = useSession(selectIsSignedIn);
     useRuntimeSync();
+    usePushRegistration();
 
     return (
         <Stack screenOptions={{ headerShown: false }}>

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
@@ -12,6 +13,11 @@ const SHORTCUTS = [
         title: 'Statistics',
         icon: ChartColumn,
         open: (siteId) => router.dismissTo({ pathname: '/statistics', params: { siteId } }),
+    },
+    {
+        title: 'Alerts',
+        icon: Bell,
+        open: (siteId) => router.dismissTo({ pathname: '/alerts', params: { siteId } }),
     },
 ];
 

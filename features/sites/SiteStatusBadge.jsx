@@ -2,10 +2,19 @@ import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Badge } from '../../components/Badge';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { getSeverity } from '../alerts/alertAppearance';
 
 function getStatus(site) {
     const offlineUnitCount = site.unit_count - site.online_unit_count;
     const hasOfflineGateway = site.online_gateway_count < site.gateway_count;
+    const severity = getSeverity(site.worst_alert_severity);
+    if (severity) {
+        return {
+            label: `${site.open_alert_count} · ${severity.label}`,
+            tone: severity.value,
+            icon: severity.icon,
+        };
+    }
     if (site.gateway_count === 0) {
         return { label: 'No gateway' };
     }
@@ -19,7 +28,7 @@ function getStatus(site) {
             icon: CloudOff,
         };
     }
-    return { label: 'Online', tone: 'success', icon: Check };
+    return { label: 'No alerts', tone: 'success', icon: Check };
 }
 
 export function SiteStatusBadge({ site }) {

@@ -3,13 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { StatTile } from '../../components/StatTile';
 import { colors } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { SEVERITIES } from '../alerts/alertAppearance';
 import { countRunningUnits } from './siteSummaries';
 
 export function SiteTotals({ sites }) {
     const isOffline = useIsOffline();
     const unitCount = sumBy(sites, 'unit_count');
     const onlineCount = sumBy(sites, 'online_unit_count');
-    const offlineCount = unitCount - onlineCount;
+    const worstSeverity = SEVERITIES.find(({ value }) =>
+        sites.some((site) => site.worst_alert_severity === value),
+    );
     const getColor = (liveColor) => (isOffline ? colors.textSecondary : liveColor);
 
     return (
@@ -17,9 +20,9 @@ export function SiteTotals({ sites }) {
             <StatTile label="Online" value={`${onlineCount}/${unitCount}`} color={getColor(colors.text)} />
             <StatTile label="Running" value={sumBy(sites, countRunningUnits)} color={getColor(colors.cool)} />
             <StatTile
-                label="Offline"
-                value={offlineCount}
-                color={getColor(offlineCount > 0 ? colors.critical : colors.text)}
+                label="Open alerts"
+                value={sumBy(sites, 'open_alert_count')}
+                color={getColor(worstSeverity ? colors[worstSeverity.value] : colors.text)}
             />
         </View>
     );

@@ -3,10 +3,10 @@ import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { Skeleton } from '../../components/Skeleton';
 import { SkeletonList } from '../../components/SkeletonList';
 import { radii } from '../../constants/theme';
+import { UnitAlerts } from '../alerts/UnitAlerts';
 import { DecommissionUnitSection } from '../gateways/DecommissionUnitSection';
 import { ParametersButton } from '../parameters/ParametersButton';
 import { UnitHistoryCard } from '../statistics/UnitHistoryCard';
-import { UnitFaultNotice } from './UnitFaultNotice';
 import { UnitControls } from './UnitControls';
 import { UnitInformation } from './UnitInformation';
 import { useUnitDetail } from './useUnitDetail';
@@ -34,7 +34,7 @@ export function UnitDetailScreen({ unitId }) {
         >
             {() => (
                 <>
-                    <UnitFaultNotice unit={unit} />
+                    <UnitAlerts unit={unit} />
                     <UnitControls key={unit.id} unit={unit} />
                     <UnitHistoryCard unitId={unit.id} timeZone={resource.data.site.timezone} />
                     <UnitInformation unit={unit} />

@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Power from 'lucide-react-native/icons/power';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
@@ -15,6 +13,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatDegrees } from '../../utils/temperature';
+import { UnitAlertBadge } from '../alerts/UnitAlertBadge';
 import { describeLastSeen, describeSettings } from './unitDescriptions';
 import { getModeOption } from './unitSettings';
 
@@ -55,14 +54,7 @@ export const UnitRow = memo(function UnitRowContent({ unitId, location }) {
                     <Text variant="subheading" color={textColor} numberOfLines={2} style={styles.name}>
                         {unit.name}
                     </Text>
-                    {unit.error_code ? (
-                        <Badge
-                            label={unit.error_code}
-                            tone="critical"
-                            icon={CircleAlert}
-                            style={styles.badge}
-                        />
-                    ) : null}
+                    <UnitAlertBadge unit={unit} style={styles.badge} />
                 </View>
                 {location ? (
                     <Text variant="caption" numberOfLines={1}>

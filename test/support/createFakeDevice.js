@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { createFakePush } from '../../dev/push/createFakePush';
+
 function createMemoryStorage() {
     const items = new Map();
     return {
@@ -32,6 +34,7 @@ export function createFakeDevice(fakeApi) {
     const network = createFlag();
     const foreground = createFlag();
     const sharedFiles = [];
+    const push = createFakePush({ token: randomUUID() });
 
     const services = {
         ...fakeApi.services,
@@ -45,6 +48,7 @@ export function createFakeDevice(fakeApi) {
         secureStorage: createMemoryStorage(),
         subscribeToNetwork: network.subscribe,
         subscribeToForeground: foreground.subscribe,
+        createPushService: push.createPushService,
         fileExporter: {
             shareCsv: async (name, stream) =>
                 void sharedFiles.push({ name, content: await new Response(stream).text() }),
@@ -52,5 +56,5 @@ export function createFakeDevice(fakeApi) {
         },
     };
 
-    return { services, sharedFiles, setNetwork: network.set, setForeground: foreground.set };
+    return { services, sharedFiles, push, setNetwork: network.set, setForeground: foreground.set };
 }

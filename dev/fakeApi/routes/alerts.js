@@ -44,7 +44,8 @@ export const ALERT_ROUTES = {
         return { status: 200, body: { days } };
     },
 
-    'GET /alerts/{alertId}': (context) => replyWithDetail(findOrFail(listAlerts(context), context.params.alertId)),
+    'GET /alerts/{alertId}': (context) =>
+        replyWithDetail(findOrFail(listAlerts(context), context.params.alertId)),
 
     'POST /alerts/{alertId}/ack': (context) => {
         const { user, body, params } = context;

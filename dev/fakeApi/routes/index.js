@@ -1,8 +1,10 @@
 import { ACCOUNT_ROUTES } from './accounts';
+import { ALERT_ROUTES } from './alerts';
 import { COMMAND_ROUTES } from './commands';
 import { GATEWAY_LIFE_CYCLE_ROUTES } from './gatewayLifeCycle';
 import { GATEWAY_ROUTES } from './gateways';
 import { MEMBER_ROUTES } from './members';
+import { NOTIFICATION_ROUTES } from './notifications';
 import { ORGANISATION_ROUTES } from './organisations';
 import { PARAMETER_ROUTES } from './parameters';
 import { PROFILE_ROUTES } from './profile';
@@ -17,10 +19,12 @@ import { UNIT_ROUTES } from './units';
 export const ROUTES = {
     'GET /health': () => ({ status: 200, body: { status: 'ok' } }),
     ...ACCOUNT_ROUTES,
+    ...ALERT_ROUTES,
     ...COMMAND_ROUTES,
     ...GATEWAY_ROUTES,
     ...GATEWAY_LIFE_CYCLE_ROUTES,
     ...MEMBER_ROUTES,
+    ...NOTIFICATION_ROUTES,
     ...ORGANISATION_ROUTES,
     ...PARAMETER_ROUTES,
     ...PROFILE_ROUTES,

@@ -3,6 +3,7 @@ import filter from 'lodash/filter';
 import pull from 'lodash/pull';
 import sortBy from 'lodash/sortBy';
 
+import { summariseAlerts } from '../alerts';
 import { createSite } from '../factories';
 import { findOrFail, ProblemError, replyWithList } from '../replies';
 
@@ -28,8 +29,7 @@ function createSiteSummary(state, site) {
         unit_count: units.length,
         online_unit_count: filter(units, 'online').length,
         running_unit_counts: countBy(filter(units, { online: true, power: true }), 'mode'),
-        open_alert_count: 0,
-        worst_alert_severity: null,
+        ...summariseAlerts(state, (alert) => alert.site_id === site.id),
     };
 }
 

@@ -1,5 +1,6 @@
 import sql from 'sql-template-tag';
 import { seedMembers, seedOrganisation } from './accounts.js';
+import { seedAlerts } from './alerts.js';
 import { seedSites } from './sites.js';
 import { seedUsage } from './usage.js';
 
@@ -9,6 +10,7 @@ const SEED_STEPS = [
     seedSites,
     seedMembers,
     seedUsage,
+    seedAlerts,
     // Must stay last.
     markSeeded,
 ];
