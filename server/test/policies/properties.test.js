@@ -21,13 +21,11 @@ const WHOLE_SITE = { site_id: 'site', scope: 'site', zones: [], enabled: true, n
 
 const setpoints = fc.constantFrom(...range(16, 32.5, 0.5));
 const modeSets = fc.subarray(MODES, { minLength: 1 });
-const limitPolicies = fc
-    .uniqueArray(setpoints, { minLength: 2, maxLength: 2 })
-    .map((ends) => ({
-        ...WHOLE_SITE,
-        type: 'setpoint_limits',
-        config: { min: Math.min(...ends), max: Math.max(...ends) },
-    }));
+const limitPolicies = fc.uniqueArray(setpoints, { minLength: 2, maxLength: 2 }).map((ends) => ({
+    ...WHOLE_SITE,
+    type: 'setpoint_limits',
+    config: { min: Math.min(...ends), max: Math.max(...ends) },
+}));
 const lockPolicies = modeSets.map((modes) => ({ ...WHOLE_SITE, type: 'mode_lock', config: { modes } }));
 const policies = fc.oneof(limitPolicies, lockPolicies);
 const policyLists = fc.array(policies, { maxLength: 4 });
