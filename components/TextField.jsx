@@ -20,6 +20,7 @@ export function TextField({
     onFocus,
     onBlur,
     style,
+    inputStyle,
     ...inputProps
 }) {
     const [isFocused, setIsFocused] = useState(false);
@@ -55,7 +56,7 @@ export function TextField({
                     secureTextEntry={secureTextEntry && !isRevealed}
                     onFocus={handleFocus}
                     onBlur={handleBlur}
-                    style={[fieldStyles.input, multiline && styles.multilineInput]}
+                    style={[fieldStyles.input, multiline && styles.multilineInput, inputStyle]}
                     {...inputProps}
                 />
                 {suffix ? <Text color={colors.textSecondary}>{suffix}</Text> : null}

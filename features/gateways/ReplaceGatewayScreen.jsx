@@ -3,6 +3,7 @@ import Router from 'lucide-react-native/icons/router';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
+import { Notice } from '../../components/Notice';
 import { SkeletonList } from '../../components/SkeletonList';
 import { ClaimFormScreen } from './ClaimFormScreen';
 import { ConsequenceList } from './ConsequenceList';
@@ -11,9 +12,8 @@ import { useGatewayDetail } from './useGatewayDetail';
 
 function listConsequences(gateway) {
     return [
-        { icon: Router, text: 'Connect the new gateway to the same equipment, then copy its label.' },
         { icon: AirVent, text: 'Units with the same address keep their names, policies and history.' },
-        { icon: Unplug, text: `The old gateway, ${gateway.serial}, is released.` },
+        { icon: Unplug, text: `The old gateway, ${gateway.serial}, will be released.` },
     ];
 }
 
@@ -41,8 +41,13 @@ export function ReplaceGatewayScreen({ gatewayId }) {
         >
             {(form) => (
                 <>
-                    <ConsequenceList items={listConsequences(gateway)} />
+                    <Notice
+                        tone="accent"
+                        icon={Router}
+                        message="Connect the new gateway to the same equipment, then copy its label."
+                    />
                     <GatewayLabelFields form={form} />
+                    <ConsequenceList items={listConsequences(gateway)} />
                 </>
             )}
         </ClaimFormScreen>

@@ -55,7 +55,7 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, ...
               onConfirm: writeValue,
           }
         : {
-              subtitle: `${parameter.code} · ${unitName} · now ${currentValue}`,
+              subtitle: `${parameter.code} · ${unitName}\nNow ${currentValue}`,
               confirmLabel: 'Review change',
               onConfirm: startReview,
           };

@@ -1,9 +1,10 @@
 import upperFirst from 'lodash/upperFirst';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup';
 import { OptionRow } from '../../components/OptionRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
+import { typography } from '../../constants/theme';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { playSelectionHaptic } from '../../utils/haptics';
 import { BOOLEAN_OPTIONS, describeRange, getDisplayRange, getParameterSymbol } from './parameterValues';
@@ -46,6 +47,7 @@ function NumberEditor({ parameter, ...editorProps }) {
             hint={upperFirst(describeRange(parameter, temperatureUnit))}
             keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
             maxLength={MAX_NUMBER_LENGTH}
+            inputStyle={styles.numberInput}
         />
     );
 }
@@ -83,3 +85,7 @@ export function ParameterInput(props) {
     const Editor = EDITORS[props.parameter.value_type];
     return <Editor {...props} />;
 }
+
+const styles = StyleSheet.create({
+    numberInput: { fontFamily: typography.metric.fontFamily, fontSize: typography.metric.fontSize },
+});

@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -48,7 +49,8 @@ export function ParameterList({ unit, parameters, ...listProps }) {
     const commands = useUnitCommands(unit.id);
 
     const searchResults = parameters.filter(({ code, label }) => matchesSearch(query, code, label));
-    const listedParameters = searchResults.filter(filter.isMatch);
+    // Readings come before settings, each in the gateway's order.
+    const listedParameters = sortBy(searchResults.filter(filter.isMatch), 'writable');
 
     const editParameter = useCallback(
         (parameterId) => {

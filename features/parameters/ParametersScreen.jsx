@@ -4,15 +4,13 @@ import { BackHeader } from '../../components/BackHeader';
 import { Badge } from '../../components/Badge';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { EmptyState } from '../../components/EmptyState';
-import { Skeleton } from '../../components/Skeleton';
-import { SkeletonList } from '../../components/SkeletonList';
-import { radii } from '../../constants/theme';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLiveSubscription } from '../../hooks/useLiveSubscription';
 import { useResource } from '../../hooks/useResource';
 import { useUnitDetail } from '../units/useUnitDetail';
 import { ParameterList } from './ParameterList';
+import { ParameterListSkeleton } from './ParameterListSkeleton';
 
 function LiveBadge() {
     const isLive = useConnectivity((connectivity) => connectivity.isLive);
@@ -43,12 +41,7 @@ export function ParametersScreen({ unitId }) {
                     actions={hasParameters && unit?.online && <LiveBadge />}
                 />
             }
-            skeleton={
-                <SkeletonList rowCount={7} rowHeight={64}>
-                    <Skeleton height={48} radius={radii.pill} />
-                    <Skeleton width="80%" height={36} radius={radii.pill} />
-                </SkeletonList>
-            }
+            skeleton={<ParameterListSkeleton />}
         >
             {({ items }) =>
                 hasParameters ? (
