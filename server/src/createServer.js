@@ -17,6 +17,7 @@ import { createLiveEndpoint } from './live/liveEndpoint.js';
 import { createSweepScheduler } from './sweeps.js';
 
 const REQUEST_CONNECTION_COUNT = 16;
+const DEFAULT_SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /**
  * Assembles a server from the services that an entry point hands in. Nothing connects until `start`.
@@ -70,7 +71,7 @@ export async function createServer(services) {
     /** Refuses new work, lets the requests and writes in progress finish, then disconnects. */
     async function stop() {
         await Promise.all([
-            once(httpServer.close(), 'close'),
+            closeHttpServer(httpServer, config.shutdownTimeoutMs ?? DEFAULT_SHUTDOWN_TIMEOUT_MS),
             ...Object.values(endpoints).map((endpoint) => endpoint.stop()),
             sweepScheduler.stop(),
             jobWorker.stop(),
@@ -81,4 +82,11 @@ export async function createServer(services) {
     }
 
     return { runtime, start, stop, runSweeps: sweepScheduler.runAll };
+}
+
+/** `close` alone waits for ever for a peer that has connected and sends no request. */
+async function closeHttpServer(httpServer, timeoutMs) {
+    const timer = setTimeout(() => httpServer.closeAllConnections(), timeoutMs);
+    await once(httpServer.close(), 'close');
+    clearTimeout(timer);
 }
