@@ -10,8 +10,13 @@ export function useRow(id) {
 
 /** The latest copies of those `ids` that are cached. A change to any of them causes a render. */
 export function useRows(ids) {
+    return useDerivedRows(ids, (rows) => rows);
+}
+
+/** `derive(rows)` of the same rows. Only a shallowly different result causes a render. */
+export function useDerivedRows(ids, derive) {
     return useStore(
         useRuntime().cacheStore,
-        useShallow((cache) => ids.map((id) => cache.rows[id]).filter(Boolean)),
+        useShallow((cache) => derive(ids.map((id) => cache.rows[id]).filter(Boolean))),
     );
 }

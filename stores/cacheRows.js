@@ -17,6 +17,9 @@ const ROW_EXTRACTORS = {
     '/units/{unitId}/parameters': ({ items }) => ({ parameters: items }),
     '/gateways/{gatewayId}': ({ site, units, ...gateway }) => ({ units, gateways: [gateway] }),
     '/commands/{commandId}': (command) => ({ commands: [command] }),
+    '/command-groups/{groupId}': ({ results }) => ({
+        commands: results.map((result) => result.command).filter(Boolean),
+    }),
 };
 
 export function isRowType(type) {

@@ -47,6 +47,9 @@ export function createState() {
         ],
         parameters: createSampleParameters(unit),
         commands: [],
+        commandGroups: [],
+        /** Unit id to the result that a group command gives it instead of a command. */
+        groupRefusals: new Map(),
         /** Newest first. */
         alerts: [],
         /** By user id, where they differ from the defaults. */

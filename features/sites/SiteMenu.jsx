@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Router from 'lucide-react-native/icons/router';
+import Tag from 'lucide-react-native/icons/tag';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
@@ -18,6 +19,7 @@ import { getTimeZoneOption } from './timeZones';
 
 function getActions(siteId) {
     return [
+        { permission: 'unit.update', icon: Tag, title: 'Names and zones', href: `/sites/${siteId}/units` },
         {
             permission: 'gateway.claim',
             icon: Router,

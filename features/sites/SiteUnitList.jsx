@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { spacing } from '../../constants/theme';
+import { SelectAllButton } from '../control/SelectAllButton';
 import { UnitRow } from '../units/UnitRow';
 import { groupUnitsByZone } from './groupUnitsByZone';
 
@@ -14,21 +15,30 @@ function createItems(units) {
             type: 'zone',
             key: `zone:${group.zone ?? ''}`,
             label: group.zone ?? unzonedLabel,
-            units: group.units,
+            unitIds: group.units.map((unit) => unit.id),
         },
         ...group.units.map((unit) => ({ type: 'unit', key: unit.id })),
     ]);
 }
 
-function renderItem({ item }) {
+function renderItem({ item, extraData: selection }) {
     if (item.type === 'zone') {
+        const action = selection.isAllowed && (
+            <SelectAllButton selection={selection} unitIds={item.unitIds} scope={`in ${item.label}`} />
+        );
         return (
-            <SectionLabel style={styles.zoneLabel}>
-                {item.label} · {item.units.length}
+            <SectionLabel action={action} style={styles.zoneLabel}>
+                {item.label} · {item.unitIds.length}
             </SectionLabel>
         );
     }
-    return <UnitRow unitId={item.key} />;
+    return (
+        <UnitRow
+            unitId={item.key}
+            isSelected={selection.isActive ? selection.isSelected(item.key) : undefined}
+            setSelected={selection.isAllowed ? selection.setSelected : undefined}
+        />
+    );
 }
 
 function RowGap() {
@@ -36,11 +46,12 @@ function RowGap() {
 }
 
 /** `units` by zone. Takes the other props of ScreenList. */
-export function SiteUnitList({ units, ...listProps }) {
+export function SiteUnitList({ units, selection, ...listProps }) {
     const items = useMemo(() => createItems(units), [units]);
     return (
         <ScreenList
             data={items}
+            extraData={selection}
             renderItem={renderItem}
             keyExtractor={(item) => item.key}
             getItemType={(item) => item.type}

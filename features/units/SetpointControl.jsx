@@ -7,10 +7,7 @@ import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { colors, spacing, tones } from '../../constants/theme';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatTemperature, formatTemperatureValue, getTemperatureSymbol } from '../../utils/temperature';
-import { snapSetpoint } from './unitSettings';
-
-// Where the stepper starts on a unit that reports no setpoint.
-const DEFAULT_SETPOINT = 22;
+import { DEFAULT_SETPOINT, snapSetpoint } from './unitSettings';
 
 /** The large number is always the unit's own. `requestedValue` is one being chosen or sent, or null. */
 export function SetpointControl({ unit, requestedValue, tone, isStale, disabled, onPreview, onChange }) {

@@ -5,8 +5,10 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { radii } from '../../constants/theme';
 import { UnitAlerts } from '../alerts/UnitAlerts';
 import { DecommissionUnitSection } from '../gateways/DecommissionUnitSection';
+import { MaintenanceNotice } from '../maintenance/MaintenanceNotice';
 import { ParametersButton } from '../parameters/ParametersButton';
 import { UnitHistoryCard } from '../statistics/UnitHistoryCard';
+import { UnitActions } from './UnitActions';
 import { UnitControls } from './UnitControls';
 import { UnitInformation } from './UnitInformation';
 import { useUnitDetail } from './useUnitDetail';
@@ -35,8 +37,10 @@ export function UnitDetailScreen({ unitId }) {
             {() => (
                 <>
                     <UnitAlerts unit={unit} />
+                    <MaintenanceNotice unit={unit} timeZone={resource.data.site.timezone} />
                     <UnitControls key={unit.id} unit={unit} />
                     <UnitHistoryCard unitId={unit.id} timeZone={resource.data.site.timezone} />
+                    <UnitActions unit={unit} timeZone={resource.data.site.timezone} />
                     <UnitInformation unit={unit} />
                     <DecommissionUnitSection unit={unit} />
                 </>

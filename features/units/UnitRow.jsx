@@ -14,11 +14,16 @@ import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatDegrees } from '../../utils/temperature';
 import { UnitAlertBadge } from '../alerts/UnitAlertBadge';
+import { SelectionMark } from '../control/SelectionMark';
+import { MaintenanceLine } from '../maintenance/MaintenanceLine';
 import { describeLastSeen, describeSettings } from './unitDescriptions';
 import { getModeOption } from './unitSettings';
 
-function UnitIcon({ unit, isStale }) {
+function UnitIcon({ unit, isStale, isSelected }) {
     const size = useIsCompactWidth() ? 34 : sizes.touchTarget;
+    if (isSelected) {
+        return <SelectionMark size={size} />;
+    }
     if (!unit.online) {
         return <IconCircle icon={CloudOff} tone="neutral" size={size} />;
     }
@@ -34,8 +39,11 @@ function LastSeenText({ lastSeen }) {
     return <Text variant="caption">{describeLastSeen(lastSeen, useCurrentTime())}</Text>;
 }
 
-/** Subscribes to its own unit, so a live update renders one row. `location` is a line for lists across sites. */
-export const UnitRow = memo(function UnitRowContent({ unitId, location }) {
+/**
+ * Subscribes to its own unit, so a live update renders one row. `location` is a line for lists across sites.
+ * With `setSelected` a long press selects the unit. While `isSelected` is defined the row is a checkbox.
+ */
+export const UnitRow = memo(function UnitRowContent({ unitId, location, isSelected, setSelected }) {
     const unit = useRow(unitId);
     const temperatureUnit = useTemperatureUnit();
     const isOffline = useIsOffline();
@@ -46,9 +54,14 @@ export const UnitRow = memo(function UnitRowContent({ unitId, location }) {
 
     const isStale = isOffline || !unit.online;
     const textColor = isStale ? colors.textSecondary : colors.text;
+    const toggle = setSelected && (() => setSelected([unitId], !isSelected));
+    const pressProps =
+        isSelected === undefined
+            ? { onPress: () => router.push(`/units/${unitId}`) }
+            : { onPress: toggle, role: 'checkbox', 'aria-checked': isSelected };
     return (
-        <Card onPress={() => router.push(`/units/${unitId}`)} style={styles.row}>
-            <UnitIcon unit={unit} isStale={isStale} />
+        <Card {...pressProps} onLongPress={toggle} selected={isSelected} style={styles.row}>
+            <UnitIcon unit={unit} isStale={isStale} isSelected={isSelected} />
             <View style={styles.texts}>
                 <View style={styles.titleLine}>
                     <Text variant="subheading" color={textColor} numberOfLines={2} style={styles.name}>
@@ -66,6 +79,7 @@ export const UnitRow = memo(function UnitRowContent({ unitId, location }) {
                 ) : (
                     <LastSeenText lastSeen={unit.last_seen} />
                 )}
+                {unit.maintenance_until ? <MaintenanceLine unit={unit} /> : null}
             </View>
             <Text variant="heading" color={textColor} tabular maxFontSizeMultiplier={1.3}>
                 {formatDegrees(unit.room_temp, temperatureUnit)}

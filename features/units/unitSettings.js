@@ -6,6 +6,9 @@ import Flame from 'lucide-react-native/icons/flame';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 
+// Where a stepper starts when there is no setpoint to start from.
+export const DEFAULT_SETPOINT = 22;
+
 export const MODE_OPTIONS = [
     { value: 'cool', label: 'Cool', activity: 'Cooling', icon: Snowflake, tone: 'cool' },
     { value: 'heat', label: 'Heat', activity: 'Heating', icon: Flame, tone: 'heat' },

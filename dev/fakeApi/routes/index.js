@@ -1,6 +1,7 @@
 import { ACCOUNT_ROUTES } from './accounts';
 import { ALERT_ROUTES } from './alerts';
 import { COMMAND_ROUTES } from './commands';
+import { CONTROL_ROUTES } from './control';
 import { GATEWAY_LIFE_CYCLE_ROUTES } from './gatewayLifeCycle';
 import { GATEWAY_ROUTES } from './gateways';
 import { MEMBER_ROUTES } from './members';
@@ -21,6 +22,7 @@ export const ROUTES = {
     ...ACCOUNT_ROUTES,
     ...ALERT_ROUTES,
     ...COMMAND_ROUTES,
+    ...CONTROL_ROUTES,
     ...GATEWAY_ROUTES,
     ...GATEWAY_LIFE_CYCLE_ROUTES,
     ...MEMBER_ROUTES,

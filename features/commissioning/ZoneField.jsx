@@ -1,0 +1,53 @@
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChipRow } from '../../components/ChipRow';
+import { FilterChip } from '../../components/FilterChip';
+import { FormTextField } from '../../components/FormTextField';
+import { spacing } from '../../constants/theme';
+import { matchesSearch } from '../../utils/search';
+import { groupUnitsByZone } from '../sites/groupUnitsByZone';
+import { MAX_LABEL_LENGTH } from './unitNames';
+
+function normaliseZone(text) {
+    return text.trim().replace(/\s+/g, ' ').toLowerCase();
+}
+
+/** The `zone` field of a form, with a chip for each zone of `site` that matches what has been typed. */
+export function ZoneField({ control, site }) {
+    const { field } = useController({ control, name: 'zone' });
+    const zones = groupUnitsByZone(site.units)
+        .map((group) => group.zone)
+        .filter(Boolean);
+    const chosenZone = zones.find((zone) => normaliseZone(zone) === normaliseZone(field.value));
+    const offeredZones = chosenZone ? zones : zones.filter((zone) => matchesSearch(field.value, zone));
+    const isNewZone = !chosenZone && field.value.trim() !== '';
+
+    return (
+        <View style={{ gap: spacing.md }}>
+            <FormTextField
+                control={control}
+                name="zone"
+                label="Zone"
+                placeholder="Floor, wing or tenant"
+                hint={isNewZone ? 'This makes a new zone.' : 'A zone’s policies apply to all its units.'}
+                icon={LayoutGrid}
+                autoCapitalize="sentences"
+                autoCorrect={false}
+                maxLength={MAX_LABEL_LENGTH}
+            />
+            {offeredZones.length > 0 && (
+                <ChipRow>
+                    {offeredZones.map((zone) => (
+                        <FilterChip
+                            key={zone}
+                            label={zone}
+                            selected={zone === chosenZone}
+                            onPress={() => field.onChange(zone === chosenZone ? '' : zone)}
+                        />
+                    ))}
+                </ChipRow>
+            )}
+        </View>
+    );
+}
