@@ -5,7 +5,7 @@ export const MAILED_CODE = 'ABCDE-12345';
 
 export const INVALID_CODE = createFieldProblem(
     'code',
-    'This code is wrong, has expired or was already used.',
+    'This code is wrong or no longer valid. After five tries you need a new one.',
     'code_invalid',
 );
 

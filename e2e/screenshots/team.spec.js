@@ -90,6 +90,22 @@ test('organisations', async ({ page, backend, signIn, capture }) => {
     }
 });
 
+test('states that block an admin task', async ({ page, backend, signIn, capture }) => {
+    await signIn('manager', '/users');
+    await expect(getText(page, 'No access')).toBeVisible();
+    await capture('users-denied');
+
+    const [membership] = (await backend.clients.manager.get('/me')).memberships;
+    await backend.clients.admin.put(`/users/${membership.id}`, { role: 'admin', site_ids: [] });
+    await page.goto('/organisation/delete');
+    await expect(getControl(page, 'Open Users')).toBeVisible();
+    await capture('organisation-delete-blocked');
+
+    await page.goto('/delete-account');
+    await pressButton(page, 'Delete my account');
+    await capture('delete-account-confirmation');
+});
+
 test('password reset', async ({ page, capture }) => {
     await page.goto('/');
     await fillField(page, 'E-mail', 'manager@example.com');

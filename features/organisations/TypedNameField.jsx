@@ -1,3 +1,5 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+
 import { FormTextField } from '../../components/FormTextField';
 
 const RULES = { validate: (name) => name.trim() !== '' || 'Type the organisation’s name to confirm.' };
@@ -8,7 +10,9 @@ export function TypedNameField({ organisationName, ...fieldProps }) {
         <FormTextField
             rules={RULES}
             label="Type its name to confirm"
-            hint={organisationName}
+            icon={Building2}
+            placeholder="Organisation name"
+            hint={`Type “${organisationName}”.`}
             autoCapitalize="none"
             autoCorrect={false}
             autoComplete="off"

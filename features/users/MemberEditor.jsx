@@ -8,6 +8,7 @@ import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useMembership } from '../../hooks/useMembership';
 import { useMutation } from '../../hooks/useMutation';
 import { InviteNotice } from './InviteNotice';
+import { MemberCard } from './MemberCard';
 import { RemoveMemberButton } from './RemoveMemberButton';
 import { RoleField } from './RoleField';
 import { SiteAccessField } from './SiteAccessField';
@@ -21,6 +22,7 @@ export function MemberEditor({ member, isLastAdmin }) {
     });
     const { isDirty } = form.formState;
     const role = useWatch({ control: form.control, name: 'role' });
+    const isInvite = member.status === 'invited';
     const isSelf = member.id === membership.id;
     const isSelfDemotion = isSelf && role !== 'admin';
     const discardGuard = useDiscardGuard(isDirty);
@@ -43,8 +45,8 @@ export function MemberEditor({ member, isLastAdmin }) {
         <FormScreen
             header={
                 <BackHeader
-                    title={member.name ?? (member.status === 'invited' ? 'Invite' : 'Member')}
-                    subtitle={member.email}
+                    title={isInvite ? 'Invite' : 'Member'}
+                    subtitle={membership.org_name}
                     actions={
                         <RemoveMemberButton
                             member={member}
@@ -61,7 +63,8 @@ export function MemberEditor({ member, isLastAdmin }) {
             onSubmit={form.handleSubmit(save.mutate)}
             discardGuard={discardGuard}
         >
-            {member.status === 'invited' && <InviteNotice invite={member} />}
+            <MemberCard member={member} />
+            {isInvite && <InviteNotice invite={member} />}
             {isLastAdmin && (
                 <Notice
                     title="You are the only admin"

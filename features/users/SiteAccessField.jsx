@@ -9,6 +9,8 @@ import { useSheet } from '../../components/useSheet';
 import { useSites } from '../sites/useSites';
 import { describeSiteAccess } from './memberDescriptions';
 
+const MAX_LISTED_SITE_COUNT = 6;
+
 function getHint({ isAdmin, sites, siteIds }) {
     if (isAdmin) {
         return 'Admins see every site, new ones included.';
@@ -16,7 +18,12 @@ function getHint({ isAdmin, sites, siteIds }) {
     if (sites?.length === 0) {
         return 'There are no sites yet. You can assign them later.';
     }
-    return siteIds.length === 0 ? 'They see nothing until you assign a site.' : undefined;
+    if (siteIds.length === 0) {
+        return 'They see nothing until you assign a site.';
+    }
+    const isListUseful = siteIds.length > 1 && siteIds.length <= MAX_LISTED_SITE_COUNT;
+    const listedSites = sites && isListUseful ? sites.filter((site) => siteIds.includes(site.id)) : [];
+    return listedSites.map((site) => site.name).join(', ');
 }
 
 export function SiteAccessField({ control }) {

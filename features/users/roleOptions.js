@@ -8,7 +8,7 @@ export const ROLE_OPTIONS = {
     viewer: {
         icon: Eye,
         tone: 'neutral',
-        description: 'Sees status, statistics and alerts. Changes nothing.',
+        description: 'Sees status, statistics, alerts and policies, but can’t change anything.',
     },
     technician: {
         icon: Wrench,

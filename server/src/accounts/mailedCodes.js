@@ -79,7 +79,11 @@ export async function deleteExpiredCodes({ database, clock }) {
 }
 
 function createInvalidCodeProblem() {
-    return createFieldProblem('code', 'This code is wrong, has expired or was already used.', 'code_invalid');
+    return createFieldProblem(
+        'code',
+        'This code is wrong or no longer valid. After five tries you need a new one.',
+        'code_invalid',
+    );
 }
 
 function normaliseCode(text) {

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { createInvite, getProfile, listTablesContaining } from '../support/accounts.js';
 import { connectFakeBridge } from '../support/fakeBridge.js';
@@ -36,6 +37,20 @@ test("leaves a deleted organisation's id in no table", async () => {
     await deleteOrganisation(admin).expect(204);
 
     expect(await listTablesContaining(server, admin.orgId)).toEqual([]);
+});
+
+test('cascades the deletion to every table with an org_id, except gateways', async () => {
+    const survivingTables = await server.database.query(sql`
+        WITH RECURSIVE cascaded (table_id) AS (
+            SELECT 'organisations'::regclass::oid
+            UNION
+            SELECT conrelid FROM pg_constraint JOIN cascaded ON confrelid = table_id WHERE confdeltype = 'c'
+        )
+        SELECT relname AS name FROM pg_class JOIN pg_attribute ON attrelid = pg_class.oid
+        WHERE attname = 'org_id' AND relkind IN ('r', 'p') AND NOT relispartition
+            AND pg_class.oid NOT IN (SELECT table_id FROM cascaded)`);
+
+    expect(survivingTables).toEqual([{ name: 'gateways' }]);
 });
 
 test("keeps the accounts of a deleted organisation's members", async () => {
