@@ -2,10 +2,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Divider } from '../../components/Divider';
+import { ListGroupCell } from '../../components/ListGroupCell';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, sizes, spacing } from '../../constants/theme';
 import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { CommandFailureNotice } from '../units/CommandFailureNotice';
@@ -71,8 +71,7 @@ export const ParameterRow = memo(function ParameterRowContent({
     const Container = onPress ? Touchable : View;
 
     return (
-        <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-            {!isFirst && <Divider />}
+        <ListGroupCell isFirst={isFirst} isLast={isLast}>
             <Container
                 accessible
                 {...(onPress && { onPress: () => onPress(parameterId), disabled, dimmed: false })}
@@ -91,24 +90,11 @@ export const ParameterRow = memo(function ParameterRowContent({
                 />
             </Container>
             {writeStatus && <WriteStatus parameter={parameter} status={writeStatus} />}
-        </View>
+        </ListGroupCell>
     );
 });
 
 const styles = StyleSheet.create({
-    cell: {
-        paddingHorizontal: spacing.lg,
-        borderLeftWidth: 1,
-        borderRightWidth: 1,
-        borderColor: colors.border,
-        backgroundColor: colors.card,
-    },
-    firstCell: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-    lastCell: {
-        borderBottomWidth: 1,
-        borderBottomLeftRadius: radii.card,
-        borderBottomRightRadius: radii.card,
-    },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
     texts: { flex: 1 },
     value: { maxWidth: '45%' },

@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
-import { Divider } from '../../components/Divider';
 import { IconCircle } from '../../components/IconCircle';
+import { ListGroupCell } from '../../components/ListGroupCell';
 import { ListRow } from '../../components/ListRow';
 import { useIsCompactWidth } from '../../components/useIsCompactWidth';
-import { colors, radii, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useMembership } from '../../hooks/useMembership';
 import { ROLE_LABELS } from '../organisations/roleLabels';
@@ -19,7 +19,6 @@ import {
 } from './memberDescriptions';
 import { RoleBadge } from './RoleBadge';
 
-/** One row of a virtualised list. The rows from `isFirst` to `isLast` look like one card. */
 export function MemberRow({ member, sites, isFirst, isLast }) {
     const currentTime = useCurrentTime();
     const isCompact = useIsCompactWidth();
@@ -34,8 +33,11 @@ export function MemberRow({ member, sites, isFirst, isLast }) {
     ];
 
     return (
-        <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-            {!isFirst && <Divider />}
+        <ListGroupCell
+            isFirst={isFirst}
+            isLast={isLast}
+            style={[isFirst && styles.firstRow, isLast && styles.lastRow]}
+        >
             <ListRow
                 leading={
                     isInvite ? (
@@ -53,29 +55,11 @@ export function MemberRow({ member, sites, isFirst, isLast }) {
                 showChevron={false}
                 onPress={() => router.push(`/users/${member.id}`)}
             />
-        </View>
+        </ListGroupCell>
     );
 }
 
 const styles = StyleSheet.create({
-    row: {
-        paddingHorizontal: spacing.lg,
-        borderLeftWidth: 1,
-        borderRightWidth: 1,
-        borderColor: colors.border,
-        backgroundColor: colors.card,
-    },
-    firstRow: {
-        paddingTop: spacing.xs,
-        borderTopWidth: 1,
-        borderTopLeftRadius: radii.card,
-        borderTopRightRadius: radii.card,
-    },
-    lastRow: {
-        marginBottom: spacing.md,
-        paddingBottom: spacing.xs,
-        borderBottomWidth: 1,
-        borderBottomLeftRadius: radii.card,
-        borderBottomRightRadius: radii.card,
-    },
+    firstRow: { paddingTop: spacing.xs },
+    lastRow: { marginBottom: spacing.md, paddingBottom: spacing.xs },
 });
