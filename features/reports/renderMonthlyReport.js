@@ -67,7 +67,6 @@ export function renderMonthlyReport(report, temperatureUnit) {
                 </header>
                 ${renderTiles(report, temperatureUnit)} ${renderUsageSections(report, temperatureUnit)}
                 ${renderPolicySection(report)} ${renderAlertSection(report)}
-                ${renderAllUnits(report, temperatureUnit)}
                 <section>
                     <h2>About these figures</h2>
                     <p class="note">
@@ -77,6 +76,7 @@ export function renderMonthlyReport(report, temperatureUnit) {
                         Created with Plenum on ${formatDateTime(report.created_at, report.timezone)}.
                     </p>
                 </section>
+                ${renderAllUnits(report, temperatureUnit)}
             </body>
         </html>`.markup;
 }

@@ -5,6 +5,11 @@ export const REPORT_STYLES = html`<style>
     @page {
         size: A4;
         margin: 16mm 14mm;
+        @bottom-right {
+            content: counter(page) ' / ' counter(pages);
+            color: ${printColors.textSecondary};
+            font: 10px sans-serif;
+        }
     }
     * {
         box-sizing: border-box;
@@ -41,6 +46,10 @@ export const REPORT_STYLES = html`<style>
     }
     section {
         break-inside: avoid;
+    }
+    .appendix {
+        margin-top: 0;
+        break-before: page;
     }
     .kicker {
         color: ${printColors.accent};
@@ -81,15 +90,12 @@ export const REPORT_STYLES = html`<style>
         width: 100%;
         border-collapse: collapse;
     }
-    table + table {
-        margin-top: 14px;
-    }
     tr {
         break-inside: avoid;
     }
     th,
     td {
-        padding: 4px 0 4px 10px;
+        padding: 3px 0 3px 10px;
         border-bottom: 1px solid ${printColors.border};
         text-align: left;
         vertical-align: top;

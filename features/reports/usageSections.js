@@ -27,7 +27,10 @@ function renderUnitTable(report, units, temperatureUnit) {
     const getPreviousHours = (unit) => previousUnits[unit.unit_id]?.operating_hours ?? null;
     const figureColumns = [
         { title: 'Hours', getCell: (unit) => formatHours(unit.operating_hours) },
-        { title: formatPreviousPeriod(report), getCell: (unit) => formatHours(getPreviousHours(unit)) },
+        {
+            title: report.is_complete ? 'Month before' : formatPreviousPeriod(report),
+            getCell: (unit) => formatHours(getPreviousHours(unit)),
+        },
         {
             title: 'Change',
             getCell: (unit) => formatChange(unit.operating_hours, getPreviousHours(unit)) ?? '–',
@@ -71,6 +74,6 @@ export function renderAllUnits(report, temperatureUnit) {
     if (totals.operating_hours === null || units.length <= MOST_USED_UNIT_COUNT) {
         return false;
     }
-    return html`<h2>All ${units.length} units</h2>
+    return html`<h2 class="appendix">All ${units.length} units</h2>
         ${renderUnitTable(report, units, temperatureUnit)}`;
 }

@@ -15,7 +15,7 @@ import { formatDateRange } from '../../utils/calendarDate';
 import { renderMonthlyReport } from '../reports/renderMonthlyReport';
 import { listReportMonths } from '../reports/reportMonths';
 
-/** `query` is that of the usage on screen. The share sheet opens only once these sheets are gone, as iOS requires. */
+/** `query` is that of the usage on screen, with its dates, or null until they are known. */
 export function ExportMenu({ site, query, today }) {
     const menuSheet = useSheet();
     const monthSheet = useSheet();
@@ -55,13 +55,14 @@ export function ExportMenu({ site, query, today }) {
                     <ListRow
                         icon={FileText}
                         title="Monthly report"
-                        subtitle="A PDF for the client: usage, alerts and policies"
+                        subtitle="A PDF to hand to the client"
                         onPress={() => menuSheet.closeThen(monthSheet.open)}
                     />
                     <ListRow
                         icon={FileSpreadsheet}
                         title="Spreadsheet (CSV)"
-                        subtitle={`${formatDateRange(query)}, by ${query.interval}`}
+                        subtitle={query && `${formatDateRange(query)}, by ${query.interval}`}
+                        disabled={!query}
                         onPress={() => menuSheet.closeThen(shareUsage)}
                     />
                 </ListGroup>

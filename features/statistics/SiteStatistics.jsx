@@ -1,4 +1,5 @@
 import { useNavigation } from 'expo-router';
+import pick from 'lodash/pick';
 import { useState } from 'react';
 import { ChipRow } from '../../components/ChipRow';
 import { ConnectionBanner } from '../../components/connected/ConnectionBanner';
@@ -28,9 +29,13 @@ export function SiteStatistics({ sites, site, unitId }) {
     const today = getCalendarDate(useCurrentTime(), site.timezone);
     const [interval, selectInterval] = useState('day');
     const [chosenRange, setChosenRange] = useState(null);
-    const range = chosenRange ?? { from: INTERVALS[interval].getDefaultStart(today), to: today };
-    const query = { site_id: site.id, unit_id: unitId, ...range, interval };
+    // The default query has no dates, so that its cached response is still found offline on a later day.
+    const query = { site_id: site.id, unit_id: unitId, ...chosenRange, interval };
     const usage = useResource('/usage', { params: { query }, isPolled: false });
+    const range = chosenRange ?? (usage.data ? pick(usage.data, ['from', 'to']) : null);
+    const rangeLabel = chosenRange
+        ? formatRangeLabel(chosenRange, today)
+        : INTERVALS[interval].defaultRangeLabel;
 
     function selectUnit(selectedUnitId) {
         navigation.setParams({ siteId: site.id, unitId: selectedUnitId ?? undefined });
@@ -42,7 +47,7 @@ export function SiteStatistics({ sites, site, unitId }) {
             header={
                 <OrganisationHeader
                     title="Statistics"
-                    actions={<ExportMenu site={site} query={query} today={today} />}
+                    actions={<ExportMenu site={site} query={range && { ...query, ...range }} today={today} />}
                 />
             }
             onRefresh={usage.refresh}
@@ -55,7 +60,7 @@ export function SiteStatistics({ sites, site, unitId }) {
                     onChange={(siteId) => navigation.setParams({ siteId, unitId: undefined })}
                 />
                 <UnitFilterChip siteId={site.id} usage={usage.data} value={unitId} onChange={selectUnit} />
-                <FilterChip label={formatRangeLabel(range, today)} hasMenu onPress={dateSheet.open} />
+                <FilterChip label={rangeLabel} hasMenu onPress={dateSheet.open} />
             </ChipRow>
             <SegmentedControl
                 label="Group by"

@@ -3,6 +3,7 @@ import { FilterChip } from '../../components/FilterChip';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useSheet } from '../../components/useSheet';
 import { useResource } from '../../hooks/useResource';
+import { compareNames } from '../../utils/compareNames';
 import { describeUnit } from './usageFormatting';
 
 const ALL_UNITS = { value: null, label: 'All units' };
@@ -16,7 +17,10 @@ function createOptions(siteUnits, usageUnits) {
             description: describeUnit(unit),
         })),
     ];
-    return [ALL_UNITS, ...uniqBy(options, 'value')];
+    return [
+        ALL_UNITS,
+        ...uniqBy(options, 'value').sort((first, second) => compareNames(first.label, second.label)),
+    ];
 }
 
 /** Offers the site's units, and the former ones that `usage` lists. `onChange` gets null for all units. */

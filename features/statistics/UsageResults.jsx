@@ -10,7 +10,7 @@ export function UsageResults({ usage, interval, isSingleUnit, onUnitPress, onCha
             <EmptyState
                 icon={CalendarOff}
                 title="No data for this period"
-                message="Usage is recorded while a gateway is reporting. No readings arrived on these dates."
+                message="No readings arrived on these dates."
                 actionLabel="Change dates"
                 onAction={onChangeDates}
                 compact

@@ -1,12 +1,10 @@
 import {
     addDays,
-    addMonths,
     formatDateRange,
     formatMonth,
     formatShortDate,
     formatWeekday,
     getMonthStart,
-    getWeekStart,
 } from '../../utils/calendarDate';
 
 function formatMonthPeriod(period) {
@@ -14,23 +12,23 @@ function formatMonthPeriod(period) {
     return isWholeMonth ? formatMonth(period.from) : formatDateRange(period);
 }
 
-// A period is `{ from, to }`. Until the user chooses dates, the range runs from `getDefaultStart` to today.
+// A period is `{ from, to }`. `defaultRangeLabel` names the range that the server uses when a query has no dates.
 export const INTERVALS = {
     day: {
         label: 'Day',
-        getDefaultStart: (today) => addDays(today, -13),
+        defaultRangeLabel: '14 days',
         formatAxisLabel: ({ from }) => formatShortDate(from),
         formatTitle: ({ from }) => `${formatWeekday(from)} ${formatShortDate(from)}`,
     },
     week: {
         label: 'Week',
-        getDefaultStart: (today) => addDays(getWeekStart(today), -11 * 7),
+        defaultRangeLabel: '12 weeks',
         formatAxisLabel: ({ from }) => formatShortDate(from),
         formatTitle: formatDateRange,
     },
     month: {
         label: 'Month',
-        getDefaultStart: (today) => addMonths(today, -5),
+        defaultRangeLabel: '6 months',
         formatAxisLabel: ({ from }) => formatMonth(from).split(' ')[0],
         formatTitle: formatMonthPeriod,
     },

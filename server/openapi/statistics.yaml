@@ -84,7 +84,7 @@ parameters:
   From:
     name: from
     in: query
-    description: The first day. By default the range has 30 days.
+    description: The first day. By default the range has 14 days, 12 weeks or 6 months.
     schema: { $ref: '#/schemas/UsageDate' }
   To:
     name: to

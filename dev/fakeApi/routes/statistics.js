@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 
 import { addDays, addMonths, countDays, getMonthStart, getWeekStart } from '../../../utils/calendarDate';
+import { getCalendarDate } from '../../../utils/time';
 import { findOrFail, replyWithList } from '../replies';
 import { listSites } from './sites';
 import { listUnits } from './units';
@@ -12,6 +13,11 @@ import { listUnits } from './units';
 const BUCKET_MS = 15 * 60_000;
 const HISTORY_BUCKET_COUNT = 97;
 const PERIOD_STARTS = { day: (date) => date, week: getWeekStart, month: getMonthStart };
+const DEFAULT_STARTS = {
+    day: (date) => addDays(date, -13),
+    week: (date) => addDays(getWeekStart(date), -11 * 7),
+    month: (date) => addMonths(date, -5),
+};
 
 /** Without `state.usageDays`, each unit has run 8 h a day. A usage day is `{ unit_id, date, hours, setpoint }`. */
 function listUsageDays(state, units, dates) {
@@ -35,8 +41,9 @@ function createFigures(usageDays) {
     };
 }
 
-function createUsage(context, { site_id, unit_id, from, to, interval = 'day' }) {
+function createUsage(context, { site_id, unit_id, interval = 'day', ...range }) {
     const site = findOrFail(listSites(context), site_id);
+    const { to = getCalendarDate(Date.now(), site.timezone), from = DEFAULT_STARTS[interval](to) } = range;
     const siteUnits = listUnits(context).filter((unit) => unit.site_id === site.id);
     const units = unit_id ? [findOrFail(siteUnits, unit_id)] : siteUnits;
     const allDates = times(countDays(from, to), (index) => addDays(from, index));

@@ -3,11 +3,11 @@ import sql from 'sql-template-tag';
 import { createFieldProblem, Problem, requireFound } from '../http/problems.js';
 import { getAccessibleSite } from '../sites/siteQueries.js';
 
-const DEFAULT_DAY_COUNT = 30;
+const DEFAULT_PERIOD_COUNTS = { day: 14, week: 12, month: 6 };
 const MAX_DAY_COUNT = 731;
 
 /** Authorises the query of a usage route, and resolves to `{ site, unitId, unitName, from, to }`. */
-export async function resolveUsageFilter(context, { site_id, unit_id, from, to }) {
+export async function resolveUsageFilter(context, { site_id, unit_id, from, to, interval = 'day' }) {
     if (!site_id && !unit_id) {
         throw createFieldProblem('site_id', 'Choose a site or a unit.');
     }
@@ -17,7 +17,7 @@ export async function resolveUsageFilter(context, { site_id, unit_id, from, to }
         throw new Problem('not_found');
     }
     const today = DateTime.fromJSDate(context.clock.getCurrentTime(), { zone: site.timezone }).toISODate();
-    return { site, unitId: unit_id, unitName: unit?.name, ...resolveDateRange(from, to ?? today) };
+    return { site, unitId: unit_id, unitName: unit?.name, ...resolveDateRange(from, to ?? today, interval) };
 }
 
 /** Unlike getOrganisationUnit, this also finds a decommissioned unit, whose usage remains. */
@@ -29,9 +29,11 @@ async function getUnitWithPastSites({ database, member }, unitId) {
     );
 }
 
-function resolveDateRange(from, to) {
+function resolveDateRange(from, to, interval) {
     const lastDay = parseDate('to', to);
-    const firstDay = from ? parseDate('from', from) : lastDay.minus({ days: DEFAULT_DAY_COUNT - 1 });
+    const firstDay = from
+        ? parseDate('from', from)
+        : lastDay.startOf(interval).minus({ [interval]: DEFAULT_PERIOD_COUNTS[interval] - 1 });
     const dayCount = lastDay.diff(firstDay, 'days').days + 1;
     if (dayCount < 1) {
         throw createFieldProblem('to', 'The last day is before the first.');

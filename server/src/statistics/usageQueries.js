@@ -51,8 +51,8 @@ export function listUnitTotals({ database, clock }, filter) {
     const { site, unitId, from, to } = filter;
     const currentTime = clock.getCurrentTime();
     const matchRows = sql`site_id = ${site.id} ${matchUnit(sql`unit_id`, unitId)}`;
-    const wholeMonthsStart = sql`(date_trunc('month', ${from}::date - 1) + interval '1 month')::date`;
-    const wholeMonthsEnd = sql`date_trunc('month', ${to}::date + 1)::date`;
+    const wholeMonthsStart = sql`(date_trunc('month', (${from}::date - 1)::timestamp) + interval '1 month')::date`;
+    const wholeMonthsEnd = sql`date_trunc('month', (${to}::date + 1)::timestamp)::date`;
 
     return database.query(sql`
         WITH open_days AS (${selectOpenDays(filter)}), spans AS (

@@ -91,6 +91,17 @@ test('starts weeks on Monday and clips them to the range', async () => {
     ]);
 });
 
+test.each([
+    ['day', '2026-02-19'],
+    ['week', '2025-12-15'],
+    ['month', '2025-10-01'],
+])('starts the default range by %s on %s', async (interval, from) => {
+    server.clock.setTime('2026-03-04T09:00:00Z');
+    const { viewer, site } = await createSiteFixture(server);
+
+    expect(await getUsage(viewer, { site_id: site.id, interval })).toMatchObject({ from, to: '2026-03-04' });
+});
+
 test('leaves a null setpoint out of both sides of the average', async () => {
     const { viewer, site, bridge } = await createSiteFixture(server);
     await reportForMinutes(server, bridge, 60, [{ setpoint: 24 }]);
