@@ -3,6 +3,8 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+// iOS takes the margins from this option, and Android from the document's @page rule.
+const MARGINS_POINTS = { top: 45, right: 40, bottom: 45, left: 40 };
 
 /** Writes `stream` to a file chunk by chunk, so memory use is independent of its size, and shares it. */
 async function shareCsv(fileName, stream) {
@@ -13,7 +15,7 @@ async function shareCsv(fileName, stream) {
 }
 
 async function sharePdf(fileName, html) {
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, margins: MARGINS_POINTS });
     const file = new File(Paths.cache, fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
