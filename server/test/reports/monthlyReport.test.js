@@ -44,9 +44,9 @@ test('gives the time to acknowledge and to clear an alert', async () => {
     const { manager, site, bridge } = await createSiteFixture(server);
     await bridge.sendReport([{ error_code: 'U4' }]);
     const [alert] = await listAlerts(manager);
-    server.clock.advance(10 * MINUTE_MS);
+    await reportForMinutes(server, bridge, 10, [{ error_code: 'U4' }]);
     await manager.post(`/alerts/${alert.id}/ack`, {}).expect(200);
-    server.clock.advance(35 * MINUTE_MS);
+    await reportForMinutes(server, bridge, 35, [{ error_code: 'U4' }]);
     await bridge.sendReport([{}]);
 
     expect(await getReport(manager, site, '2026-03')).toMatchObject({
