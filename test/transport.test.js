@@ -2,6 +2,9 @@ import NetInfo from '@react-native-community/netinfo';
 
 import { createProductionServices } from '../services/createProductionServices';
 
+// Importing expo-notifications registers listeners with its native module.
+jest.mock('expo-notifications', () => ({ AndroidImportance: {} }));
+
 test('accepts an https server address', () => {
     expect(createProductionServices('https://plenum.example.com/').apiUrl).toBe('https://plenum.example.com');
 });

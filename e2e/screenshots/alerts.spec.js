@@ -12,11 +12,13 @@ test('open alerts and history', async ({ page, backend, signIn, capture, advance
 
     await pressButton(page, 'Turn on');
     await capture('open');
+    await capture('open-cards', { scrollTo: getControl(page, FAULT_TITLE) });
 
     await pressButton(page, 'History', 'radio');
     await pressButton(page, 'Any date');
     await pressButton(page, '90 days');
     await capture('history');
+    await capture('history-cards', { scrollTo: getText(page, /^Lasted /).first() });
 
     await pressButton(page, 'Any severity');
     await capture('severity-filter');

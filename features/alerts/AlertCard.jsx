@@ -63,7 +63,9 @@ export function AlertCard({ alert, currentTime, onAcknowledge }) {
                     />
                 )}
                 {alert.state === 'acknowledged' && <Outcome icon={CheckCheck} label="Acknowledged" />}
-                {alert.state === 'cleared' && <Outcome icon={Check} label={describeDuration(alert)} />}
+                {alert.state === 'cleared' && (
+                    <Outcome icon={Check} label={`Lasted ${describeDuration(alert)}`} />
+                )}
             </View>
         </Card>
     );
@@ -86,6 +88,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.lg,
         paddingBottom: 14,
     },
-    time: { flex: 1 },
+    time: { flexGrow: 1, flexBasis: 50 },
     outcome: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
 });

@@ -38,21 +38,25 @@ export function AlertDetailScreen({ alertId }) {
     const acknowledgeSheet = useSheet();
 
     return (
-        <ConnectedScreen
-            resource={resource}
-            subject="alert"
-            header={<BackHeader title="Alert" subtitle={resource.data?.site_name} />}
-            skeleton={<SkeletonList rowCount={3} rowHeight={150} />}
-            footer={resource.data?.state === 'open' && <AcknowledgeButton onPress={acknowledgeSheet.open} />}
-        >
-            {(alert) => (
-                <>
-                    <AlertSummary alert={alert} />
-                    <AlertSource alert={alert} />
-                    <AlertTimeline alert={alert} />
-                    <AcknowledgeSheet sheet={acknowledgeSheet} alert={alert} />
-                </>
-            )}
-        </ConnectedScreen>
+        <>
+            <ConnectedScreen
+                resource={resource}
+                subject="alert"
+                header={<BackHeader title="Alert" subtitle={resource.data?.site_name} />}
+                skeleton={<SkeletonList rowCount={3} rowHeight={150} />}
+                footer={
+                    resource.data?.state === 'open' && <AcknowledgeButton onPress={acknowledgeSheet.open} />
+                }
+            >
+                {(alert) => (
+                    <>
+                        <AlertSummary alert={alert} />
+                        <AlertSource alert={alert} />
+                        <AlertTimeline alert={alert} />
+                    </>
+                )}
+            </ConnectedScreen>
+            <AcknowledgeSheet sheet={acknowledgeSheet} alert={resource.data} />
+        </>
     );
 }

@@ -9,7 +9,7 @@ export function ConfirmEmailNotice() {
             tone="warning"
             icon={Mail}
             message="Confirm your address to get alerts by e-mail."
-            action={<TextButton label="Confirm" onPress={() => router.push('/confirm-email')} />}
+            action={<TextButton label="Confirm" onPress={() => router.push('/account/confirm-email')} />}
         />
     );
 }
