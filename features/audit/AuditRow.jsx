@@ -1,0 +1,73 @@
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../components/Divider';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
+import { colors, radii, spacing } from '../../constants/theme';
+import { formatCount } from '../../utils/numbers';
+import { formatTime } from '../../utils/time';
+import { formatChangeValues } from './changeText';
+import { ResultBadge } from './ResultBadge';
+
+const MAX_CHANGE_COUNT = 2;
+
+/** The rows of one day join into a card, whose corners `isFirst` and `isLast` draw. */
+export function AuditRow({ entry, timeZone, isFirst, isLast, onPress }) {
+    const isCompact = useIsCompactWidth();
+    const { title, actor, subject, changes } = entry.text;
+    const hiddenCount = changes.length - MAX_CHANGE_COUNT;
+    const time = formatTime(entry.at, timeZone);
+    const details = [isCompact && time, actor, subject, entry.unit_name, entry.site_name].filter(Boolean);
+
+    return (
+        <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+            {!isFirst && <Divider />}
+            <Touchable onPress={() => onPress(entry)} style={styles.row}>
+                {!isCompact && (
+                    <Text variant="caption" tabular style={styles.time}>
+                        {time}
+                    </Text>
+                )}
+                <View style={styles.body}>
+                    <View style={styles.titleLine}>
+                        <Text variant="bodyMedium" numberOfLines={2} style={styles.title}>
+                            {title}
+                        </Text>
+                        <ResultBadge entry={entry} />
+                    </View>
+                    {changes.slice(0, MAX_CHANGE_COUNT).map((change) => (
+                        <Text key={change.label} numberOfLines={2}>
+                            {change.label && <Text color={colors.textSecondary}>{`${change.label} `}</Text>}
+                            {formatChangeValues(change)}
+                        </Text>
+                    ))}
+                    {hiddenCount > 0 && (
+                        <Text variant="captionMedium" color={colors.accentText}>
+                            {formatCount(hiddenCount, 'more detail')}
+                        </Text>
+                    )}
+                    <Text variant="caption" numberOfLines={3}>
+                        {details.join(' · ')}
+                    </Text>
+                </View>
+            </Touchable>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    segment: {
+        paddingHorizontal: spacing.lg,
+        borderLeftWidth: 1,
+        borderRightWidth: 1,
+        borderColor: colors.border,
+        backgroundColor: colors.card,
+    },
+    firstSegment: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+    lastSegment: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+    row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
+    time: { minWidth: 38, paddingTop: spacing.xs },
+    body: { flex: 1, gap: spacing.xxs },
+    titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+    title: { flex: 1, paddingTop: spacing.xxs },
+});
