@@ -38,18 +38,27 @@ function selectEntries(member, filter) {
     return selectNewestEntries(matchAccessibleRows(member, sql`org_id`, sql`site_id`), filter);
 }
 
-/** Merges each site's newest entries, so that the time does not depend on how busy the other sites are. */
+/**
+ * Merges each site's newest entries, so that the time does not depend on how busy the other sites are. A page of n
+ * rows can draw only on the n sites whose newest entries are the newest, so only those are read further.
+ */
 function selectEntriesBySite(member, filter) {
+    const isAtSite = sql`org_id = ${member.org_id} AND site_id = site.id`;
+    const takeNewest = sql`ORDER BY at DESC, sequence DESC LIMIT ${filter.limit + 1}`;
     return sql`
         SELECT entry.*
-        FROM unnest(${member.site_ids}::uuid[]) AS site (id),
-            LATERAL (${selectNewestEntries(sql`org_id = ${member.org_id} AND site_id = site.id`, filter)}) AS entry
-        ORDER BY at DESC, sequence DESC
-        LIMIT ${filter.limit + 1}`;
+        FROM (
+            SELECT site.id
+            FROM unnest(${member.site_ids}::uuid[]) AS site (id),
+                LATERAL (${selectNewestEntries(isAtSite, filter, 1)}) AS entry
+            ${takeNewest}
+        ) AS site,
+            LATERAL (${selectNewestEntries(isAtSite, filter)}) AS entry
+        ${takeNewest}`;
 }
 
-function selectNewestEntries(accessCondition, filter) {
-    const { site_id, unit_id, user_id, action_type, startTime, endTime, cursor, limit } = filter;
+function selectNewestEntries(accessCondition, filter, rowCount = filter.limit + 1) {
+    const { site_id, unit_id, user_id, action_type, startTime, endTime, cursor } = filter;
     const conditions = [
         accessCondition,
         site_id && sql`site_id = ${site_id}`,
@@ -65,5 +74,5 @@ function selectNewestEntries(accessCondition, filter) {
         FROM audit_entries
         WHERE ${join(conditions.filter(Boolean), ' AND ')} ${matchAfterCursor(cursor, sql`at`, sql`sequence`)}
         ORDER BY at DESC, sequence DESC
-        LIMIT ${limit + 1}`;
+        LIMIT ${rowCount}`;
 }

@@ -1,0 +1,135 @@
+import { randomUUID } from 'node:crypto';
+import { WRONG_CODE } from '../support/accounts.js';
+import { createEmail, PASSWORD } from '../support/fixtures.js';
+import { LIMITS } from '../support/policyFixtures.js';
+import { addAlert, addException, addPolicy, addSession, addUnclaimedGateway, HOLIDAY } from './accessFixture.js';
+
+const EVERYONE = ['viewer', 'technician', 'manager', 'admin'];
+const OPERATORS = ['technician', 'manager', 'admin'];
+const SERVICE = ['technician', 'admin'];
+const MANAGEMENT = ['manager', 'admin'];
+const ADMIN = ['admin'];
+
+const NEW_PASSWORD = 'another long passphrase';
+const SITE = { name: 'Annex', timezone: 'Europe/Berlin' };
+const MEMBER = { role: 'viewer', site_ids: [] };
+const DAYS = { from: '2026-03-01', to: '2026-03-02' };
+
+const atSite = (fields) => (ids) => ({ site_id: ids.siteId, ...fields });
+const atUnit = (ids) => ({ unit_id: ids.unitId });
+
+/**
+ * Who may call each operation. A row is `[operation, roles, options]`, under the scope of the request:
+ *
+ * - public: needs no token. account: needs only a token, and concerns the caller.
+ * - organisation: concerns the caller's organisation. member: names one of its members.
+ * - site: names a site, or something at one.
+ *
+ * Path parameters come from the fixture's ids. The options are:
+ *
+ * - input: the query of a GET, or else the body. A function gets the ids and the caller.
+ * - arrange: runs before each call and resolves to further ids, for a call that uses up its target.
+ * - status: what an allowed call gives, where that is not a success.
+ * - isRead: marks a POST that changes nothing, whose refusal is not audited.
+ */
+// prettier-ignore
+export const ACCESS_TABLE = {
+    public: [
+        ['GET /health', EVERYONE],
+        ['POST /auth/signup', EVERYONE, { input: () => ({ email: createEmail(), password: PASSWORD }) }],
+        ['POST /auth/signin', EVERYONE, { input: ({ email }) => ({ email, password: PASSWORD }) }],
+        ['POST /auth/refresh', EVERYONE, { input: ({ refresh_token }) => ({ refresh_token }), arrange: addSession }],
+        ['POST /auth/forgot-password', EVERYONE, { input: () => ({ email: createEmail() }) }],
+        ['POST /auth/reset-password', EVERYONE, { input: { reset_id: randomUUID(), code: WRONG_CODE, new_password: NEW_PASSWORD }, status: 400 }],
+    ],
+    account: [
+        ['POST /auth/signout', EVERYONE],
+        ['GET /me', EVERYONE],
+        ['PATCH /me', EVERYONE, { input: { name: 'Night shift' } }],
+        ['DELETE /me', EVERYONE, { input: (ids, caller) => ({ organisations: [{ id: caller.orgId ?? ids.orgId, name: 'North Campus' }] }) }],
+        ['PUT /me/password', EVERYONE, { input: { current_password: PASSWORD, new_password: NEW_PASSWORD } }],
+        ['POST /me/email/send-code', EVERYONE],
+        ['POST /me/email/confirm', EVERYONE, { input: { code: WRONG_CODE }, status: 400 }],
+        ['GET /me/sole-admin-organisations', EVERYONE],
+        ['GET /me/notifications', EVERYONE],
+        ['PUT /me/notifications', EVERYONE, { input: { email_min_severity: 'critical' } }],
+        ['POST /me/notifications/test', EVERYONE],
+        ['PUT /me/push-token', EVERYONE, { input: () => ({ token: randomUUID(), platform: 'ios', min_severity: 'critical' }) }],
+        ['POST /organisations', EVERYONE, { input: { name: 'South Campus' } }],
+        ['POST /invites/accept', EVERYONE, { input: { code: WRONG_CODE }, status: 400 }],
+    ],
+    organisation: [
+        ['PUT /organisation', ADMIN, { input: { name: 'South Campus' } }],
+        ['DELETE /organisation', ADMIN, { input: { name: 'North Campus' } }],
+        ['GET /users', ADMIN],
+        ['POST /users', ADMIN, { input: () => ({ email: createEmail(), ...MEMBER }) }],
+        ['GET /sites', EVERYONE],
+        ['POST /sites', ADMIN, { input: SITE }],
+        ['GET /units', EVERYONE, { input: { search: 'L1' } }],
+        ['GET /alerts', EVERYONE],
+        ['GET /alerts/count', EVERYONE],
+        ['GET /alerts/trend', EVERYONE, { input: DAYS }],
+        ['GET /policies', EVERYONE],
+        ['GET /audit', MANAGEMENT],
+        ['GET /audit.csv', MANAGEMENT],
+        ['GET /audit/filters', MANAGEMENT],
+    ],
+    member: [
+        ['PUT /users/{memberId}', ADMIN, { input: MEMBER }],
+        ['DELETE /users/{memberId}', ADMIN],
+        ['POST /users/{memberId}/resend', ADMIN],
+    ],
+    site: [
+        ['GET /sites/{siteId}', EVERYONE],
+        ['PUT /sites/{siteId}', ADMIN, { input: SITE }],
+        ['DELETE /sites/{siteId}', ADMIN, { status: 409 }],
+        ['GET /sites/{siteId}/report', EVERYONE, { input: { month: '2026-03' } }],
+
+        ['POST /gateways/claim', ADMIN, { input: ({ label, siteId }) => ({ ...label, site_id: siteId }), arrange: addUnclaimedGateway }],
+        ['GET /gateways/{gatewayId}', ADMIN],
+        ['PATCH /gateways/{gatewayId}', ADMIN, { input: { name: 'Roof' } }],
+        ['DELETE /gateways/{gatewayId}', ADMIN],
+        ['POST /gateways/{gatewayId}/move', ADMIN, { input: ({ otherSiteId }) => ({ site_id: otherSiteId }) }],
+        ['POST /gateways/{gatewayId}/replace', ADMIN, { input: ({ label }) => label, arrange: addUnclaimedGateway }],
+
+        ['GET /units/{unitId}', EVERYONE],
+        ['GET /units/{unitId}/history', EVERYONE],
+        ['GET /units/{unitId}/parameters', SERVICE],
+        ['PATCH /sites/{siteId}/units', OPERATORS, { input: ({ unitId }) => ({ units: [{ id: unitId, name: 'Lobby' }] }) }],
+        ['PUT /units/{unitId}/maintenance', OPERATORS, { input: { minutes: 60 } }],
+        ['DELETE /units/{unitId}/maintenance', OPERATORS],
+        ['POST /units/{unitId}/decommission', ADMIN, { status: 409 }],
+
+        ['POST /units/{unitId}/commands', OPERATORS, { input: { kind: 'setpoint', value: '23' } }],
+        ['POST /units/{unitId}/commands', SERVICE, { input: { kind: 'parameter', param_code: 'F21', value: '500' } }],
+        ['GET /commands/{commandId}', EVERYONE],
+        ['POST /sites/{siteId}/command-groups', OPERATORS, { input: ({ unitId }) => ({ unit_ids: [unitId], kind: 'power', value: 'off' }) }],
+        ['GET /command-groups/{groupId}', EVERYONE],
+
+        ['GET /alerts', EVERYONE, { input: atSite() }],
+        ['GET /alerts', EVERYONE, { input: atUnit }],
+        ['GET /alerts/count', EVERYONE, { input: atSite() }],
+        ['GET /alerts/trend', EVERYONE, { input: atSite(DAYS) }],
+        ['GET /alerts/{alertId}', EVERYONE],
+        ['POST /alerts/{alertId}/ack', MANAGEMENT, { input: {}, arrange: addAlert }],
+
+        ['GET /policies', EVERYONE, { input: atSite() }],
+        ['POST /policies', MANAGEMENT, { input: atSite({ ...LIMITS, scope: 'site' }) }],
+        ['POST /policies/preview', MANAGEMENT, { input: atSite({ type: 'auto_off', config: { minutes: 30 }, scope: 'site' }), isRead: true }],
+        ['GET /policies/{policyId}', EVERYONE],
+        ['PUT /policies/{policyId}', MANAGEMENT, { input: LIMITS }],
+        ['DELETE /policies/{policyId}', MANAGEMENT, { arrange: addPolicy }],
+        ['GET /sites/{siteId}/schedule-exceptions', EVERYONE],
+        ['POST /sites/{siteId}/schedule-exceptions', MANAGEMENT, { input: HOLIDAY }],
+        ['DELETE /schedule-exceptions/{exceptionId}', MANAGEMENT, { arrange: addException }],
+
+        ['GET /usage', EVERYONE, { input: atSite() }],
+        ['GET /usage', EVERYONE, { input: atUnit }],
+        ['GET /usage.csv', EVERYONE, { input: atSite() }],
+        ['GET /usage/samples', EVERYONE, { input: atUnit }],
+
+        ['GET /audit', MANAGEMENT, { input: atSite() }],
+        ['GET /audit', MANAGEMENT, { input: atUnit }],
+        ['GET /audit.csv', MANAGEMENT, { input: atSite() }],
+    ],
+};
