@@ -8,7 +8,12 @@ import { advanceTime, renderApp } from './support/renderApp';
 import { pressButton } from './support/userActions';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-const POLICY_ENTRY = { action_type: 'policy', unit_id: null, unit_name: null, text: { title: 'Policy edited' } };
+const POLICY_ENTRY = {
+    action_type: 'policy',
+    unit_id: null,
+    unit_name: null,
+    text: { title: 'Policy edited' },
+};
 
 /** Each of `entries` holds what differs from a setpoint change in the Lobby. */
 function renderAudit(entries = [{}], { arrange, ...options } = {}) {
@@ -109,7 +114,11 @@ test('offers to clear filters that match nothing', async () => {
 });
 
 test('shows the changes that do not fit a row in its sheet', async () => {
-    const changes = ['Name', 'Minimum', 'Maximum'].map((label) => ({ label, before: 'old', after: `new ${label}` }));
+    const changes = ['Name', 'Minimum', 'Maximum'].map((label) => ({
+        label,
+        before: 'old',
+        after: `new ${label}`,
+    }));
     await renderAudit([{ text: { changes } }]);
 
     await pressButton(/1 more detail/);

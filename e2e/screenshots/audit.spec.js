@@ -38,14 +38,22 @@ test('long entry in °F', async ({ page, backend, signIn, capture }) => {
         { weekdays: [1, 2, 3, 4, 5], time: '07:30', action: { power: true, mode: 'cool', setpoint: 22 } },
         { weekdays: [6, 7], time: '18:00', action: { power: false } },
     ];
-    const policy = { name: LONG_POLICY_NAME, type: 'schedule', scope: 'site', config: { entries }, enabled: false };
+    const policy = {
+        name: LONG_POLICY_NAME,
+        type: 'schedule',
+        scope: 'site',
+        config: { entries },
+        enabled: false,
+    };
     await backend.clients.manager.post('/policies', { site_id: site.id, ...policy });
     await signIn('manager');
     await openInFahrenheit(page, '/audit');
     await expect(getControl(page, 'Export')).toBeEnabled();
     await capture('list-fahrenheit');
 
-    await getControl(page, /Policy added/).first().click();
+    await getControl(page, /Policy added/)
+        .first()
+        .click();
     await capture('entry-long');
 });
 

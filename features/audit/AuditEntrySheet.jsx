@@ -36,7 +36,11 @@ export function AuditEntrySheet({ entry, timeZone, siteTimeZone = timeZone, onFi
             {...sheetProps}
             title={title}
             subtitle={time}
-            footer={onFilterByUnit && <Button label="Show only this unit" variant="secondary" onPress={onFilterByUnit} />}
+            footer={
+                onFilterByUnit && (
+                    <Button label="Show only this unit" variant="secondary" onPress={onFilterByUnit} />
+                )
+            }
         >
             <View style={styles.result}>
                 <ResultBadge entry={entry} />
@@ -44,7 +48,9 @@ export function AuditEntrySheet({ entry, timeZone, siteTimeZone = timeZone, onFi
             </View>
             {changes.length > 0 && (
                 <ListGroup>
-                    {changes.map((change) => renderDetail([change.label ?? 'Change', formatChangeValues(change)]))}
+                    {changes.map((change) =>
+                        renderDetail([change.label ?? 'Change', formatChangeValues(change)]),
+                    )}
                 </ListGroup>
             )}
             <ListGroup>{details.filter(([, value]) => value).map(renderDetail)}</ListGroup>

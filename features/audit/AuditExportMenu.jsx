@@ -40,7 +40,11 @@ export function AuditExportMenu({ filters, disabled }) {
 
     return (
         <>
-            <ExportButton isPending={Boolean(pendingFormat)} disabled={disabled || isDisabled} onPress={menuSheet.open} />
+            <ExportButton
+                isPending={Boolean(pendingFormat)}
+                disabled={disabled || isDisabled}
+                onPress={menuSheet.open}
+            />
             <BottomSheet {...menuSheet.props} title="Export" subtitle={filters.labels.join(' · ')}>
                 <ListGroup>
                     <ListRow

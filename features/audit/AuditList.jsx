@@ -59,7 +59,13 @@ export function AuditList({ audit, filters }) {
 
     function renderItem({ item: { date, entry, isFirst, isLast }, index }) {
         return entry ? (
-            <AuditRow entry={entry} timeZone={timezone} isFirst={isFirst} isLast={isLast} onPress={openEntry} />
+            <AuditRow
+                entry={entry}
+                timeZone={timezone}
+                isFirst={isFirst}
+                isLast={isLast}
+                onPress={openEntry}
+            />
         ) : (
             <SectionLabel style={[styles.heading, index > 0 && styles.laterHeading]}>
                 {formatDayHeading(date, filters.today)}
@@ -87,7 +93,9 @@ export function AuditList({ audit, filters }) {
                     entry={selectedEntry}
                     timeZone={timezone}
                     siteTimeZone={filters.sites.find(({ id }) => id === selectedEntry.site_id)?.timezone}
-                    onFilterByUnit={selectedEntry.unit_name && !filters.values.unit ? filterBySelectedUnit : null}
+                    onFilterByUnit={
+                        selectedEntry.unit_name && !filters.values.unit ? filterBySelectedUnit : null
+                    }
                 />
             )}
         </>

@@ -64,7 +64,11 @@ const styles = StyleSheet.create({
         backgroundColor: colors.card,
     },
     firstSegment: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-    lastSegment: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+    lastSegment: {
+        borderBottomWidth: 1,
+        borderBottomLeftRadius: radii.card,
+        borderBottomRightRadius: radii.card,
+    },
     row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
     time: { minWidth: 38, paddingTop: spacing.xs },
     body: { flex: 1, gap: spacing.xxs },

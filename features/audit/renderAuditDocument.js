@@ -35,7 +35,9 @@ function renderCell(text, ...notes) {
 }
 
 function renderChange(change) {
-    return html`<p>${change.label && html`<span class="note">${change.label}</span>`} ${formatChangeValues(change)}</p>`;
+    return html`<p>
+        ${change.label && html`<span class="note">${change.label}</span>`} ${formatChangeValues(change)}
+    </p>`;
 }
 
 function createColumns(timeZone) {
@@ -44,7 +46,8 @@ function createColumns(timeZone) {
         {
             title: 'User',
             className: 'name',
-            getCell: ({ text, user_email }) => renderCell(text.actor, user_email !== text.actor && user_email),
+            getCell: ({ text, user_email }) =>
+                renderCell(text.actor, user_email !== text.actor && user_email),
         },
         { title: 'Site and unit', getCell: (entry) => renderCell(entry.site_name, entry.unit_name) },
         {
@@ -52,11 +55,16 @@ function createColumns(timeZone) {
             className: 'name',
             getCell: ({ text }) => renderCell(text.title, text.subject, text.reason),
         },
-        { title: 'Before → after', className: 'change', getCell: ({ text }) => text.changes.map(renderChange) },
+        {
+            title: 'Before → after',
+            className: 'change',
+            getCell: ({ text }) => text.changes.map(renderChange),
+        },
         {
             title: 'Result',
             className: 'result',
-            getCell: ({ result, text }) => html`<span class="${CLASS_NAMES_BY_RESULT[result]}">${text.result}</span>`,
+            getCell: ({ result, text }) =>
+                html`<span class="${CLASS_NAMES_BY_RESULT[result]}">${text.result}</span>`,
         },
     ];
 }
@@ -77,8 +85,8 @@ export function renderAuditDocument({ items, timezone }, { organisationName, fil
                     <h1>${organisationName}</h1>
                     <p>${filterLabels.join(' · ')}</p>
                     <p class="note">
-                        ${formatNumber(items.length)} ${items.length === 1 ? 'entry' : 'entries'}, newest first.
-                        Times are in ${timezone.replaceAll('_', ' ')}. Created with Plenum on
+                        ${formatNumber(items.length)} ${items.length === 1 ? 'entry' : 'entries'}, newest
+                        first. Times are in ${timezone.replaceAll('_', ' ')}. Created with Plenum on
                         ${formatDateTime(currentTime, timezone)}.
                     </p>
                 </header>

@@ -65,6 +65,9 @@ export const AUDIT_ROUTES = {
 
     'GET /audit/filters': ({ state }) => ({
         status: 200,
-        body: { users: state.users.map((user) => pick(user, ['id', 'email', 'name'])), action_types: ACTION_TYPES },
+        body: {
+            users: state.users.map((user) => pick(user, ['id', 'email', 'name'])),
+            action_types: ACTION_TYPES,
+        },
     }),
 };

@@ -6,7 +6,12 @@ import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/time.js';
 const HISTORY_DAY_COUNT = 21;
 
 const FILTER_INTERVAL = { label: 'Filter sign interval', value_type: 'number', unit: 'h' };
-const PUBLIC_AREAS = { name: 'Public areas', type: 'setpoint_limits', scope: 'zones', zones: ['Ground floor'] };
+const PUBLIC_AREAS = {
+    name: 'Public areas',
+    type: 'setpoint_limits',
+    scope: 'zones',
+    zones: ['Ground floor'],
+};
 
 // `actor` is a role, `system` or `external`. `age` is in minutes.
 const RECENT_EVENTS = [
@@ -20,7 +25,13 @@ const RECENT_EVENTS = [
         policy_name: 'Public areas',
         reason: 'not allowed by the policy “Public areas”',
     },
-    { age: 41, actor: 'system', unit: 'Restaurant', policy_name: 'Public areas', ...describeCommand('setpoint', 17, 20) },
+    {
+        age: 41,
+        actor: 'system',
+        unit: 'Restaurant',
+        policy_name: 'Public areas',
+        ...describeCommand('setpoint', 17, 20),
+    },
     { age: 42, actor: 'external', unit: 'Restaurant', ...describeExternalChange(22, 17) },
     {
         age: 190,
@@ -82,7 +93,9 @@ function listRoutineEvents(dayIndex) {
             age: getAge(240),
             actor: dayIndex % 3 === 0 ? 'admin' : 'technician',
             unit: `Office ${201 + (dayIndex % 14)}`,
-            ...(dayIndex % 2 === 0 ? describeCommand('fan', 'auto', 'low') : describeCommand('setpoint', 24, 23)),
+            ...(dayIndex % 2 === 0
+                ? describeCommand('fan', 'auto', 'low')
+                : describeCommand('setpoint', 24, 23)),
         },
     ];
 }

@@ -3,7 +3,13 @@ import { createSession } from '../../src/accounts/sessions.js';
 import { raiseAlerts } from '../../src/alerts/alerts.js';
 import { createParameterFixture } from '../parameters/fixtures.js';
 import { createApiClient } from '../support/apiClient.js';
-import { createAdmin, createEmail, createMember, createSite, createUnclaimedGateway } from '../support/fixtures.js';
+import {
+    createAdmin,
+    createEmail,
+    createMember,
+    createSite,
+    createUnclaimedGateway,
+} from '../support/fixtures.js';
 import { createPolicy } from '../support/policyFixtures.js';
 
 export const HOLIDAY = { name: 'Spring break', start_date: '2026-04-06' };
@@ -41,7 +47,12 @@ export async function createAccessFixture(server) {
             { name: 'no token', access: 'none', client: createApiClient(server) },
             { name: 'other admin naming this organisation', access: 'account', client: impostor },
             { name: 'other admin', access: 'other_organisation', role: 'admin', client: otherAdmin },
-            { name: 'technician elsewhere', access: 'other_site', role: 'technician', client: otherSiteTechnician },
+            {
+                name: 'technician elsewhere',
+                access: 'other_site',
+                role: 'technician',
+                client: otherSiteTechnician,
+            },
             { name: 'manager elsewhere', access: 'other_site', role: 'manager', client: otherSiteManager },
             { name: 'viewer', access: 'site', role: 'viewer', client: viewer },
             { name: 'technician', access: 'site', role: 'technician', client: technician },
@@ -88,6 +99,8 @@ async function addCommands({ admin, site, unit }) {
 }
 
 async function addInvite({ admin }) {
-    const { body } = await admin.post('/users', { email: createEmail(), role: 'viewer', site_ids: [] }).expect(201);
+    const { body } = await admin
+        .post('/users', { email: createEmail(), role: 'viewer', site_ids: [] })
+        .expect(201);
     return { memberId: body.id };
 }

@@ -14,7 +14,15 @@ const METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 const ROWS = Object.entries(ACCESS_TABLE).flatMap(([scope, rows]) =>
     rows.map(([operation, roles, options]) => {
         const [method, path] = operation.split(' ');
-        return { operation, scope, roles, method: method.toLowerCase(), path, isRead: method === 'GET', ...options };
+        return {
+            operation,
+            scope,
+            roles,
+            method: method.toLowerCase(),
+            path,
+            isRead: method === 'GET',
+            ...options,
+        };
     }),
 );
 
@@ -70,10 +78,14 @@ async function checkCaller(row, fixture, caller) {
         expect.soft(status, message).toBeOneOf(refusalStatuses);
         const isAudited = !row.isRead && ['site', 'other_site'].includes(caller.access);
         const deniedEntry = { result: 'denied', action: expect.toBeOneOf(Object.keys(ACTION_WORDINGS)) };
-        expect.soft(await listCallerEntries(fixture, caller), message).toEqual(isAudited ? [deniedEntry] : []);
+        expect
+            .soft(await listCallerEntries(fixture, caller), message)
+            .toEqual(isAudited ? [deniedEntry] : []);
     }
     if (caller.access !== 'site') {
-        expect.soft(text, message).not.toMatch(new RegExp([ids.siteId, ids.unitId, fixture.site.name].join('|')));
+        expect
+            .soft(text, message)
+            .not.toMatch(new RegExp([ids.siteId, ids.unitId, fixture.site.name].join('|')));
     }
 }
 
@@ -84,7 +96,12 @@ test('has a row for every operation', async () => {
         METHODS.filter((method) => pathItem[method]).map((method) => `${method.toUpperCase()} ${path}`),
     );
 
-    expect(difference(operations, ROWS.map((row) => row.operation))).toEqual([]);
+    expect(
+        difference(
+            operations,
+            ROWS.map((row) => row.operation),
+        ),
+    ).toEqual([]);
 });
 
 test.each(ROWS)('$operation ($scope) is limited to $roles', async (row) => {
@@ -129,21 +146,25 @@ describe('/live', () => {
             await subscribe(connections.get(name), ids);
         }
         const listRowTypes = (name) =>
-            ['units', 'parameters'].filter((type) => connections.get(name).messages.some((message) => message.type === type));
+            ['units', 'parameters'].filter((type) =>
+                connections.get(name).messages.some((message) => message.type === type),
+            );
 
         await bridge.sendReport([{ room_temp: 27 }]);
         await reportValues({ F21: '500' });
         await expect.poll(() => listRowTypes('admin')).toHaveLength(2);
         await Promise.all([...connections.values()].map((live) => subscribe(live, ids)));
 
-        expect(Object.fromEntries([...connections.keys()].map((name) => [name, listRowTypes(name)]))).toEqual({
-            'other admin': [],
-            'technician elsewhere': [],
-            'manager elsewhere': [],
-            viewer: ['units'],
-            technician: ['units', 'parameters'],
-            manager: ['units'],
-            admin: ['units', 'parameters'],
-        });
+        expect(Object.fromEntries([...connections.keys()].map((name) => [name, listRowTypes(name)]))).toEqual(
+            {
+                'other admin': [],
+                'technician elsewhere': [],
+                'manager elsewhere': [],
+                viewer: ['units'],
+                technician: ['units', 'parameters'],
+                manager: ['units'],
+                admin: ['units', 'parameters'],
+            },
+        );
     });
 });

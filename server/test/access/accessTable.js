@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { WRONG_CODE } from '../support/accounts.js';
 import { createEmail, PASSWORD } from '../support/fixtures.js';
 import { LIMITS } from '../support/policyFixtures.js';
-import { addAlert, addException, addPolicy, addSession, addUnclaimedGateway, HOLIDAY } from './accessFixture.js';
+import {
+    addAlert,
+    addException,
+    addPolicy,
+    addSession,
+    addUnclaimedGateway,
+    HOLIDAY,
+} from './accessFixture.js';
 
 const EVERYONE = ['viewer', 'technician', 'manager', 'admin'];
 const OPERATORS = ['technician', 'manager', 'admin'];
