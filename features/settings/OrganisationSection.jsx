@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Pencil from 'lucide-react-native/icons/pencil';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Users from 'lucide-react-native/icons/users';
 
 import { ListGroup } from '../../components/ListGroup';
@@ -12,6 +13,7 @@ import { OrganisationSwitcher } from '../organisations/OrganisationSwitcher';
 
 export function OrganisationSection() {
     const canReadMembers = usePermission('member.read');
+    const canReadAudit = usePermission('audit.read');
     const canRename = usePermission('organisation.update');
     const switcherSheet = useSheet();
 
@@ -21,6 +23,9 @@ export function OrganisationSection() {
             <ListGroup>
                 {canReadMembers && (
                     <ListRow icon={Users} title="Users" onPress={() => router.push('/users')} />
+                )}
+                {canReadAudit && (
+                    <ListRow icon={ScrollText} title="Audit trail" onPress={() => router.push('/audit')} />
                 )}
                 {canRename && (
                     <ListRow

@@ -1,14 +1,11 @@
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
-import Share from 'lucide-react-native/icons/share';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { BottomSheet } from '../../components/BottomSheet';
-import { IconButton } from '../../components/IconButton';
+import { ExportButton } from '../../components/ExportButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useSheet } from '../../components/useSheet';
-import { colors, sizes } from '../../constants/theme';
 import { useFileExport } from '../../hooks/useFileExport';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatDateRange } from '../../utils/calendarDate';
@@ -41,15 +38,7 @@ export function ExportMenu({ site, query, today }) {
 
     return (
         <>
-            {pendingFormat ? (
-                <ActivityIndicator
-                    aria-label="Preparing the file"
-                    color={colors.accentText}
-                    style={styles.spinner}
-                />
-            ) : (
-                <IconButton icon={Share} label="Export" disabled={isDisabled} onPress={menuSheet.open} />
-            )}
+            <ExportButton isPending={Boolean(pendingFormat)} disabled={isDisabled} onPress={menuSheet.open} />
             <BottomSheet {...menuSheet.props} title="Export" subtitle={site.name}>
                 <ListGroup>
                     <ListRow
@@ -78,7 +67,3 @@ export function ExportMenu({ site, query, today }) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    spinner: { width: sizes.touchTarget, height: sizes.touchTarget },
-});
