@@ -105,6 +105,7 @@ export function createRuntime(services) {
         sessionStore.getState().clearProfile(reason);
         cacheStore.getState().clear();
         cachePersistence.flush();
+        services.fileExporter.deleteFiles();
     }
 
     async function hydrate() {

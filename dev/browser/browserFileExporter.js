@@ -15,4 +15,7 @@ export const browserFileExporter = {
     async sharePdf(fileName, html) {
         downloadBlob(`${fileName}.html`, new Blob([html], { type: 'text/html' }));
     },
+
+    /** Downloads are out of a page's reach. */
+    async deleteFiles() {},
 };

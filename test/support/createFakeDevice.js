@@ -53,6 +53,7 @@ export function createFakeDevice(fakeApi) {
             shareCsv: async (name, stream) =>
                 void sharedFiles.push({ name, content: await new Response(stream).text() }),
             sharePdf: async (name, html) => void sharedFiles.push({ name, content: html }),
+            deleteFiles: async () => void sharedFiles.splice(0),
         },
     };
 
