@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { DateRangeSheet } from '../../components/DateRangeSheet';
+import { FormTextField } from '../../components/FormTextField';
+import { useSheet } from '../../components/useSheet';
+import { useMutation } from '../../hooks/useMutation';
+import { describeHolidayDates } from './policyDescriptions';
+import { findNameError } from './policyFormValues';
+
+const MAX_HOLIDAY_DAYS = 366;
+
+/** Asks for the dates in `dateSheet`, which the screen opens, and then for the name. */
+export function AddHolidaySheets({ siteId, today, dateSheet }) {
+    const nameSheet = useSheet();
+    const [range, setRange] = useState(null);
+    const form = useForm({ defaultValues: { name: '' } });
+    const creation = useMutation(
+        (api, { name }) =>
+            api.POST('/sites/{siteId}/schedule-exceptions', {
+                params: { path: { siteId } },
+                body: { name: name.trim(), start_date: range.from, end_date: range.to },
+            }),
+        // The sheet shows the error.
+        { form, onError: () => true, onSuccess: () => nameSheet.closeThen(() => form.reset()) },
+    );
+    const submitForm = form.handleSubmit(creation.mutate);
+
+    function selectRange(selectedRange) {
+        setRange(selectedRange);
+        dateSheet.closeThen(nameSheet.open);
+    }
+
+    return (
+        <>
+            <DateRangeSheet
+                {...dateSheet.props}
+                title="Holiday dates"
+                value={null}
+                today={today}
+                presets={[]}
+                minDate={today}
+                maxDate={null}
+                maxDayCount={MAX_HOLIDAY_DAYS}
+                onChange={selectRange}
+            />
+            <ConfirmationSheet
+                {...nameSheet.props}
+                title="Name the holiday"
+                subtitle={range && describeHolidayDates(range, today)}
+                confirmLabel="Add holiday"
+                confirmDisabled={creation.isDisabled}
+                loading={creation.isPending}
+                error={creation.error?.message}
+                onConfirm={submitForm}
+            >
+                <FormTextField
+                    control={form.control}
+                    name="name"
+                    rules={{ validate: findNameError }}
+                    label="Name"
+                    placeholder="Winter closure"
+                    maxLength={60}
+                    returnKeyType="done"
+                    onSubmitEditing={submitForm}
+                />
+            </ConfirmationSheet>
+        </>
+    );
+}
