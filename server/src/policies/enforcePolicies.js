@@ -41,12 +41,13 @@ export async function deleteOldCorrections({ database, clock }) {
 
 /**
  * The SQL form of `listBrokenPolicies` and `findAutoOff`, so that compliant units never leave the database. It
- * selects a row per unit and broken policy. Each policy's config is unpacked once, not once per unit.
+ * selects a row per unit and broken policy. Each policy's config is unpacked once, and is null where it
+ * does not apply. CASE defers the costly match against `unit_ids` until a reading is known to break the policy.
  */
 function selectViolations(currentTime) {
     return sql`
         WITH policies AS MATERIALIZED (
-            SELECT site_id, scope, zones, unit_ids, type, updated_at, enabled_at,
+            SELECT site_id, scope, zones, unit_ids, type, updated_at, enabled_at, type = 'mode_lock' AS is_mode_lock,
                 (config ->> 'min')::float8 - ${SETPOINT_TOLERANCE} AS lowest_setpoint,
                 (config ->> 'max')::float8 + ${SETPOINT_TOLERANCE} AS highest_setpoint,
                 ARRAY(SELECT jsonb_array_elements_text(config -> 'modes')) AS allowed_modes,
@@ -56,11 +57,12 @@ function selectViolations(currentTime) {
         SELECT units.id AS unit_id, type, greatest(control_changed_at, policies.updated_at) AS started_at
         FROM units
         JOIN unit_states ON unit_states.unit_id = units.id
-        JOIN policies ON ${MATCH_TARGETED_UNITS}
-        WHERE power AND CASE type
-            WHEN 'setpoint_limits' THEN setpoint NOT BETWEEN lowest_setpoint AND highest_setpoint
-            WHEN 'mode_lock' THEN mode <> ALL (allowed_modes)
-            ELSE greatest(powered_on_at, enabled_at) <= auto_off_cutoff
+        JOIN policies USING (site_id)
+        WHERE power AND CASE
+            WHEN setpoint NOT BETWEEN lowest_setpoint AND highest_setpoint
+                OR greatest(powered_on_at, enabled_at) <= auto_off_cutoff
+                OR is_mode_lock AND mode <> ALL (allowed_modes)
+            THEN ${MATCH_TARGETED_UNITS}
         END`;
 }
 
