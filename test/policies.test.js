@@ -37,7 +37,12 @@ function getSwitch() {
 
 describe('the Policies tab', () => {
     test('shows what a policy does and has done', async () => {
-        await renderPolicies({ scope: 'zones', zones: ['Ground floor'], unit_count: 14, correction_count: 3 });
+        await renderPolicies({
+            scope: 'zones',
+            zones: ['Ground floor'],
+            unit_count: 14,
+            correction_count: 3,
+        });
 
         expect(screen.getByText('Setpoint 20–26 °C')).toBeOnTheScreen();
         expect(screen.getByText('14 units · 3 corrections in the last 24 h')).toBeOnTheScreen();
@@ -100,7 +105,10 @@ describe('the Policies tab', () => {
     });
 
     test('offers a retry when the list fails to load', async () => {
-        await renderPolicies({}, { arrange: ({ fakeApi }) => fakeApi.failRoute('GET /policies', PROBLEMS.internal) });
+        await renderPolicies(
+            {},
+            { arrange: ({ fakeApi }) => fakeApi.failRoute('GET /policies', PROBLEMS.internal) },
+        );
 
         expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
     });
@@ -190,8 +198,12 @@ describe('Unit Detail', () => {
 
     test('shows the next action', async () => {
         const date = addDays(getCalendarDate(Date.now(), 'Europe/London'), 3);
-        await renderUnit({ next_action: createPlannedAction(`${date}T12:00:00Z`, { power: true, setpoint: 22 }) });
+        await renderUnit({
+            next_action: createPlannedAction(`${date}T12:00:00Z`, { power: true, setpoint: 22 }),
+        });
 
-        expect(screen.getByText(new RegExp(`^Next: on, 22.0 °C ${formatWeekday(date)} at`))).toBeOnTheScreen();
+        expect(
+            screen.getByText(new RegExp(`^Next: on, 22.0 °C ${formatWeekday(date)} at`)),
+        ).toBeOnTheScreen();
     });
 });

@@ -23,7 +23,10 @@ async function openPolicy(policyFields, { role = 'manager', preview } = {}) {
         route: '/policies',
         arrange: ({ fakeApi, site }) => {
             fakeApi.state.policies.push(createPolicy(site, policyFields));
-            fakeApi.overrideRoute('POST /policies/preview', () => ({ status: 200, body: createPolicyPreview(preview) }));
+            fakeApi.overrideRoute('POST /policies/preview', () => ({
+                status: 200,
+                body: createPolicyPreview(preview),
+            }));
         },
     });
     await pressButton(/^Public areas/);
@@ -45,7 +48,11 @@ describe('a new policy', () => {
 
         await pressButton('Increase minimum');
 
-        expect(await saveNewPolicy(app)).toMatchObject({ name: 'Offices', scope: 'site', config: { min: 20.5, max: 26 } });
+        expect(await saveNewPolicy(app)).toMatchObject({
+            name: 'Offices',
+            scope: 'site',
+            config: { min: 20.5, max: 26 },
+        });
     });
 
     test('shows in the list once it is saved', async () => {
@@ -235,7 +242,12 @@ describe('schedule entries', () => {
 
 describe('the preview', () => {
     test('lists the units that saving changes', async () => {
-        const change = { unit_id: createPolicy({}).id, unit_name: 'Spa', before: { setpoint: 18 }, after: { setpoint: 20 } };
+        const change = {
+            unit_id: createPolicy({}).id,
+            unit_name: 'Spa',
+            before: { setpoint: 18 },
+            after: { setpoint: 20 },
+        };
         await openPolicy({}, { preview: { changes: [change] } });
 
         await pressButton('Show');

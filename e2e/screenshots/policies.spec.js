@@ -1,5 +1,12 @@
 import { expect, test } from '../support/fixtures.js';
-import { fillField, getControl, getLabelled, getText, openInFahrenheit, pressButton } from '../support/userActions.js';
+import {
+    fillField,
+    getControl,
+    getLabelled,
+    getText,
+    openInFahrenheit,
+    pressButton,
+} from '../support/userActions.js';
 
 async function getPoliciesRoute(backend, siteName) {
     const site = await backend.getSite(siteName);
@@ -100,7 +107,12 @@ test('empty', async ({ page, backend, signIn, capture }) => {
 
 test('unit', async ({ page, backend, signIn, capture }) => {
     const unit = await backend.getUnit('Lobby');
-    const lock = { name: 'Summer', type: 'mode_lock', unit_ids: [unit.id], config: { modes: ['cool', 'fan'] } };
+    const lock = {
+        name: 'Summer',
+        type: 'mode_lock',
+        unit_ids: [unit.id],
+        config: { modes: ['cool', 'fan'] },
+    };
     await backend.clients.admin.post('/policies', { ...lock, site_id: unit.site_id });
     await signIn('manager', `/units/${unit.id}`);
     await expect(getText(page, /^Public areas allows/)).toBeVisible();

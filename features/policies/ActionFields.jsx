@@ -27,7 +27,9 @@ export function ActionFields({ action, error, onChange }) {
                     label="Power"
                     options={POWER_OPTIONS}
                     value={action.power ?? null}
-                    onChange={(power) => (power === false ? onChange({ power }) : changeField('power')(power))}
+                    onChange={(power) =>
+                        power === false ? onChange({ power }) : changeField('power')(power)
+                    }
                 />
             </Field>
             {action.power !== false && (
@@ -54,7 +56,9 @@ export function ActionFields({ action, error, onChange }) {
                             <Switch
                                 label="Change the setpoint"
                                 value={hasSetpoint}
-                                onValueChange={(isSet) => changeField('setpoint')(isSet ? DEFAULT_SETPOINT : null)}
+                                onValueChange={(isSet) =>
+                                    changeField('setpoint')(isSet ? DEFAULT_SETPOINT : null)
+                                }
                             />
                         </View>
                     </Field>

@@ -6,7 +6,10 @@ import { useSite } from '../sites/useSites';
 import { PolicyFormScreen } from './PolicyFormScreen';
 
 export function EditPolicyScreen({ policyId }) {
-    const policy = useResource('/policies/{policyId}', { params: { path: { policyId } }, topics: ['policies'] });
+    const policy = useResource('/policies/{policyId}', {
+        params: { path: { policyId } },
+        topics: ['policies'],
+    });
     return policy.data ? <LoadedPolicyScreen policy={policy} /> : <PlaceholderScreen resource={policy} />;
 }
 
@@ -16,7 +19,12 @@ function LoadedPolicyScreen({ policy }) {
         return <PlaceholderScreen resource={site} />;
     }
     return (
-        <PolicyFormScreen site={site.data} policy={policy.data} updatedAt={policy.updatedAt} onReload={policy.refresh} />
+        <PolicyFormScreen
+            site={site.data}
+            policy={policy.data}
+            updatedAt={policy.updatedAt}
+            onReload={policy.refresh}
+        />
     );
 }
 

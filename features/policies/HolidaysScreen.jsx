@@ -29,7 +29,13 @@ export function HolidaysScreen({ siteId }) {
     const dateSheet = useSheet();
 
     const addButton = canWrite && exceptions.data?.items.length > 0 && (
-        <IconButton icon={Plus} label="Add a holiday" variant="primary" disabled={isOffline} onPress={dateSheet.open} />
+        <IconButton
+            icon={Plus}
+            label="Add a holiday"
+            variant="primary"
+            disabled={isOffline}
+            onPress={dateSheet.open}
+        />
     );
 
     return (

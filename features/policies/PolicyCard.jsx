@@ -49,7 +49,9 @@ export function PolicyCard({ policy: listedPolicy, timeZone }) {
                     </View>
                 </View>
                 <Divider />
-                <Text variant="caption">{describeStatus(policy, { timeZone, temperatureUnit, currentTime })}</Text>
+                <Text variant="caption">
+                    {describeStatus(policy, { timeZone, temperatureUnit, currentTime })}
+                </Text>
             </Touchable>
             <View style={styles.switch}>
                 <Switch

@@ -19,10 +19,17 @@ import { usePolicyPreview } from './usePolicyPreview';
 export function PolicyPreview({ siteId, policyId }) {
     const rule = createPolicyRule(useWatch());
     const canPreview = rule.enabled && isEmpty(findRuleErrors(rule));
-    const { preview, error } = usePolicyPreview(canPreview ? { ...rule, site_id: siteId, id: policyId } : null);
+    const { preview, error } = usePolicyPreview(
+        canPreview ? { ...rule, site_id: siteId, id: policyId } : null,
+    );
 
     if (error) {
-        return <Notice tone="neutral" message="Couldn’t check which units this changes. You can still save it." />;
+        return (
+            <Notice
+                tone="neutral"
+                message="Couldn’t check which units this changes. You can still save it."
+            />
+        );
     }
     if (!preview) {
         return null;

@@ -3,5 +3,7 @@ import { Notice } from '../../components/Notice';
 
 /** `subject` is a plural noun such as "policies". */
 export function ReadOnlyNotice({ subject }) {
-    return <Notice tone="neutral" icon={Eye} message={`View only. Managers and admins can change ${subject}.`} />;
+    return (
+        <Notice tone="neutral" icon={Eye} message={`View only. Managers and admins can change ${subject}.`} />
+    );
 }

@@ -61,7 +61,12 @@ function LimitFields({ disabled }) {
             trigger('config.min');
         }
         const stepper = (
-            <SetpointStepper label={title.toLowerCase()} value={field.value} disabled={disabled} onChange={changeValue} />
+            <SetpointStepper
+                label={title.toLowerCase()}
+                value={field.value}
+                disabled={disabled}
+                onChange={changeValue}
+            />
         );
         return <ListRow title={title} trailing={stepper} />;
     }

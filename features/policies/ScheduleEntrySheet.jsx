@@ -39,11 +39,18 @@ export function ScheduleEntrySheet({ sheet, entry, otherEntries, onSave, onRemov
         if (time === null) {
             return 'Enter a time such as 07:30 or 1900.';
         }
-        return !hasEntryAt(otherEntries, values.weekdays, time) || `Another entry runs at ${time} on the same day.`;
+        return (
+            !hasEntryAt(otherEntries, values.weekdays, time) ||
+            `Another entry runs at ${time} on the same day.`
+        );
     }
 
     function saveEntry(values) {
-        onSave({ weekdays: sortBy(values.weekdays), time: parseTimeOfDay(values.time), action: values.action });
+        onSave({
+            weekdays: sortBy(values.weekdays),
+            time: parseTimeOfDay(values.time),
+            action: values.action,
+        });
     }
 
     const footer = (

@@ -41,7 +41,9 @@ export function ScheduleFields({ disabled }) {
             <Field
                 label={`Entries · ${entries.length} of ${MAX_ENTRY_COUNT}`}
                 error={fieldState.error?.message}
-                hint={isFull && !disabled ? `A schedule holds at most ${MAX_ENTRY_COUNT} entries.` : undefined}
+                hint={
+                    isFull && !disabled ? `A schedule holds at most ${MAX_ENTRY_COUNT} entries.` : undefined
+                }
             >
                 <ListGroup>
                     {entries.map((entry) => (

@@ -28,13 +28,23 @@ export function SitePolicies({ sites, site }) {
     const openAddPolicy = () => router.push({ pathname: '/policies/new', params: { siteId: site.id } });
 
     const addButton = canWrite && hasPolicies && (
-        <IconButton icon={Plus} label="Add a policy" variant="primary" disabled={isOffline} onPress={openAddPolicy} />
+        <IconButton
+            icon={Plus}
+            label="Add a policy"
+            variant="primary"
+            disabled={isOffline}
+            onPress={openAddPolicy}
+        />
     );
     const header = (
         <>
             <OrganisationHeader title="Policies" actions={addButton} />
             <ChipRow>
-                <SiteFilterChip sites={sites} value={site.id} onChange={(siteId) => router.setParams({ siteId })} />
+                <SiteFilterChip
+                    sites={sites}
+                    value={site.id}
+                    onChange={(siteId) => router.setParams({ siteId })}
+                />
             </ChipRow>
         </>
     );

@@ -29,7 +29,12 @@ export function TargetFields({ site, disabled }) {
     }
 
     const targetRows = {
-        site: <ListRow title="Whole site" subtitle={`${formatCount(site.units.length, 'unit')}, and any added later`} />,
+        site: (
+            <ListRow
+                title="Whole site"
+                subtitle={`${formatCount(site.units.length, 'unit')}, and any added later`}
+            />
+        ),
         zones: <ZoneSelection units={site.units} disabled={disabled} />,
         units: <UnitSelection units={site.units} disabled={disabled} />,
     };
@@ -37,14 +42,24 @@ export function TargetFields({ site, disabled }) {
     return (
         <Field label="Applies to" error={(formState.errors.unit_ids ?? formState.errors.zones)?.message}>
             {!disabled && (
-                <SegmentedControl label="Applies to" options={SCOPE_OPTIONS} value={scope.value} onChange={changeScope} />
+                <SegmentedControl
+                    label="Applies to"
+                    options={SCOPE_OPTIONS}
+                    value={scope.value}
+                    onChange={changeScope}
+                />
             )}
             <ListGroup>
                 {targetRows[scope.value]}
                 <ListRow
                     title="Enabled"
                     trailing={
-                        <Switch label="Enabled" value={enabled.value} disabled={disabled} onValueChange={enabled.onChange} />
+                        <Switch
+                            label="Enabled"
+                            value={enabled.value}
+                            disabled={disabled}
+                            onValueChange={enabled.onChange}
+                        />
                     }
                 />
             </ListGroup>
@@ -54,9 +69,12 @@ export function TargetFields({ site, disabled }) {
 
 function ZoneSelection({ units, disabled }) {
     const selectedZones = useWatch({ name: 'zones' });
-    const countUnits = (zones) => formatCount(units.filter((unit) => zones.includes(unit.zone)).length, 'unit');
+    const countUnits = (zones) =>
+        formatCount(units.filter((unit) => zones.includes(unit.zone)).length, 'unit');
     // A selected zone stays on offer after its last unit has left it, so that it can be deselected.
-    const zones = uniq([...groupUnitsByZone(units).map(({ zone }) => zone), ...selectedZones]).filter(Boolean);
+    const zones = uniq([...groupUnitsByZone(units).map(({ zone }) => zone), ...selectedZones]).filter(
+        Boolean,
+    );
 
     return (
         <SelectionRow
@@ -74,7 +92,12 @@ function UnitSelection({ units, disabled }) {
     const selectedIds = useWatch({ name: 'unit_ids' });
     const options = groupUnitsByZone(units)
         .flatMap((group) => group.units)
-        .map(({ id, name, zone, address }) => ({ value: id, label: name, description: zone, keywords: address }));
+        .map(({ id, name, zone, address }) => ({
+            value: id,
+            label: name,
+            description: zone,
+            keywords: address,
+        }));
 
     return (
         <SelectionRow

@@ -11,7 +11,9 @@ import { describeModes, joinNames } from './policyDescriptions';
 export function SetpointLimitsNote({ limits }) {
     const temperatureUnit = useTemperatureUnit();
     const allowedText =
-        limits.min <= limits.max ? formatTemperatureRange(limits.min, limits.max, temperatureUnit) : 'no setpoint';
+        limits.min <= limits.max
+            ? formatTemperatureRange(limits.min, limits.max, temperatureUnit)
+            : 'no setpoint';
     return <PolicyNote icon={ShieldCheck} policyNames={limits.policy_names} allowedText={allowedText} />;
 }
 

@@ -22,7 +22,12 @@ function describeDay({ label, onPeriods }) {
 export function WeekOverview({ entries }) {
     const days = layOutWeek(entries);
     return (
-        <Card accessible role="img" label={`Week at a glance: ${days.map(describeDay).join(', ')}`} style={styles.card}>
+        <Card
+            accessible
+            role="img"
+            label={`Week at a glance: ${days.map(describeDay).join(', ')}`}
+            style={styles.card}
+        >
             <View style={[styles.row, styles.heading]}>
                 <Text variant="subheading" style={styles.title}>
                     Week
@@ -41,18 +46,30 @@ export function WeekOverview({ entries }) {
                         {onPeriods.map(({ start, end }) => (
                             <View
                                 key={start}
-                                style={[styles.period, { left: getPercentage(start), width: getPercentage(end - start) }]}
+                                style={[
+                                    styles.period,
+                                    { left: getPercentage(start), width: getPercentage(end - start) },
+                                ]}
                             />
                         ))}
                         {entryMinutes.map((minute) => (
-                            <View key={minute} style={[styles.marker, styles.placedMarker, { left: getPercentage(minute) }]} />
+                            <View
+                                key={minute}
+                                style={[styles.marker, styles.placedMarker, { left: getPercentage(minute) }]}
+                            />
                         ))}
                     </View>
                 </View>
             ))}
             <View style={styles.axis}>
                 {AXIS_LABELS.map((label) => (
-                    <Text key={label} variant="caption" align="center" maxFontSizeMultiplier={1.3} style={styles.axisLabel}>
+                    <Text
+                        key={label}
+                        variant="caption"
+                        align="center"
+                        maxFontSizeMultiplier={1.3}
+                        style={styles.axisLabel}
+                    >
                         {label}
                     </Text>
                 ))}
@@ -85,7 +102,12 @@ const styles = StyleSheet.create({
         backgroundColor: colors.accent,
     },
     periodKey: { width: 16, height: 8, borderRadius: radii.pill, backgroundColor: colors.accent },
-    marker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: radii.pill, backgroundColor: colors.text },
+    marker: {
+        width: MARKER_SIZE,
+        height: MARKER_SIZE,
+        borderRadius: radii.pill,
+        backgroundColor: colors.text,
+    },
     placedMarker: { position: 'absolute', marginLeft: -MARKER_SIZE / 2 },
     markerKey: { marginLeft: spacing.sm },
     axis: {

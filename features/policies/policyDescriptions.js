@@ -1,4 +1,10 @@
-import { addDays, countDays, formatDateRange, formatShortDate, formatWeekday } from '../../utils/calendarDate';
+import {
+    addDays,
+    countDays,
+    formatDateRange,
+    formatShortDate,
+    formatWeekday,
+} from '../../utils/calendarDate';
 import { formatCount } from '../../utils/numbers';
 import { formatTemperature, formatTemperatureRange } from '../../utils/temperature';
 import { formatDuration, formatTime, getCalendarDate } from '../../utils/time';
@@ -10,7 +16,8 @@ const MINUTE_MS = 60 * 1000;
 
 /** "A", "A and B", "A, B and C" or "A, B, C and 4 more" */
 export function joinNames(names, conjunction = 'and', maxCount = MAX_LISTED_NAMES) {
-    const parts = names.length > maxCount ? [...names.slice(0, maxCount), `${names.length - maxCount} more`] : names;
+    const parts =
+        names.length > maxCount ? [...names.slice(0, maxCount), `${names.length - maxCount} more`] : names;
     return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(` ${conjunction} `);
 }
 
@@ -50,7 +57,8 @@ export function describeDueTime(instant, timeZone, currentTime) {
     const today = getCalendarDate(currentTime, timeZone);
     const date = getCalendarDate(instant, timeZone);
     const nearbyDays = { [today]: 'today', [addDays(today, 1)]: 'tomorrow' };
-    const day = nearbyDays[date] ?? (countDays(today, date) <= 7 ? formatWeekday(date) : formatShortDate(date));
+    const day =
+        nearbyDays[date] ?? (countDays(today, date) <= 7 ? formatWeekday(date) : formatShortDate(date));
     return `${day} at ${formatTime(instant, timeZone)}`;
 }
 

@@ -63,7 +63,10 @@ export function findRuleErrors({ scope, unit_ids, zones, enabled, config }) {
 
 /** A react-hook-form resolver. */
 export function resolvePolicyForm(values) {
-    const messages = pickBy({ name: findNameError(values.name), ...findRuleErrors(createPolicyRule(values)) });
+    const messages = pickBy({
+        name: findNameError(values.name),
+        ...findRuleErrors(createPolicyRule(values)),
+    });
     const errors = {};
     Object.entries(messages).forEach(([path, message]) => set(errors, path, { type: 'validate', message }));
     return { values: isEmpty(errors) ? values : {}, errors };

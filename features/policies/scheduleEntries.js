@@ -27,7 +27,9 @@ export function sortEntries(entries) {
 }
 
 export function hasEntryAt(entries, weekdays, time) {
-    return entries.some((entry) => entry.time === time && entry.weekdays.some((day) => weekdays.includes(day)));
+    return entries.some(
+        (entry) => entry.time === time && entry.weekdays.some((day) => weekdays.includes(day)),
+    );
 }
 
 /**

@@ -11,5 +11,8 @@ export function useSitePolicies(siteId) {
 }
 
 export function useScheduleExceptions(siteId) {
-    return useResource('/sites/{siteId}/schedule-exceptions', { params: { path: { siteId } }, topics: ['policies'] });
+    return useResource('/sites/{siteId}/schedule-exceptions', {
+        params: { path: { siteId } },
+        topics: ['policies'],
+    });
 }

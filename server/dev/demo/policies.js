@@ -8,7 +8,12 @@ const EVERY_DAY = [...WORKDAYS, 6, 7];
 
 const POLICIES_BY_SITE_NAME = {
     'Harbour Hotel': [
-        { name: 'Public areas', type: 'setpoint_limits', zones: ['Ground floor'], config: { min: 20, max: 26 } },
+        {
+            name: 'Public areas',
+            type: 'setpoint_limits',
+            zones: ['Ground floor'],
+            config: { min: 20, max: 26 },
+        },
         {
             name: 'Guest rooms',
             type: 'setpoint_limits',
@@ -27,17 +32,32 @@ const POLICIES_BY_SITE_NAME = {
             },
         },
         { name: 'Ballroom events', type: 'auto_off', unitNames: ['Ballroom'], config: { minutes: 240 } },
-        { name: 'Winter heating', type: 'mode_lock', scope: 'site', enabled: false, config: { modes: ['heat'] } },
+        {
+            name: 'Winter heating',
+            type: 'mode_lock',
+            scope: 'site',
+            enabled: false,
+            config: { modes: ['heat'] },
+        },
     ],
     'Central Library': [
-        { name: 'Public floor', type: 'setpoint_limits', zones: ['Public floor'], config: { min: 20, max: 25 } },
+        {
+            name: 'Public floor',
+            type: 'setpoint_limits',
+            zones: ['Public floor'],
+            config: { min: 20, max: 25 },
+        },
         {
             name: 'Opening hours',
             type: 'schedule',
             unitNames: ['Entrance hall', 'Issue desk', 'Periodicals', 'Media lab'],
             config: {
                 entries: [
-                    { weekdays: WORKDAYS, time: '08:00', action: { power: true, mode: 'cool', setpoint: 22.5 } },
+                    {
+                        weekdays: WORKDAYS,
+                        time: '08:00',
+                        action: { power: true, mode: 'cool', setpoint: 22.5 },
+                    },
                     { weekdays: WORKDAYS, time: '20:00', action: { power: false } },
                     { weekdays: [6], time: '09:30', action: { power: true } },
                     { weekdays: [6], time: '16:00', action: { power: false } },
@@ -46,8 +66,18 @@ const POLICIES_BY_SITE_NAME = {
         },
     ],
     'Riverside Offices': [
-        { name: 'IT rooms', type: 'mode_lock', unitNames: ['Server room', 'Comms room'], config: { modes: ['cool'] } },
-        { name: 'Offices', type: 'setpoint_limits', zones: ['Level 2', 'Level 3'], config: { min: 20, max: 26 } },
+        {
+            name: 'IT rooms',
+            type: 'mode_lock',
+            unitNames: ['Server room', 'Comms room'],
+            config: { modes: ['cool'] },
+        },
+        {
+            name: 'Offices',
+            type: 'setpoint_limits',
+            zones: ['Level 2', 'Level 3'],
+            config: { min: 20, max: 26 },
+        },
         {
             name: 'Meeting rooms',
             type: 'auto_off',
@@ -72,7 +102,11 @@ export async function seedPolicies({ clients, server, getSite }) {
     const stocktakingStart = today.plus({ weeks: 3 }).startOf('week');
     const holidays = [
         { name: 'Stocktaking', start: stocktakingStart, end: stocktakingStart.plus({ days: 2 }) },
-        { name: 'Winter closure', start: today.set({ month: 12, day: 24 }), end: today.endOf('year').plus({ days: 1 }) },
+        {
+            name: 'Winter closure',
+            start: today.set({ month: 12, day: 24 }),
+            end: today.endOf('year').plus({ days: 1 }),
+        },
     ];
     for (const { name, start, end } of holidays) {
         await clients.admin.post(`/sites/${library.id}/schedule-exceptions`, {
