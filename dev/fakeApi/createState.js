@@ -47,6 +47,8 @@ export function createState() {
         ],
         parameters: createSampleParameters(unit),
         commands: [],
+        policies: [],
+        scheduleExceptions: [],
         commandGroups: [],
         /** Unit id to the result that a group command gives it instead of a command. */
         groupRefusals: new Map(),

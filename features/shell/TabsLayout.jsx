@@ -3,6 +3,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Building2 from 'lucide-react-native/icons/building-2';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { TabBar } from '../../components/TabBar';
 import { useOpenAlertCount } from '../alerts/useAlerts';
@@ -27,6 +28,7 @@ export function TabsLayout() {
             />
             <Tabs.Screen name="statistics" options={createTabOptions('Statistics', ChartColumn)} />
             <Tabs.Screen name="index" options={createTabOptions('Sites', Building2)} />
+            <Tabs.Screen name="policies" options={createTabOptions('Policies', ShieldCheck)} />
             <Tabs.Screen name="settings" options={createTabOptions('Settings', Settings)} />
         </Tabs>
     );

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -9,6 +10,11 @@ import { useMembership } from '../../hooks/useMembership';
 
 // `dismissTo` returns to the tabs that are already in the stack, where `push` would add a second set.
 const SHORTCUTS = [
+    {
+        title: 'Policies',
+        icon: ShieldCheck,
+        open: (siteId) => router.dismissTo({ pathname: '/policies', params: { siteId } }),
+    },
     {
         title: 'Statistics',
         icon: ChartColumn,

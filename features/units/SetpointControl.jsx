@@ -7,10 +7,23 @@ import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { colors, spacing, tones } from '../../constants/theme';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatTemperature, formatTemperatureValue, getTemperatureSymbol } from '../../utils/temperature';
+import { SetpointLimitsNote } from '../policies/UnitPolicyNotes';
 import { DEFAULT_SETPOINT, snapSetpoint } from './unitSettings';
 
-/** The large number is always the unit's own. `requestedValue` is one being chosen or sent, or null. */
-export function SetpointControl({ unit, requestedValue, tone, isStale, disabled, onPreview, onChange }) {
+/**
+ * The large number is always the unit's own. `requestedValue` is one being chosen or sent, or null. `limits` are
+ * shown but not enforced here: the server refuses a value outside them and names the policy.
+ */
+export function SetpointControl({
+    unit,
+    limits,
+    requestedValue,
+    tone,
+    isStale,
+    disabled,
+    onPreview,
+    onChange,
+}) {
     const temperatureUnit = useTemperatureUnit();
     const isCompact = useIsCompactWidth();
     const targetValue = requestedValue ?? unit.setpoint;
@@ -68,10 +81,12 @@ export function SetpointControl({ unit, requestedValue, tone, isStale, disabled,
                 value={targetValue}
                 valueText={targetText}
                 color={tones[tone].foreground}
+                highlightedRange={limits ?? undefined}
                 disabled={disabled}
                 onDrag={onPreview}
                 onChange={changeSetpoint}
             />
+            {limits && <SetpointLimitsNote limits={limits} />}
         </View>
     );
 }

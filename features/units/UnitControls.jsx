@@ -6,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { markLockedMode, ModeLockNote } from '../policies/UnitPolicyNotes';
 import { CommandFailureNotice } from './CommandFailureNotice';
 import { CommandStateBadge } from './CommandStateBadge';
 import { FanControl } from './FanControl';
@@ -18,7 +19,7 @@ import { useSetpointDraft } from './useSetpointDraft';
 import { useUnitCommands } from './useUnitCommands';
 
 /** Every control shows the unit record. A requested value shows beside it until its command resolves. */
-export function UnitControls({ unit }) {
+export function UnitControls({ unit, policies }) {
     const temperatureUnit = useTemperatureUnit();
     const lock = useControlLock(unit);
     const isStale = useIsOffline() || !unit.online;
@@ -30,9 +31,9 @@ export function UnitControls({ unit }) {
     const pendingSetpoint = commands.getPendingValue('setpoint');
     const failures = commands.statuses.filter((status) => status.state === 'failed');
     const tone = unit.power && !isStale ? getModeOption(unit.mode).tone : 'neutral';
-    const modeOptions = MODE_OPTIONS.filter((option) => unit.modes.includes(option.value)).map((option) =>
-        isStale ? { ...option, tone: 'neutral' } : option,
-    );
+    const modeOptions = MODE_OPTIONS.filter((option) => unit.modes.includes(option.value))
+        .map((option) => markLockedMode(option, policies.mode_lock))
+        .map((option) => (isStale ? { ...option, tone: 'neutral' } : option));
 
     function getCommandProps(kind) {
         return {
@@ -57,6 +58,7 @@ export function UnitControls({ unit }) {
                 />
                 <SetpointControl
                     unit={unit}
+                    limits={policies.setpoint_limits}
                     requestedValue={draft.value ?? (pendingSetpoint ? Number(pendingSetpoint) : null)}
                     tone={tone}
                     isStale={isStale}
@@ -77,6 +79,7 @@ export function UnitControls({ unit }) {
                     options={modeOptions}
                     value={unit.mode}
                 />
+                {policies.mode_lock && <ModeLockNote lock={policies.mode_lock} />}
                 {unit.fan_speeds.length > 0 && (
                     <>
                         <Divider style={styles.divider} />

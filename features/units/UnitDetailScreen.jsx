@@ -38,10 +38,14 @@ export function UnitDetailScreen({ unitId }) {
                 <>
                     <UnitAlerts unit={unit} />
                     <MaintenanceNotice unit={unit} timeZone={resource.data.site.timezone} />
-                    <UnitControls key={unit.id} unit={unit} />
+                    <UnitControls key={unit.id} unit={unit} policies={resource.data.policies} />
                     <UnitHistoryCard unitId={unit.id} timeZone={resource.data.site.timezone} />
                     <UnitActions unit={unit} timeZone={resource.data.site.timezone} />
-                    <UnitInformation unit={unit} />
+                    <UnitInformation
+                        unit={unit}
+                        nextAction={resource.data.policies.next_action}
+                        timeZone={resource.data.site.timezone}
+                    />
                     <DecommissionUnitSection unit={unit} />
                 </>
             )}

@@ -7,12 +7,14 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatAge } from '../../utils/time';
+import { NextActionRow } from '../policies/NextActionRow';
 import { UnitStatisticsRow } from '../statistics/UnitStatisticsRow';
 
-export function UnitInformation({ unit }) {
+export function UnitInformation({ unit, nextAction, timeZone }) {
     const currentTime = useCurrentTime();
     return (
         <ListGroup>
+            {nextAction && <NextActionRow nextAction={nextAction} timeZone={timeZone} />}
             <UnitStatisticsRow unit={unit} />
             {unit.filter_dirty ? (
                 <ListRow

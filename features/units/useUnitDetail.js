@@ -6,7 +6,7 @@ export function useUnitDetail(unitId) {
     const unit = useRow(unitId);
     const resource = useResource('/units/{unitId}', {
         params: { path: { unitId } },
-        topics: ['sites'],
+        topics: ['sites', 'policies'],
         siteId: unit?.site_id,
     });
     return { resource, unit };

@@ -9,6 +9,7 @@ import { NOTIFICATION_ROUTES } from './notifications';
 import { ORGANISATION_ROUTES } from './organisations';
 import { PARAMETER_ROUTES } from './parameters';
 import { PROFILE_ROUTES } from './profile';
+import { POLICY_ROUTES } from './policies';
 import { SITE_ROUTES } from './sites';
 import { STATISTICS_ROUTES } from './statistics';
 import { UNIT_ROUTES } from './units';
@@ -30,6 +31,7 @@ export const ROUTES = {
     ...ORGANISATION_ROUTES,
     ...PARAMETER_ROUTES,
     ...PROFILE_ROUTES,
+    ...POLICY_ROUTES,
     ...SITE_ROUTES,
     ...STATISTICS_ROUTES,
     ...UNIT_ROUTES,

@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { seedMembers, seedOrganisation } from './accounts.js';
 import { seedAlerts } from './alerts.js';
+import { seedPolicies } from './policies.js';
 import { seedSites } from './sites.js';
 import { seedUsage } from './usage.js';
 
@@ -9,6 +10,7 @@ const SEED_STEPS = [
     seedOrganisation,
     seedSites,
     seedMembers,
+    seedPolicies,
     seedUsage,
     seedAlerts,
     // Must stay last.
