@@ -47,6 +47,7 @@ export function createState() {
         ],
         parameters: createSampleParameters(unit),
         commands: [],
+        auditEntries: [],
         policies: [],
         scheduleExceptions: [],
         commandGroups: [],

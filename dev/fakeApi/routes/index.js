@@ -1,5 +1,6 @@
 import { ACCOUNT_ROUTES } from './accounts';
 import { ALERT_ROUTES } from './alerts';
+import { AUDIT_ROUTES } from './audit';
 import { COMMAND_ROUTES } from './commands';
 import { CONTROL_ROUTES } from './control';
 import { GATEWAY_LIFE_CYCLE_ROUTES } from './gatewayLifeCycle';
@@ -22,6 +23,7 @@ export const ROUTES = {
     'GET /health': () => ({ status: 200, body: { status: 'ok' } }),
     ...ACCOUNT_ROUTES,
     ...ALERT_ROUTES,
+    ...AUDIT_ROUTES,
     ...COMMAND_ROUTES,
     ...CONTROL_ROUTES,
     ...GATEWAY_ROUTES,
