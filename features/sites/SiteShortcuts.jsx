@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
@@ -24,6 +25,12 @@ const SHORTCUTS = [
         title: 'Alerts',
         icon: Bell,
         open: (siteId) => router.dismissTo({ pathname: '/alerts', params: { siteId } }),
+    },
+    {
+        title: 'Audit',
+        icon: ScrollText,
+        permission: 'audit.read',
+        open: (siteId) => router.push({ pathname: '/audit', params: { siteId } }),
     },
 ];
 

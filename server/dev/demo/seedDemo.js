@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { seedMembers, seedOrganisation } from './accounts.js';
 import { seedAlerts } from './alerts.js';
 import { seedPolicies } from './policies.js';
+import { seedAuditTrail } from './audit.js';
 import { seedSites } from './sites.js';
 import { seedUsage } from './usage.js';
 
@@ -13,6 +14,7 @@ const SEED_STEPS = [
     seedPolicies,
     seedUsage,
     seedAlerts,
+    seedAuditTrail,
     // Must stay last.
     markSeeded,
 ];
