@@ -39,9 +39,11 @@ export async function maintainPartitions({ database, clock }, table) {
     );
     for (const name of await listPartitionNames(database, table)) {
         if (name <= lastExpiredName) {
-            await runWithLockTimeout(database, (transaction) =>
-                transaction.query(sql`DROP TABLE IF EXISTS ${raw(name)}`),
-            );
+            await runWithLockTimeout(database, async (transaction) => {
+                // Two processes that drop one partition at once fail despite IF EXISTS.
+                await lockPartitionMaintenance(transaction);
+                await transaction.query(sql`DROP TABLE IF EXISTS ${raw(name)}`);
+            });
         }
     }
 }
