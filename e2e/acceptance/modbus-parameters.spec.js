@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures.js';
 import { confirmParameterChange, typeParameterValue } from '../support/parameters.js';
-import { getText } from '../support/userActions.js';
+import { fillField, getControl, getText } from '../support/userActions.js';
 
 const WINDOW_DELAY_REGISTER = 13;
 
@@ -36,4 +36,18 @@ test('a parameter written in the app changes the register of an independent Modb
     expect(gateway.emulator.getHoldingWord(WINDOW_DELAY_REGISTER)).toBe(25);
     const { items } = await backend.clients.admin.get('/audit');
     expect(items[0]).toMatchObject({ action: 'command.parameter', result: 'ok' });
+});
+
+test.describe('with an emulated CoolMaster', () => {
+    test.use({ equipment: { driver: 'modbus', units: [{ address: '1-01', name: 'Reading room' }] } });
+
+    test('a row follows the equipment while the screen is open', async ({ page, backend, unit, signIn }) => {
+        await signIn('technician', `/units/${unit.id}/parameters`);
+        await fillField(page, 'Search code or label', 'filter_sign');
+        await expect(getControl(page, /^Filter sign.*Off$/)).toBeVisible();
+
+        await backend.updateUnit(unit.name, { filterDirty: true });
+
+        await expect(getControl(page, /^Filter sign.*On$/)).toBeVisible();
+    });
 });

@@ -42,9 +42,10 @@ test('writing a number', async ({ page, backend, signIn, capture }) => {
     await expect(getText(page, /^Failed: /)).toBeVisible();
     await capture('failed');
 
-    await backend.updateUnit(UNIT_NAME, { refusal: false });
+    await backend.updateUnit(UNIT_NAME, { refusal: false, writeDelayMs: 5000 });
     await typeParameterValue(page, 'Highest setpoint', '26');
     await confirmParameterChange(page);
+    await capture('sending');
     await expect(getText(page, 'Applied')).toBeVisible();
     await capture('applied');
 });
@@ -58,6 +59,26 @@ test('other editors', async ({ page, backend, signIn, capture }) => {
     await openParameterEditor(page, 'Wall controller: mode locked');
     await pressButton(page, 'On', 'radio');
     await capture('boolean');
+});
+
+test('text editor', async ({ page, backend, signIn, capture }) => {
+    // No shipped profile has a writable text, so the reply is altered.
+    const path = await getParametersPath(backend);
+    const json = await backend.clients.technician.get(path);
+    const louvre = json.items.find(({ code }) => code === 'louvre');
+    Object.assign(louvre, {
+        code: 'contact',
+        label: 'Service contact',
+        value_type: 'text',
+        value: 'Front desk',
+    });
+    await page.route(backend.server.url + path, (route) => route.fulfill({ json }));
+    await openParameters({ page, backend, signIn });
+    await typeParameterValue(page, 'Service contact', 'Facilities office, extension 4410');
+    await capture('text');
+
+    await pressButton(page, 'Review change');
+    await capture('text-confirmation');
 });
 
 test('old values', async ({ page, context, backend, signIn, capture }) => {

@@ -33,5 +33,5 @@ export function ParameterChange({ oldValue, newValue }) {
 
 const styles = StyleSheet.create({
     card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    side: { flex: 1, alignItems: 'center', gap: spacing.xs },
+    side: { flex: 1, alignSelf: 'flex-start', alignItems: 'center', gap: spacing.xs },
 });

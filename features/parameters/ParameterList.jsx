@@ -102,6 +102,7 @@ export function ParameterList({ unit, parameters, ...listProps }) {
                 {...listProps}
             />
             <ParameterEditorSheet
+                key={editedParameterId}
                 {...editorProps}
                 parameterId={editedParameterId}
                 unitName={unit.name}
