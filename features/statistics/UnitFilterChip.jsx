@@ -3,7 +3,7 @@ import { FilterChip } from '../../components/FilterChip';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useSheet } from '../../components/useSheet';
 import { useResource } from '../../hooks/useResource';
-import { compareNames } from '../../utils/compareNames';
+import { compareNaturally } from '../sites/groupUnitsByZone';
 import { describeUnit } from './usageFormatting';
 
 const ALL_UNITS = { value: null, label: 'All units' };
@@ -19,7 +19,7 @@ function createOptions(siteUnits, usageUnits) {
     ];
     return [
         ALL_UNITS,
-        ...uniqBy(options, 'value').sort((first, second) => compareNames(first.label, second.label)),
+        ...uniqBy(options, 'value').sort((first, second) => compareNaturally(first.label, second.label)),
     ];
 }
 
