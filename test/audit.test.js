@@ -48,7 +48,7 @@ test('shows the action, before → after, user, unit, site and result', async ()
     await renderAudit();
 
     expect(screen.getByRole('button', { name: /Setpoint changed/ })).toHaveTextContent(
-        /OK24.0 °C → 23.5 °Cmanager@example.com · Lobby · Harbour Hotel/,
+        /OK24.0 °C → 23.5 °Cmanager@example.comLobby · Harbour Hotel/,
     );
 });
 

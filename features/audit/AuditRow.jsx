@@ -17,7 +17,8 @@ export function AuditRow({ entry, timeZone, isFirst, isLast, onPress }) {
     const { title, actor, subject, changes } = entry.text;
     const hiddenCount = changes.length - MAX_CHANGE_COUNT;
     const time = formatTime(entry.at, timeZone);
-    const details = [isCompact && time, actor, subject, entry.unit_name, entry.site_name].filter(Boolean);
+    const authorship = [isCompact && time, actor, subject].filter(Boolean).join(' · ');
+    const location = [entry.unit_name, entry.site_name].filter(Boolean).join(' · ');
 
     return (
         <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
@@ -46,9 +47,14 @@ export function AuditRow({ entry, timeZone, isFirst, isLast, onPress }) {
                             {formatCount(hiddenCount, 'more detail')}
                         </Text>
                     )}
-                    <Text variant="caption" numberOfLines={3}>
-                        {details.join(' · ')}
+                    <Text variant="caption" numberOfLines={2}>
+                        {authorship}
                     </Text>
+                    {location ? (
+                        <Text variant="caption" numberOfLines={2}>
+                            {location}
+                        </Text>
+                    ) : null}
                 </View>
             </Touchable>
         </View>
