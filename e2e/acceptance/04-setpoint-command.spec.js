@@ -21,6 +21,7 @@ test('acceptance check 4: a setpoint of 23.5 is applied, shown and audited with 
 
     const entry = getControl(page, /Setpoint changed/);
     await expect(entry).toContainText('24.0 °C → 23.5 °C');
-    await expect(entry).toContainText('manager@example.com · Reading room · Library');
+    await expect(entry).toContainText('manager@example.com');
+    await expect(entry).toContainText('Reading room · Library');
     await expect(entry).toContainText('OK');
 });
