@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { findUnit, renderSite, replaceUnits } from './support/siteUnits';
 import { pressButton } from './support/userActions';
 
-// Every row, list and header draws its text with Text, so a render that is not counted here changed no text.
+// Text is not memoised, so each render of a row, a label or the header renders one.
 const mockRecordRender = jest.fn();
 jest.mock('../components/Text', () => {
     const { Text: ActualText } = jest.requireActual('../components/Text');
@@ -20,6 +20,7 @@ const UPDATES_PER_SECOND = 50;
 
 async function renderLargeSite() {
     const app = await renderSite({ arrange: (arrangedApp) => replaceUnits(arrangedApp, UNIT_COUNT) });
+    expect(screen.getByText(`Units · ${UNIT_COUNT}`)).toBeOnTheScreen();
     mockRecordRender.mockClear();
     return app;
 }

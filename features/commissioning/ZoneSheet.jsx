@@ -2,6 +2,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { TextButton } from '../../components/TextButton';
 import { useMutation } from '../../hooks/useMutation';
 import { formatCount } from '../../utils/numbers';
 import { patchUnits } from './patchUnits';
@@ -20,20 +21,28 @@ export function ZoneSheet({ site, units, onSaved, ...sheetProps }) {
             ),
         { form, onSuccess: onSaved, onError: () => sheetProps.visible },
     );
-    const isRemoval = !hasZone && units.some((unit) => unit.zone);
+    const isInAnyZone = units.some((unit) => unit.zone);
 
     return (
         <BottomSheet
             {...sheetProps}
             title="Set zone"
             footer={
-                <Button
-                    label={isRemoval ? 'Remove from zone' : `Move ${formatCount(units.length, 'unit')}`}
-                    variant={isRemoval ? 'secondary' : 'primary'}
-                    loading={save.isPending}
-                    disabled={save.isDisabled || (!hasZone && !isRemoval)}
-                    onPress={form.handleSubmit(save.mutate)}
-                />
+                <>
+                    <Button
+                        label={`Move ${formatCount(units.length, 'unit')}`}
+                        loading={save.isPending}
+                        disabled={save.isDisabled || !hasZone}
+                        onPress={form.handleSubmit(save.mutate)}
+                    />
+                    {isInAnyZone && !hasZone && (
+                        <TextButton
+                            label="Remove from zone"
+                            disabled={save.isDisabled || save.isPending}
+                            onPress={form.handleSubmit(save.mutate)}
+                        />
+                    )}
+                </>
             }
         >
             <ZoneField control={form.control} site={site} />

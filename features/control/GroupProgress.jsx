@@ -7,6 +7,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatCount } from '../../utils/numbers';
@@ -56,7 +57,8 @@ export function GroupProgress({ groupCommand, sheet }) {
         <>
             <Card label={`${title}: ${describeCounts(counts)}`} onPress={sheet.open} style={styles.card}>
                 <View style={styles.cardProgress}>
-                    <GroupProgressBar counts={counts} isFinished={isFinished} />
+                    <Text variant="bodyMedium">{title}</Text>
+                    <GroupProgressBar counts={counts} isFinished={isFinished} variant="caption" />
                 </View>
                 <ChevronUp size={sizes.icon} color={colors.textSecondary} />
             </Card>

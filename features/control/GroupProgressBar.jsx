@@ -4,10 +4,10 @@ import { colors, radii, spacing, tones } from '../../constants/theme';
 import { describeCounts, RESULT_STATES } from './groupResults';
 
 /** A segment for each state of `counts`, and their summary in words. */
-export function GroupProgressBar({ counts, isFinished, variant = 'bodyMedium' }) {
+export function GroupProgressBar({ counts, isFinished, variant }) {
     return (
         <View style={styles.progress}>
-            <Text variant={variant} tabular aria-live={isFinished ? 'polite' : 'off'}>
+            <Text variant={variant} color={colors.text} tabular aria-live={isFinished ? 'polite' : 'off'}>
                 {describeCounts(counts)}
             </Text>
             <View aria-hidden style={styles.bar}>

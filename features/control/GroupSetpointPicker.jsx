@@ -29,6 +29,7 @@ export function GroupSetpointPicker({ range, value, onChange }) {
                     aria-label={`Setpoint ${valueText}`}
                     aria-live="polite"
                     maxFontSizeMultiplier={1}
+                    style={styles.number}
                 >
                     {formatDegrees(value, temperatureUnit)}
                 </Text>
@@ -40,4 +41,5 @@ export function GroupSetpointPicker({ range, value, onChange }) {
 
 const styles = StyleSheet.create({
     picker: { gap: spacing.xs },
+    number: { fontSize: 52, lineHeight: 62 },
 });

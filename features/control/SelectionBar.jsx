@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { FloatingBar } from '../../components/FloatingBar';
@@ -46,9 +46,21 @@ export function SelectionBar({ selectedCount, actions, disabled, onClose }) {
                         style={[styles.close, isCompact && styles.compactClose]}
                     >
                         <X size={sizes.icon} color={colors.text} />
-                        <Text variant="captionMedium" color={colors.text} tabular maxFontSizeMultiplier={1}>
-                            {isCompact ? selectedCount : `${selectedCount}\nselected`}
-                        </Text>
+                        <View>
+                            <Text
+                                variant={isCompact ? 'badge' : 'heading'}
+                                align="center"
+                                tabular
+                                maxFontSizeMultiplier={1}
+                            >
+                                {selectedCount}
+                            </Text>
+                            {!isCompact && (
+                                <Text variant="tab" color={colors.textSecondary} maxFontSizeMultiplier={1}>
+                                    selected
+                                </Text>
+                            )}
+                        </View>
                     </Touchable>
                     {actions.map((action) => (
                         <BarAction key={action.label} {...action} disabled={disabled} />

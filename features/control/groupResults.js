@@ -30,7 +30,7 @@ export function countResults(results) {
         .map((state) => ({ state, count: counts[state] }));
 }
 
-/** "112 applied, 5 denied, 3 offline" */
+/** "112 applied, 5 denied, 3 offline", with no line break after a count. */
 export function describeCounts(counts) {
-    return counts.map(({ state, count }) => `${count} ${state}`).join(', ');
+    return counts.map(({ state, count }) => `${count}\u00a0${state}`).join(', ');
 }
