@@ -120,5 +120,6 @@ test('unit', async ({ page, backend, signIn, capture }) => {
 
     await pressButton(page, 'Heat', 'radio');
     await expect(getText(page, /^Failed: /)).toBeVisible();
-    await capture('unit-refused', { scrollTo: getText(page, /^Next: /) });
+    await capture('unit-refused');
+    await capture('unit-next-action', { scrollTo: getText(page, /^Next: /) });
 });

@@ -8,12 +8,13 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Switch } from '../../components/Switch';
 import { Text } from '../../components/Text';
 import { colors, sizes } from '../../constants/theme';
-import { FAN_OPTIONS, MODE_OPTIONS } from '../units/unitSettings';
+import { DEFAULT_SETPOINT, FAN_OPTIONS, MODE_OPTIONS } from '../units/unitSettings';
 import { SetpointStepper } from './SetpointStepper';
 
-const DEFAULT_SETPOINT = 22;
 const KEEP_OPTION = { value: null, label: 'Keep' };
 const POWER_OPTIONS = [KEEP_OPTION, { value: true, label: 'On' }, { value: false, label: 'Off' }];
+const MODE_TILES = [{ ...KEEP_OPTION, icon: Minus, tone: 'accent' }, ...MODE_OPTIONS];
+const FAN_TILES = [KEEP_OPTION, ...FAN_OPTIONS].map((option) => ({ ...option, tone: 'accent' }));
 
 /** Edits a schedule entry's action. A field that is kept is absent from it, and a switch-off sets nothing else. */
 export function ActionFields({ action, error, onChange }) {
@@ -37,7 +38,7 @@ export function ActionFields({ action, error, onChange }) {
                     <Field label="Mode">
                         <ChoiceTiles
                             label="Mode"
-                            options={[{ ...KEEP_OPTION, icon: Minus }, ...MODE_OPTIONS]}
+                            options={MODE_TILES}
                             value={action.mode ?? null}
                             onChange={changeField('mode')}
                         />
@@ -65,7 +66,7 @@ export function ActionFields({ action, error, onChange }) {
                     <Field label="Fan speed">
                         <ChoiceTiles
                             label="Fan speed"
-                            options={[KEEP_OPTION, ...FAN_OPTIONS]}
+                            options={FAN_TILES}
                             value={action.fan ?? null}
                             onChange={changeField('fan')}
                         />

@@ -41,7 +41,7 @@ export function PolicyPreview({ siteId, policyId }) {
         <>
             {preview.changes.length > 0 && <UnitChanges changes={preview.changes} />}
             {preview.changes.length === 0 && rule.type !== 'schedule' && (
-                <Notice tone="success" message="Saving changes no unit right now." />
+                <Notice tone="success" message="No unit needs to change right now." />
             )}
             {preview.warnings.map((warning) => (
                 <Notice key={warning} tone="warning" message={warning} />
@@ -53,7 +53,7 @@ export function PolicyPreview({ siteId, policyId }) {
 function UnitChanges({ changes }) {
     const temperatureUnit = useTemperatureUnit();
     const sheet = useSheet();
-    const title = `Saving changes ${formatCount(changes.length, 'running unit')}`;
+    const title = `Saving will change ${formatCount(changes.length, 'running unit')}`;
     const describeValues = (values) => upperFirst(describeAction(values, temperatureUnit));
 
     return (

@@ -12,7 +12,9 @@ import { spacing } from '../../constants/theme';
 import { ActionFields } from './ActionFields';
 import { hasEntryAt, parseTimeOfDay, WEEKDAY_OPTIONS } from './scheduleEntries';
 
-/** A new entry does the opposite of the usual first one, so a working day takes two short edits. */
+const WEEKDAY_TILES = WEEKDAY_OPTIONS.map((option) => ({ ...option, tone: 'accent' }));
+
+/** After a single switch-on, the default is the switch-off of the same days. */
 function createDefaultEntry(otherEntries) {
     const [firstEntry] = otherEntries;
     return otherEntries.length === 1 && firstEntry.action.power
@@ -66,7 +68,7 @@ export function ScheduleEntrySheet({ sheet, entry, otherEntries, onSave, onRemov
                 <ChoiceTiles
                     multiple
                     label="Days"
-                    options={WEEKDAY_OPTIONS}
+                    options={WEEKDAY_TILES}
                     value={weekdays.field.value}
                     onChange={weekdays.field.onChange}
                 />

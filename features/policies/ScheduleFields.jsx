@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Field } from '../../components/Field';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { useSheet } from '../../components/useSheet';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
@@ -39,12 +40,12 @@ export function ScheduleFields({ disabled }) {
         <>
             {entries.length > 0 && <WeekOverview entries={entries} />}
             <Field
-                label={`Entries · ${entries.length} of ${MAX_ENTRY_COUNT}`}
                 error={fieldState.error?.message}
                 hint={
                     isFull && !disabled ? `A schedule holds at most ${MAX_ENTRY_COUNT} entries.` : undefined
                 }
             >
+                <SectionLabel>{`Entries · ${entries.length} of ${MAX_ENTRY_COUNT}`}</SectionLabel>
                 <ListGroup>
                     {entries.map((entry) => (
                         <ListRow
