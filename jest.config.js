@@ -33,6 +33,9 @@ function createProject(platform) {
 
 module.exports = {
     projects: [createProject('ios'), createProject('android')],
+    // Jest leaves one core idle by default, which is half of a two-core machine.
+    maxWorkers: '100%',
+    workerIdleMemoryLimit: '2GB',
     // The first test of a run transforms every route.
     testTimeout: 120_000,
 };
