@@ -49,6 +49,7 @@ paths:
   /units/{unitId}: { $ref: 'openapi/units.yaml#/paths/unit' }
   /units/{unitId}/decommission: { $ref: 'openapi/gatewayLifeCycle.yaml#/paths/decommissionUnit' }
   /units/{unitId}/parameters: { $ref: 'openapi/parameters.yaml#/paths/unitParameters' }
+  /units/{unitId}/parameter-history: { $ref: 'openapi/diagnostics.yaml#/paths/parameterHistory' }
 
   /units/{unitId}/commands: { $ref: 'openapi/commands.yaml#/paths/unitCommands' }
   /commands/{commandId}: { $ref: 'openapi/commands.yaml#/paths/command' }
@@ -73,6 +74,8 @@ paths:
   /policies/{policyId}: { $ref: 'openapi/policies.yaml#/paths/policy' }
   /sites/{siteId}/schedule-exceptions: { $ref: 'openapi/policies.yaml#/paths/scheduleExceptions' }
   /schedule-exceptions/{exceptionId}: { $ref: 'openapi/policies.yaml#/paths/scheduleException' }
+  /sites/{siteId}/thresholds: { $ref: 'openapi/diagnostics.yaml#/paths/siteThresholds' }
+  /thresholds/{thresholdId}: { $ref: 'openapi/diagnostics.yaml#/paths/threshold' }
 
   /usage: { $ref: 'openapi/statistics.yaml#/paths/usage' }
   /usage.csv: { $ref: 'openapi/statistics.yaml#/paths/usageCsv' }

@@ -192,6 +192,7 @@ schemas:
             description: What the server saw when it last raised the alert. The fields depend on `kind`.
             type: object
             additionalProperties: true
+          snapshot: { $ref: 'diagnostics.yaml#/schemas/AlertSnapshot' }
           timeline:
             description: Oldest first, with the last 20 recurrences.
             type: array

@@ -70,4 +70,4 @@ schemas:
       `sites`: a site, or the set of its gateways, units or parameters. `site_summaries`: the counts in the list of sites.
       `members`: a membership, possibly the user's own, or the organisation's name.
     type: string
-    enum: [sites, site_summaries, members, policies, alerts]
+    enum: [sites, site_summaries, members, policies, thresholds, alerts]

@@ -3,17 +3,20 @@ import { deleteOldAlerts } from './alerts/alerts.js';
 import { updateGatewayAlerts, updateUnreachableUnitAlerts } from './alerts/connectivityAlerts.js';
 import { deleteOldCommandGroups } from './commands/commandGroups.js';
 import { deleteOldCommands, expireCommands } from './commands/expireCommands.js';
+import { updateSetpointAlerts } from './diagnostics/setpointAlerts.js';
 import { markGatewaysOffline } from './gateways/connectivity.js';
 import { deleteExpiredRateLimits } from './http/rateLimits.js';
 import { deleteFailedJobs, unlockAbandonedJobs } from './jobs/jobMaintenance.js';
 import { enqueueNotifications } from './notifications/enqueueNotifications.js';
+import { maintainParameterHistory, sampleParameters } from './parameters/parameterHistory.js';
 import { expireParameterSubscriptions } from './parameters/subscriptions.js';
 import { deleteOldCorrections, enforcePolicies } from './policies/enforcePolicies.js';
 import { runDueSchedules } from './policies/runSchedules.js';
 import { retryScheduleRuns } from './policies/scheduleRuns.js';
 import { createSerialTask } from './serialTask.js';
 import { maintainUsageTables } from './statistics/maintainUsageTables.js';
-import { HOUR_MS, SECOND_MS } from './time.js';
+import { updateThresholdAlerts } from './thresholds/thresholdAlerts.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
 import { endExpiredMaintenance } from './units/maintenance.js';
 
 // Every process runs every sweep, so each one must be safe to run concurrently with itself.
@@ -26,9 +29,13 @@ const SWEEPS = [
     { sweep: deleteOldCorrections, intervalMs: HOUR_MS },
     { sweep: updateGatewayAlerts, intervalMs: SECOND_MS },
     { sweep: updateUnreachableUnitAlerts, intervalMs: 10 * SECOND_MS },
+    { sweep: updateThresholdAlerts, intervalMs: MINUTE_MS },
+    { sweep: updateSetpointAlerts, intervalMs: MINUTE_MS },
     { sweep: enqueueNotifications, intervalMs: SECOND_MS },
     { sweep: deleteOldAlerts, intervalMs: HOUR_MS },
     { sweep: maintainUsageTables, intervalMs: HOUR_MS },
+    { sweep: sampleParameters, intervalMs: MINUTE_MS },
+    { sweep: maintainParameterHistory, intervalMs: HOUR_MS },
     { sweep: expireParameterSubscriptions, intervalMs: 10 * SECOND_MS },
     { sweep: endExpiredMaintenance, intervalMs: 10 * SECOND_MS },
     { sweep: deleteOldCommandGroups, intervalMs: HOUR_MS },

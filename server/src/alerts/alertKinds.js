@@ -40,6 +40,23 @@ export const ALERT_KINDS = {
             description: "The unit's filter sign is on. Clean the filter, then reset the sign.",
         }),
     },
+    setpoint_not_reached: {
+        severity: 'warning',
+        describe: () => ({
+            title: 'Not reaching setpoint',
+            description:
+                'The unit ran for an hour without bringing the room closer to its setpoint. Check for open doors ' +
+                'and windows, a blocked filter or coil, and lost refrigerant.',
+        }),
+    },
+    temperature_threshold: {
+        // Each threshold sets its own.
+        severity: 'warning',
+        describe: ({ evidence }) => ({
+            title: evidence.direction === 'above' ? 'Room too warm' : 'Room too cold',
+            description: `The room stayed ${evidence.direction} the threshold “${evidence.threshold_name}”.`,
+        }),
+    },
     policy_unenforced: {
         severity: 'warning',
         describe: ({ evidence }) => ({

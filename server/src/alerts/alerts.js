@@ -2,6 +2,7 @@ import { uniqBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time.js';
 import { ALERT_KINDS } from './alertKinds.js';
+import { storeSnapshots } from './snapshots.js';
 
 export const REOPEN_WINDOW_MS = 10 * MINUTE_MS;
 const RETENTION_MS = 730 * DAY_MS;
@@ -64,6 +65,7 @@ export async function raiseAlerts(transaction, conditions, currentTime) {
             RETURNING id, org_id, site_id, unit_id, occurrence_count
         )
         SELECT id, org_id, site_id, unit_id, occurrence_count FROM reopened UNION ALL SELECT * FROM opened`);
+    await storeSnapshots(transaction, alerts);
     publishAlertChanges(transaction, alerts);
     return alerts;
 }

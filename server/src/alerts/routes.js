@@ -7,6 +7,7 @@ import { DAY_MS } from '../time.js';
 import { getAccessibleUnit } from '../units/unitQueries.js';
 import { acknowledgeAlert, describeAcknowledgement } from './acknowledgeAlert.js';
 import { countOpenAlerts, getAlertTrend, getOrganisationAlert, listAlerts } from './alertQueries.js';
+import { findSnapshot } from './snapshots.js';
 import { addTimeline } from './timeline.js';
 
 const MAX_TREND_DAY_COUNT = 366;
@@ -35,7 +36,7 @@ export function createAlertRouter() {
     router.get('/alerts/:alertId', async ({ context, params }, response) => {
         const alert = await getOrganisationAlert(context, params.alertId);
         requireSiteAccess(context, alert.site_id);
-        response.json(await addTimeline(context, alert));
+        response.json(await addDetails(context, alert));
     });
 
     router.post('/alerts/:alertId/ack', async ({ context, params, body }, response) => {
@@ -43,10 +44,14 @@ export function createAlertRouter() {
         const note = body?.note || null;
         await requirePermission(context, 'alert.acknowledge', describeAcknowledgement(alert, note));
         await acknowledgeAlert(context, alert, note);
-        response.json(await addTimeline(context, await getOrganisationAlert(context, alert.id)));
+        response.json(await addDetails(context, await getOrganisationAlert(context, alert.id)));
     });
 
     return router;
+}
+
+async function addDetails(context, alert) {
+    return { ...(await addTimeline(context, alert)), snapshot: await findSnapshot(context, alert.id) };
 }
 
 async function requireValidFilters(context, { site_id, unit_id, from, to }) {

@@ -5,6 +5,7 @@ import { planUpdate } from '../ingest/planUpdate.js';
 import { loadUnitStates } from '../ingest/unitStateTable.js';
 import { removeUnitsFromPolicies } from '../policies/policies.js';
 import { closeOpenBuckets } from '../statistics/storeBuckets.js';
+import { removeUnitsFromThresholds } from '../thresholds/thresholds.js';
 import { getOrganisationGateway } from './gatewayQueries.js';
 import { endGatewaySessions } from './gatewaySession.js';
 
@@ -37,6 +38,7 @@ export async function failOpenCommands(transaction, { gateway, unitIds, reason }
 export async function detachUnitsFromSite(transaction, context, { gateway, unitIds, reason }) {
     const currentTime = context.clock.getCurrentTime();
     await removeUnitsFromPolicies(transaction, context, gateway.site_id, unitIds);
+    await removeUnitsFromThresholds(transaction, context, gateway.site_id, unitIds);
     await failOpenCommands(transaction, { gateway, unitIds, reason }, currentTime);
     await clearSourceAlerts(transaction, { unitIds }, currentTime);
     await closeOpenBuckets(transaction, unitIds, currentTime);

@@ -19,6 +19,7 @@ import { createReportRouter } from '../reports/routes.js';
 import { createSiteRouter } from '../sites/routes.js';
 import { createStatisticsRouter } from '../statistics/routes.js';
 import { createCommissioningRouter } from '../units/commissioningRoutes.js';
+import { createThresholdRouter } from '../thresholds/routes.js';
 import { createUnitRouter } from '../units/routes.js';
 import { handleError } from './errorHandler.js';
 import { createHealthRouter } from './healthRoutes.js';
@@ -80,6 +81,7 @@ export function createApp(runtime, apiDocument) {
     app.use(createCommandRouter());
     app.use(createCommandGroupRouter());
     app.use(createPolicyRouter());
+    app.use(createThresholdRouter());
     app.use(createAlertRouter());
     app.use(createStatisticsRouter());
     app.use(createReportRouter());

@@ -34,7 +34,8 @@ export function parsePolicy(input, { site, previous, currentTime }) {
     };
 }
 
-function parseTargets(input, previous, enabled) {
+/** Returns the `scope`, `unit_ids` and `zones` of a policy or a threshold. */
+export function parseTargets(input, previous, enabled) {
     const scope = input.scope ?? inferScope(input) ?? previous?.scope ?? 'units';
     const targets = {
         scope,

@@ -9,10 +9,14 @@ export const POLICY_COLUMNS = sql`
     id, org_id, site_id, name, type, scope, unit_ids, zones, config, enabled, enabled_at, version,
     created_at, updated_by, updated_at`;
 
-/** The SQL form of `isUnitTargeted`, for joining `policies` with `units`. It leaves out decommissioned units. */
-export const MATCH_TARGETED_UNITS = sql`
-    units.site_id = policies.site_id AND units.gateway_id IS NOT NULL
-    AND (policies.scope = 'site' OR units.zone = ANY(policies.zones) OR units.id = ANY(policies.unit_ids))`;
+/** The SQL form of `isUnitTargeted`, for joining `table` with `units`. It leaves out decommissioned units. */
+export function matchTargetedUnits(table) {
+    return sql`
+        units.site_id = ${table}.site_id AND units.gateway_id IS NOT NULL
+        AND (${table}.scope = 'site' OR units.zone = ANY(${table}.zones) OR units.id = ANY(${table}.unit_ids))`;
+}
+
+export const MATCH_TARGETED_UNITS = matchTargetedUnits(sql`policies`);
 
 /** Loads a policy for a write, which must then pass `requirePermission`. */
 export async function getOrganisationPolicy({ database, member }, policyId) {

@@ -1,6 +1,7 @@
 import { uniqueId } from 'lodash-es';
 import { createSession } from '../../src/accounts/sessions.js';
 import { raiseAlerts } from '../../src/alerts/alerts.js';
+import { createThreshold } from '../diagnostics/fixtures.js';
 import { createParameterFixture } from '../parameters/fixtures.js';
 import { createApiClient } from '../support/apiClient.js';
 import {
@@ -77,6 +78,10 @@ export async function addException({ admin, site }) {
 
 export async function addPolicy({ admin, site }) {
     return { policyId: (await createPolicy(admin, site)).id };
+}
+
+export async function addThreshold({ admin, site }) {
+    return { thresholdId: (await createThreshold(admin, site)).id };
 }
 
 export function addSession({ server, viewer }) {

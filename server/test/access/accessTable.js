@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { SERVER_ROOM_THRESHOLD } from '../diagnostics/fixtures.js';
 import { WRONG_CODE } from '../support/accounts.js';
 import { createEmail, PASSWORD } from '../support/fixtures.js';
 import { LIMITS } from '../support/policyFixtures.js';
@@ -7,6 +8,7 @@ import {
     addException,
     addPolicy,
     addSession,
+    addThreshold,
     addUnclaimedGateway,
     HOLIDAY,
 } from './accessFixture.js';
@@ -102,6 +104,7 @@ export const ACCESS_TABLE = {
         ['GET /units/{unitId}', EVERYONE],
         ['GET /units/{unitId}/history', EVERYONE],
         ['GET /units/{unitId}/parameters', SERVICE],
+        ['GET /units/{unitId}/parameter-history', SERVICE, { input: { code: 'F21' } }],
         ['PATCH /sites/{siteId}/units', OPERATORS, { input: ({ unitId }) => ({ units: [{ id: unitId, name: 'Lobby' }] }) }],
         ['PUT /units/{unitId}/maintenance', OPERATORS, { input: { minutes: 60 } }],
         ['DELETE /units/{unitId}/maintenance', OPERATORS],
@@ -129,6 +132,10 @@ export const ACCESS_TABLE = {
         ['GET /sites/{siteId}/schedule-exceptions', EVERYONE],
         ['POST /sites/{siteId}/schedule-exceptions', MANAGEMENT, { input: HOLIDAY }],
         ['DELETE /schedule-exceptions/{exceptionId}', MANAGEMENT, { arrange: addException }],
+        ['GET /sites/{siteId}/thresholds', EVERYONE],
+        ['POST /sites/{siteId}/thresholds', MANAGEMENT, { input: SERVER_ROOM_THRESHOLD }],
+        ['PUT /thresholds/{thresholdId}', MANAGEMENT, { input: SERVER_ROOM_THRESHOLD, arrange: addThreshold }],
+        ['DELETE /thresholds/{thresholdId}', MANAGEMENT, { arrange: addThreshold }],
 
         ['GET /usage', EVERYONE, { input: atSite() }],
         ['GET /usage', EVERYONE, { input: atUnit }],

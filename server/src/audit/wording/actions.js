@@ -26,6 +26,9 @@ export const ACTION_WORDINGS = {
         subjectField: 'name',
     },
 
+    'threshold.create': { title: 'Threshold added', attempt: 'add a threshold', subjectField: 'name' },
+    'threshold.update': { title: 'Threshold edited', attempt: 'edit a threshold', subjectField: 'name' },
+    'threshold.delete': { title: 'Threshold deleted', attempt: 'delete a threshold', subjectField: 'name' },
     'alert.acknowledge': {
         title: 'Alert acknowledged',
         attempt: 'acknowledge an alert',

@@ -25,10 +25,15 @@ const FIELDS = new Map(
         min: { label: 'Minimum', format: formatTemperature },
         max: { label: 'Maximum', format: formatTemperature },
         modes: { label: 'Allowed modes', format: formatKey },
-        minutes: { label: 'Switch off after', format: (minutes) => `${formatValue(minutes)} min` },
+        minutes: { label: 'Switch off after', format: formatMinutes },
+        direction: { label: 'Alert when', format: formatKey },
+        temperature: { label: 'Temperature', format: formatTemperature },
+        delay_minutes: { label: 'For', format: formatMinutes },
+        severity: { label: 'Severity', format: formatKey },
         entries: { label: 'Schedule', format: formatSchedule },
         scope: { label: 'Applies to', format: formatPolicyTargets },
         enabled: { label: 'Policy' },
+        threshold_enabled: { label: 'Threshold' },
         start_date: { label: 'First day', format: formatDate },
         end_date: { label: 'Last day', format: formatDate },
         maintenance_until: { label: 'Until', format: formatDateTime },
@@ -69,6 +74,10 @@ export function formatFields(record, options) {
 
 export function getFieldLabel(name) {
     return FIELDS.get(name)?.label ?? formatKey(name);
+}
+
+function formatMinutes(minutes) {
+    return `${formatValue(minutes)} min`;
 }
 
 function formatMemberSites(siteNames, options, { role }) {
