@@ -69,6 +69,7 @@ test.each([
         { name: 'Annex', notes: null },
         ['Notes', 'Key', 'None'],
     ],
+    ['policy.update', { config: { minutes: 30 } }, { config: {} }, ['Switch off after', '30 min', 'None']],
     ['gateway.update', { name: 'Roof' }, { name: 'Attic' }, ['Name', 'Roof', 'Attic']],
     ['policy.update', { config: { max: 27 } }, { config: { max: 26 } }, ['Maximum', '27.0 °C', '26.0 °C']],
     [

@@ -65,9 +65,14 @@ function listChanges(entry, { subjectField }, options) {
         .map((name) => ({
             label: isCommand ? null : getFieldLabel(name),
             before: before.get(name) || null,
-            after: after.get(name) || (entry.after?.[name] === undefined ? null : EMPTY_VALUE),
+            after: after.get(name) || (isCleared(entry, name) ? EMPTY_VALUE : null),
         }));
     return [...changes, ...listRequestedValues(entry, subjectField, options)];
+}
+
+/** For a field without text in `after`. A refused request leaves out the fields that it would have kept. */
+function isCleared({ after, result }, name) {
+    return result === 'ok' ? Boolean(after) : after?.[name] !== undefined;
 }
 
 /** The value that was asked for, when the equipment took another. */
