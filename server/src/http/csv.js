@@ -19,5 +19,12 @@ export async function sendCsv(response, { fileName, headers, rows }) {
             quote_record_delimiter: true,
         }),
         response,
-    );
+    ).catch(ignoreCancelledDownload);
+}
+
+/** A client that leaves mid-download is no fault of the server. */
+function ignoreCancelledDownload(error) {
+    if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+        throw error;
+    }
 }
