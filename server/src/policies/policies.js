@@ -2,6 +2,7 @@ import { difference } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { Problem, requireFound } from '../http/problems.js';
+import { renameZones } from '../units/zones.js';
 import { describeConflict, findConflictingPolicy } from './conflicts.js';
 import { parsePolicy, pickPolicyFields } from './policyInput.js';
 import { listSitePolicies, POLICY_COLUMNS } from './policyQueries.js';
@@ -73,15 +74,26 @@ export async function removeUnitsFromPolicies(transaction, context, siteId, unit
     for (const previous of policies) {
         const remainingIds = difference(previous.unit_ids, unitIds);
         if (remainingIds.length < previous.unit_ids.length) {
-            const policy = await transaction.queryOne(sql`
-                UPDATE policies SET unit_ids = ${remainingIds}, version = version + 1 WHERE id = ${previous.id}
-                RETURNING ${POLICY_COLUMNS}`);
-            await recordPolicyChange(transaction, context, 'policy.update', {
-                before: previous,
-                after: policy,
-            });
+            await storeTargets(transaction, context, previous, { ...previous, unit_ids: remainingIds });
         }
     }
+}
+
+/** @param {Map<string, string>} renames The new name of each renamed zone. */
+export async function renamePolicyZones(transaction, context, siteId, renames) {
+    const { policies } = await lockSitePolicies(transaction, siteId);
+    for (const previous of policies.filter(({ zones }) => zones.some((zone) => renames.has(zone)))) {
+        const zones = renameZones(previous.zones, renames);
+        await storeTargets(transaction, context, previous, { ...previous, zones });
+    }
+}
+
+async function storeTargets(transaction, context, previous, { unit_ids, zones }) {
+    const policy = await transaction.queryOne(sql`
+        UPDATE policies SET unit_ids = ${unit_ids}, zones = ${zones}, version = version + 1
+        WHERE id = ${previous.id}
+        RETURNING ${POLICY_COLUMNS}`);
+    await recordPolicyChange(transaction, context, 'policy.update', { before: previous, after: policy });
 }
 
 /** A saved schedule is due at once with nothing to run, which makes the next sweep work out its first entry. */

@@ -3,6 +3,7 @@ import sql, { join, raw } from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { Problem, requireFound } from '../http/problems.js';
 import { parseTargets } from '../policies/policyInput.js';
+import { renameZones } from '../units/zones.js';
 
 const MAX_THRESHOLDS_PER_SITE = 50;
 
@@ -76,6 +77,15 @@ export async function removeUnitsFromThresholds(transaction, context, siteId, un
         if (remainingIds.length < previous.unit_ids.length) {
             await storeChange(transaction, context, previous, { ...previous, unit_ids: remainingIds });
         }
+    }
+}
+
+/** @param {Map<string, string>} renames The new name of each renamed zone. */
+export async function renameThresholdZones(transaction, context, siteId, renames) {
+    const thresholds = await lockSiteThresholds(transaction, siteId);
+    for (const previous of thresholds.filter(({ zones }) => zones.some((zone) => renames.has(zone)))) {
+        const zones = renameZones(previous.zones, renames);
+        await storeChange(transaction, context, previous, { ...previous, zones });
     }
 }
 

@@ -1,8 +1,11 @@
-import { isEmpty, keyBy, pick, pickBy } from 'lodash-es';
+import { compact, isEmpty, keyBy, pick, pickBy, uniq } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { writeUserAuditEntries } from '../audit/writeAuditEntries.js';
 import { createFieldProblem, requireFound } from '../http/problems.js';
+import { renamePolicyZones } from '../policies/policies.js';
 import { filterUnitPolicies, isSatisfiable } from '../policies/rules.js';
+import { renameThresholdZones } from '../thresholds/thresholds.js';
+import { createZoneResolver, findZoneRenames, normaliseLabel, renameZones } from './zones.js';
 
 /** Applies `changes`, each `{ id, name?, zone? }`, to units of one site. Only real changes are audited. */
 export function updateUnits(context, siteId, changes) {
@@ -11,16 +14,28 @@ export function updateUnits(context, siteId, changes) {
         await transaction.query(sql`SELECT FROM sites WHERE id = ${siteId} FOR NO KEY UPDATE`);
         const units = await transaction.query(sql`
             SELECT id, site_id, name, zone FROM units WHERE site_id = ${siteId} AND gateway_id IS NOT NULL`);
-        const policies = await transaction.query(sql`SELECT * FROM policies WHERE site_id = ${siteId}`);
-        // A zone that a policy targets keeps its spelling while no unit is in it.
-        const zones = [...policies.flatMap((policy) => policy.zones), ...units.map((unit) => unit.zone)];
+        const uniqueChanges = Object.values(keyBy(changes, 'id'));
+        const zones = await listZones(transaction, siteId, units);
 
-        const updates = planUpdates(keyBy(units, 'id'), Object.values(keyBy(changes, 'id')), zones);
+        const renames = findZoneRenames(units, uniqueChanges, zones);
+        await renamePolicyZones(transaction, context, siteId, renames);
+        await renameThresholdZones(transaction, context, siteId, renames);
+
+        const policies = await transaction.query(sql`SELECT * FROM policies WHERE site_id = ${siteId}`);
+        const updates = planUpdates(keyBy(units, 'id'), uniqueChanges, renameZones(zones, renames));
         updates.forEach((update) => requireSatisfiablePolicies(policies, update));
         if (updates.length > 0) {
             await storeUpdates(transaction, context, siteId, updates);
         }
     });
+}
+
+/** A zone that a policy or a threshold targets exists, and keeps its spelling, while no unit is in it. */
+async function listZones(transaction, siteId, units) {
+    const targets = await transaction.query(sql`
+        SELECT unnest(zones) AS zone FROM policies WHERE site_id = ${siteId}
+        UNION ALL SELECT unnest(zones) FROM thresholds WHERE site_id = ${siteId}`);
+    return uniq(compact([...targets, ...units].map(({ zone }) => zone)));
 }
 
 /** A zone's policy can contradict one that targets the unit itself, which would leave it no allowed setting. */
@@ -49,28 +64,6 @@ function planUpdates(unitsById, changes, existingZones) {
             return { unit, after: pickBy(values, (value, field) => value !== unit[field]) };
         })
         .filter(({ after }) => !isEmpty(after));
-}
-
-function normaliseLabel(text) {
-    return text.normalize('NFC').replace(/\s+/g, ' ');
-}
-
-/** Policies match zones by exact text, so the first spelling of a zone is used for all later ones. */
-function createZoneResolver(existingZones) {
-    const zonesByKey = new Map();
-
-    function resolveZone(text) {
-        if (!text) {
-            return null;
-        }
-        const zone = normaliseLabel(text);
-        const key = zone.toLowerCase();
-        zonesByKey.set(key, zonesByKey.get(key) ?? zone);
-        return zonesByKey.get(key);
-    }
-
-    existingZones.forEach(resolveZone);
-    return resolveZone;
 }
 
 async function storeUpdates(transaction, context, siteId, updates) {
