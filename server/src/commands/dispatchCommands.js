@@ -105,6 +105,9 @@ function findRefusal(command, unit, member, violatedPolicy) {
     if (!unit) {
         return { reason: 'the unit was retired' };
     }
+    if (command.actor_type === 'system' && unit.maintenance_until) {
+        return { reason: 'the unit is in maintenance mode' };
+    }
     const isAuthorised =
         command.actor_type === 'system' ||
         (member &&

@@ -175,3 +175,18 @@ describe.each([
         expect(await getCommand(fixture.manager, commands[19])).toMatchObject({ state: expectedState });
     });
 });
+
+test.each([
+    ['system', enqueueAsSystem, { state: 'failed', reason: 'the unit is in maintenance mode' }],
+    ['group', enqueueAsGroup, { state: 'sent' }],
+])('dispatches a queued %s command by the rules of maintenance mode', async (source, enqueue, expected) => {
+    const fixture = await createSiteFixture(server, { unitCount: BULK_IN_FLIGHT_COUNT + 1 });
+    const { manager, bridge, units } = fixture;
+    const queuedCommand = (await enqueue(fixture, units, 'power', 'off')).at(-1);
+    const [sentCommand] = await takeInFlightCommands(bridge);
+
+    await manager.put(`/units/${queuedCommand.unit_id}/maintenance`, { minutes: 60 }).expect(200);
+    bridge.sendResult(sentCommand);
+
+    await expect.poll(() => getCommand(manager, queuedCommand)).toMatchObject(expected);
+});
