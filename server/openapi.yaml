@@ -31,6 +31,7 @@ paths:
 
   /organisations: { $ref: 'openapi/organisations.yaml#/paths/organisations' }
   /organisation: { $ref: 'openapi/organisations.yaml#/paths/organisation' }
+  /organisation/leave: { $ref: 'openapi/members.yaml#/paths/leaveOrganisation' }
 
   /users: { $ref: 'openapi/members.yaml#/paths/members' }
   /users/{memberId}: { $ref: 'openapi/members.yaml#/paths/member' }

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useSheet } from '../../components/useSheet';
 import { usePermission } from '../../hooks/usePermission';
+import { LeaveOrganisationRow } from '../organisations/LeaveOrganisationRow';
 import { OrganisationSwitcher } from '../organisations/OrganisationSwitcher';
 
 export function OrganisationSection() {
@@ -35,6 +36,7 @@ export function OrganisationSection() {
                     />
                 )}
                 <ListRow icon={ArrowLeftRight} title="Switch organisation" onPress={switcherSheet.open} />
+                <LeaveOrganisationRow />
             </ListGroup>
             <OrganisationSwitcher sheet={switcherSheet} />
         </>

@@ -62,6 +62,15 @@ paths:
         '204': { description: The member is removed. }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
+  leaveOrganisation:
+    post:
+      operationId: leaveOrganisation
+      summary: End the caller's own membership
+      description: The only active admin gets 409 `last_admin`.
+      responses:
+        '204': { description: The caller is no longer a member. }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
   resendInvite:
     parameters:
       - $ref: '#/parameters/MemberId'

@@ -1,4 +1,5 @@
 import pull from 'lodash/pull';
+import remove from 'lodash/remove';
 
 import { createId, createMembership, createTimestamp } from '../factories';
 import { findOrFail, ProblemError, replyWithList } from '../replies';
@@ -66,6 +67,11 @@ export const MEMBER_ROUTES = {
     'DELETE /users/{memberId}': ({ state, params }) => {
         const { rows, row } = findMemberRow(state, params.memberId);
         pull(rows, row);
+        return { status: 204 };
+    },
+
+    'POST /organisation/leave': ({ user, organisationId }) => {
+        remove(user.memberships, { org_id: organisationId });
         return { status: 204 };
     },
 

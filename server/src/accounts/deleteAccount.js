@@ -35,7 +35,10 @@ export function deleteAccount(context, confirmations) {
         const members = await transaction.query(sql`
             DELETE FROM members WHERE ${isOwnMember} RETURNING id, org_id, role, site_ids, status`);
         for (const member of members.filter(({ status }) => status !== 'removed')) {
-            await recordMemberChange(transaction, context, { action: 'member.leave', before: member });
+            await recordMemberChange(transaction, context, {
+                action: 'member.delete_account',
+                before: member,
+            });
         }
         await transaction.query(sql`DELETE FROM users WHERE id = ${user.id}`);
         await deleteCodes(transaction, user.email, 'email_confirmation');

@@ -1,13 +1,16 @@
 import sql from 'sql-template-tag';
 import { Problem } from '../http/problems.js';
 
-/**
- * Serialises the changes to an organisation's members, and resolves to the organisation. The acting member is
- * checked again, because the change that held the lock may have removed or demoted them.
- */
+/** Serialises the changes to an organisation's members, and resolves to the organisation. */
+export function lockOrganisation(transaction, orgId) {
+    return transaction.queryOne(
+        sql`SELECT id, name FROM organisations WHERE id = ${orgId} FOR NO KEY UPDATE`,
+    );
+}
+
+/** The acting member is checked again, because the change that held the lock may have removed or demoted them. */
 export async function lockOrganisationAsAdmin(transaction, actingMember) {
-    const organisation = await transaction.queryOne(sql`
-        SELECT id, name FROM organisations WHERE id = ${actingMember.org_id} FOR NO KEY UPDATE`);
+    const organisation = await lockOrganisation(transaction, actingMember.org_id);
     const member = await transaction.queryOne(sql`
         SELECT role FROM members WHERE id = ${actingMember.id} AND status = 'active'`);
     if (member?.role !== 'admin') {

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { lockOrganisationAsAdmin, requireOtherAdmin } from './adminGuards.js';
+import { lockOrganisation, lockOrganisationAsAdmin, requireOtherAdmin } from './adminGuards.js';
 import { getMember, lockAssignedSites } from './memberQueries.js';
 import { recordMemberChange } from './recordMemberChange.js';
 
@@ -25,12 +25,24 @@ export function removeMember(context, memberId) {
     return context.database.runTransaction(async (transaction) => {
         const { id: orgId } = await lockOrganisationAsAdmin(transaction, context.member);
         const before = await getMember(transaction, orgId, memberId);
-        await requireOtherAdmin(transaction, before);
-        await transaction.query(sql`
-            UPDATE members SET status = 'removed', invite_expires_at = NULL WHERE id = ${memberId}`);
-        await transaction.query(sql`DELETE FROM mailed_codes WHERE member_id = ${memberId}`);
-        await recordMemberChange(transaction, context, { action: getRemovalAction(before), before });
+        await endMembership(transaction, context, before, getRemovalAction(before));
     });
+}
+
+export function leaveOrganisation(context) {
+    const { id, org_id } = context.member;
+    return context.database.runTransaction(async (transaction) => {
+        await lockOrganisation(transaction, org_id);
+        await endMembership(transaction, context, await getMember(transaction, org_id, id), 'member.leave');
+    });
+}
+
+async function endMembership(transaction, context, member, action) {
+    await requireOtherAdmin(transaction, member);
+    await transaction.query(sql`
+        UPDATE members SET status = 'removed', invite_expires_at = NULL WHERE id = ${member.id}`);
+    await transaction.query(sql`DELETE FROM mailed_codes WHERE member_id = ${member.id}`);
+    await recordMemberChange(transaction, context, { action, before: member });
 }
 
 export function getRemovalAction(member) {

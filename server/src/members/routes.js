@@ -3,7 +3,7 @@ import { requirePermission, requireReadPermission } from '../access/authorisatio
 import { createSinglePage } from '../database/pagination.js';
 import { acceptInvite, inviteMember, resendInvite } from './invites.js';
 import { getMember, listMembers } from './memberQueries.js';
-import { getRemovalAction, removeMember, updateMember } from './members.js';
+import { getRemovalAction, leaveOrganisation, removeMember, updateMember } from './members.js';
 
 /** Needs a user, but no membership. */
 export function createInviteRouter() {
@@ -49,6 +49,11 @@ export function createMemberRouter() {
             before: { member_id: member.id, role: member.role },
         });
         await removeMember(context, member.id);
+        response.status(204).end();
+    });
+
+    router.post('/organisation/leave', async ({ context }, response) => {
+        await leaveOrganisation(context);
         response.status(204).end();
     });
 

@@ -84,6 +84,12 @@ export async function addThreshold({ admin, site }) {
     return { thresholdId: (await createThreshold(admin, site)).id };
 }
 
+/** No caller is then the only admin of their organisation. */
+export async function addSecondAdmins({ server, callers }) {
+    const admins = callers.filter(({ role }) => role === 'admin');
+    await Promise.all(admins.map(({ client }) => createMember(server, client.orgId, 'admin', [])));
+}
+
 export function addSession({ server, viewer }) {
     return server.database.runTransaction((transaction) =>
         createSession(transaction, viewer.user.id, server.clock.getCurrentTime()),

@@ -7,6 +7,7 @@ import {
     addAlert,
     addException,
     addPolicy,
+    addSecondAdmins,
     addSession,
     addThreshold,
     addUnclaimedGateway,
@@ -70,6 +71,7 @@ export const ACCESS_TABLE = {
     organisation: [
         ['PUT /organisation', ADMIN, { input: { name: 'South Campus' } }],
         ['DELETE /organisation', ADMIN, { input: { name: 'North Campus' } }],
+        ['POST /organisation/leave', EVERYONE, { arrange: addSecondAdmins }],
         ['GET /users', ADMIN],
         ['POST /users', ADMIN, { input: () => ({ email: createEmail(), ...MEMBER }) }],
         ['GET /sites', EVERYONE],

@@ -154,3 +154,29 @@ test.each([
     expect((await responses).filter((response) => response.ok)).toHaveLength(1);
     expect(await listActiveAdmins(admin.orgId)).toHaveLength(1);
 });
+
+test('ends the access of a member who leaves', async () => {
+    const { member } = await createTeam();
+
+    await member.post('/organisation/leave').expect(204);
+
+    await member.get('/sites').expect(403);
+});
+
+test('audits who left', async () => {
+    const { admin, member } = await createTeam('technician');
+
+    await member.post('/organisation/leave');
+
+    expect(await listAuditEntries(admin, 'member.leave')).toMatchObject([
+        { user_id: member.user.id, before: { role: 'technician' } },
+    ]);
+});
+
+test('refuses to let the only admin leave', async () => {
+    const { admin } = await createTeam();
+
+    const response = await admin.post('/organisation/leave').expect(409);
+
+    expect(response.body.code).toBe('last_admin');
+});

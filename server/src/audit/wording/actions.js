@@ -52,7 +52,8 @@ export const ACTION_WORDINGS = {
     'member.join': { title: 'Invite accepted' },
     'member.update': { title: 'Access changed', attempt: 'change a user’s access' },
     'member.remove': { title: 'User removed', attempt: 'remove a user' },
-    'member.leave': { title: 'Account deleted' },
+    'member.leave': { title: 'Left the organisation' },
+    'member.delete_account': { title: 'Account deleted' },
 
     'organisation.create': { title: 'Organisation created' },
     'organisation.update': { title: 'Organisation renamed', attempt: 'rename the organisation' },

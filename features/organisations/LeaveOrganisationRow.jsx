@@ -1,0 +1,46 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+
+import { ConfirmationSheet } from '../../components/ConfirmationSheet';
+import { ListRow } from '../../components/ListRow';
+import { useSheet } from '../../components/useSheet';
+import { useMembership } from '../../hooks/useMembership';
+import { useMutation } from '../../hooks/useMutation';
+import { useExitOrganisation } from './useExitOrganisation';
+
+export function LeaveOrganisationRow() {
+    const sheet = useSheet();
+    const exitOrganisation = useExitOrganisation();
+    const { org_name: organisationName } = useMembership();
+    const departure = useMutation(
+        async (api) => {
+            await api.POST('/organisation/leave');
+            sheet.close();
+            await exitOrganisation();
+        },
+        // The sheet shows the error, such as that the only admin can't leave.
+        { onError: () => true },
+    );
+
+    return (
+        <>
+            <ListRow
+                icon={DoorOpen}
+                title="Leave organisation"
+                showChevron={false}
+                disabled={departure.isDisabled}
+                onPress={sheet.open}
+            />
+            <ConfirmationSheet
+                {...sheet.props}
+                danger
+                title={`Leave ${organisationName}?`}
+                message="You lose access to its sites and alerts at once, and need a new invite to come back. You keep your account."
+                confirmLabel="Leave"
+                confirmDisabled={departure.isDisabled}
+                loading={departure.isPending}
+                error={departure.error?.message}
+                onConfirm={() => departure.mutate()}
+            />
+        </>
+    );
+}
