@@ -14,6 +14,7 @@ import { colors, radii, spacing } from '../constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useFloatingBarOffset } from './useBottomInset';
+import { useModalDismissal } from './useModalDismissal';
 
 /**
  * The app's only modal. `onClose` asks the owner to set `visible` to false; `onClosed` runs once it has gone.
@@ -33,6 +34,7 @@ export function BottomSheet({
 }) {
     const topOffset = useSafeAreaInsets().top + spacing.xl;
     const bottomOffset = useFloatingBarOffset();
+    const dismissalProps = useModalDismissal(onClosed);
     const { height: windowHeight } = useWindowDimensions();
     // react-native-modal reads a duration of 0 as unset.
     const duration = useReducedMotion() ? 1 : 240;
@@ -42,7 +44,7 @@ export function BottomSheet({
             isVisible={visible}
             customBackdrop={<Pressable accessible={false} onPress={onClose} style={styles.backdrop} />}
             onBackButtonPress={onClose}
-            onModalHide={onClosed}
+            {...dismissalProps}
             animationInTiming={duration}
             animationOutTiming={duration}
             backdropTransitionInTiming={duration}

@@ -2,8 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes } from '../constants/theme';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export function FieldError({ message }) {
+    useAnnouncement(message);
     if (!message) {
         return null;
     }

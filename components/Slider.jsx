@@ -11,6 +11,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
  * `onDrag` reports each step of a drag and `onChange` the final value. A tap or a vertical scroll changes nothing.
+ * A drag that the system interrupts, as an incoming call does, ends with `onDragCancel`.
  * `highlightedRange` is the coloured part of the track. A null `value` hides the thumb.
  */
 export function Slider({
@@ -24,6 +25,7 @@ export function Slider({
     highlightedRange = { min, max: value ?? min },
     disabled = false,
     onDrag,
+    onDragCancel,
     onChange,
 }) {
     const [width, setWidth] = useState(0);
@@ -53,7 +55,7 @@ export function Slider({
         .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
         .failOffsetY([-3 * DRAG_THRESHOLD, 3 * DRAG_THRESHOLD])
         .onUpdate(reportDrag)
-        .onEnd(({ x }) => onChange(getValueAt(x)));
+        .onEnd(({ x }, isCompleted) => (isCompleted ? onChange(getValueAt(x)) : onDragCancel?.()));
 
     const highlightStyle = {
         left: `${getPercentage(highlightedRange.min)}%`,

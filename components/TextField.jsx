@@ -53,6 +53,8 @@ export function TextField({
                     aria-label={label}
                     readOnly={disabled}
                     multiline={multiline}
+                    // iOS keeps the cursor above the keyboard only if the field grows instead of scrolling.
+                    scrollEnabled={!multiline}
                     secureTextEntry={secureTextEntry && !isRevealed}
                     onFocus={handleFocus}
                     onBlur={handleBlur}

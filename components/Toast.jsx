@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, spacing } from '../constants/theme';
 import { Notice } from './Notice';
 import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
 
 export function Toast({ message, tone = 'info', actionLabel = 'Retry', onAction }) {
+    useAnnouncement(message);
     return (
         <View style={styles.toast}>
             <Notice

@@ -14,6 +14,8 @@ export function useToast() {
             container.hideAll();
             toastIdRef.current = container.show(message, {
                 duration: onRetry ? RETRY_DURATION_MS : DURATION_MS,
+                // On iOS the swipe handler takes over a touch at its first movement, which cancels a tap on Retry.
+                swipeEnabled: !onRetry,
                 data: { tone, onRetry },
             });
         },

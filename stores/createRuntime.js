@@ -119,6 +119,10 @@ export function createRuntime(services) {
         if (sessionStore.getState().profile && !tokenStore.getState().tokens) {
             endSession('expired');
         }
+        // The iOS keychain survives an uninstallation, and AsyncStorage does not.
+        if (!sessionStore.getState().profile && tokenStore.getState().tokens) {
+            tokenStore.setState({ sessionId: null, tokens: null });
+        }
     }
 
     return {

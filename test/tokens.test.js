@@ -1,6 +1,7 @@
 import times from 'lodash/times';
 
 import { PROBLEMS } from '../dev/fakeApi/replies';
+import { createRuntime } from '../stores/createRuntime';
 import { createTestRuntime } from './support/createTestRuntime';
 
 const REFRESH_ROUTE = 'POST /auth/refresh';
@@ -98,4 +99,13 @@ test('a request names the selected organisation', async () => {
     await runtime.api.GET('/sites');
 
     expect(fakeApi.getRequests('GET /sites')[0].headers.get('Organisation-Id')).toBe(site.org_id);
+});
+
+test('a reinstallation discards the tokens that the keychain kept', async () => {
+    const { device } = await createTestRuntime();
+    device.services.storage.items.clear();
+
+    await createRuntime(device.services).hydrate();
+
+    expect(readStorage(device.services.secureStorage)).not.toContain('refresh_token');
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, renderApp } from './support/renderApp';
@@ -160,6 +161,24 @@ describe('setpoint', () => {
         await advanceTime(2_000);
 
         expect(getSentCommands(app)).toEqual(['setpoint 16']);
+    });
+
+    test('sends nothing when the system interrupts a drag', async () => {
+        const app = await renderUnit();
+        fireEvent(screen.getByRole('slider'), 'layout', { nativeEvent: { layout: { width: 300 } } });
+        await advanceTime(1);
+
+        act(() =>
+            fireGestureHandler(getByGestureTestId('Setpoint slider'), [
+                { state: State.BEGAN, x: 150 },
+                { state: State.ACTIVE, x: 150 },
+                { x: 80 },
+                { state: State.CANCELLED, x: 80 },
+            ]),
+        );
+        await advanceTime(2_000);
+
+        expect(getSentCommands(app)).toEqual([]);
     });
 
     test('uses the coarser step of a unit', async () => {

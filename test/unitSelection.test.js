@@ -85,6 +85,16 @@ describe('selection', () => {
         expect(app.getPathname()).toBe(`/sites/${app.site.id}`);
     });
 
+    test('does not block a shortcut that leaves the site', async () => {
+        const app = await renderSite({ route: '/' });
+        await pressButton(/Harbour Hotel/);
+        await longPressUnit('Lobby');
+
+        await pressButton('Policies');
+
+        expect(app.getPathname()).toBe('/policies');
+    });
+
     test('ends when the bar is dragged down', async () => {
         await renderSite();
         await longPressUnit('Lobby');

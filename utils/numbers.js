@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 // "1,000" is one thousand in some locales and one in others.
 const AMBIGUOUS_COMMA_PATTERN = /^[+-]?[1-9]\d{0,2},\d{3}$/;
@@ -12,12 +14,18 @@ export function parseDecimal(text) {
     return Number.isFinite(value) ? value : null;
 }
 
+// `toLocaleString` constructs a formatter on each call, which is slow on Hermes.
+const getNumberFormatter = memoize(
+    (fractionDigits) =>
+        new Intl.NumberFormat('en-GB', {
+            minimumFractionDigits: fractionDigits,
+            maximumFractionDigits: fractionDigits,
+        }),
+);
+
 /** "3,540.0" */
 export function formatNumber(value, fractionDigits = 0) {
-    return value.toLocaleString('en-GB', {
-        minimumFractionDigits: fractionDigits,
-        maximumFractionDigits: fractionDigits,
-    });
+    return getNumberFormatter(fractionDigits).format(value);
 }
 
 /** "1 unit", "3 units" */

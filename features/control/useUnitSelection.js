@@ -1,13 +1,18 @@
+import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useCallback, useMemo, useState } from 'react';
 import { usePermission } from '../../hooks/usePermission';
 import { playSelectionHaptic } from '../../utils/haptics';
+
+// From the back buttons, and from iOS's back swipe.
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
  * Multi-select among `units`. `unitIds` are the selected ones that still exist, whether or not a filter hides them.
  * While the selection is active, going back ends it and stays on the screen.
  */
 export function useUnitSelection(units) {
+    const navigation = useNavigation();
     const isAllowed = usePermission('unit.control');
     // Null while inactive. An active selection can be empty.
     const [selectedIds, setSelectedIds] = useState(null);
@@ -24,7 +29,13 @@ export function useUnitSelection(units) {
         });
     }, []);
 
-    usePreventRemove(isActive, end);
+    usePreventRemove(isActive, ({ data: { action } }) => {
+        if (BACK_ACTION_TYPES.includes(action.type)) {
+            end();
+        } else {
+            navigation.dispatch(action);
+        }
+    });
 
     return useMemo(() => {
         const isSelected = (unitId) => isActive && selectedIds.has(unitId);

@@ -6,6 +6,9 @@ import { useSession } from '../../hooks/useSession';
 import { selectIsSignedIn } from '../../stores/sessionStore';
 import { usePushNavigation } from '../notifications/usePushNavigation';
 
+// From iOS 26 a swipe anywhere goes back by default, which competes with dragging a slider or a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function SignInRedirect() {
     const keepIntendedRoute = useSession((session) => session.keepIntendedRoute);
     const segments = useSegments();
@@ -34,7 +37,7 @@ function MemberStack() {
         }
     }, [intendedRoute, clearIntendedRoute]);
 
-    return <Stack screenOptions={{ headerShown: false }} />;
+    return <Stack screenOptions={SCREEN_OPTIONS} />;
 }
 
 export function MemberLayout() {

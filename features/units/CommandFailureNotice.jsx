@@ -1,6 +1,9 @@
 import { Notice } from '../../components/Notice';
+import { useAnnouncement } from '../../components/useAnnouncement';
 
 /** `description` says what the command asked for. */
 export function CommandFailureNotice({ reason, description }) {
-    return <Notice tone="critical" title={`Failed: ${reason}`} message={`Requested: ${description}`} />;
+    const title = `Failed: ${reason}`;
+    useAnnouncement(title);
+    return <Notice tone="critical" title={title} message={`Requested: ${description}`} />;
 }

@@ -84,6 +84,7 @@ export function SetpointControl({
                 highlightedRange={limits ?? undefined}
                 disabled={disabled}
                 onDrag={onPreview}
+                onDragCancel={() => onPreview(null)}
                 onChange={changeSetpoint}
             />
             {limits && <SetpointLimitsNote limits={limits} />}
