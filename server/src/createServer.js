@@ -17,6 +17,7 @@ import { createLiveEndpoint } from './live/liveEndpoint.js';
 import { createSweepScheduler } from './sweeps.js';
 
 const REQUEST_CONNECTION_COUNT = 16;
+const SESSION_CONNECTION_COUNT = 3;
 const DEFAULT_SHUTDOWN_TIMEOUT_MS = 10_000;
 
 /**
@@ -32,7 +33,9 @@ export async function createServer(services) {
     const changeBus = createChangeBus({ databaseUrl: config.databaseUrl, logger });
     const databaseOptions = { databaseUrl: config.databaseUrl, logger, publishChange: changeBus.publish };
     const database = createDatabase({ ...databaseOptions, maxConnections: REQUEST_CONNECTION_COUNT });
-    // Ingest has its own pool, so that a burst of reports cannot starve requests and commands.
+    // Ingest and the opening of gateway sessions have their own pools, so that neither a burst of reports nor a whole
+    // fleet reconnecting can starve requests and commands.
+    const sessionDatabase = createDatabase({ ...databaseOptions, maxConnections: SESSION_CONNECTION_COUNT });
     const ingestDatabase = createDatabase({ ...databaseOptions, maxConnections: INGEST_WRITER_COUNT });
 
     const runtime = {
@@ -45,7 +48,7 @@ export async function createServer(services) {
     const sweepScheduler = createSweepScheduler(runtime);
     const jobWorker = createJobWorker(runtime, TASKS);
     const endpoints = {
-        '/gateway': createGatewayEndpoint(runtime, { changeBus, ingestQueue }),
+        '/gateway': createGatewayEndpoint(runtime, { changeBus, ingestQueue, sessionDatabase }),
         '/live': createLiveEndpoint(runtime, { changeBus, apiDocument }),
     };
 
@@ -76,7 +79,7 @@ export async function createServer(services) {
             sweepScheduler.stop(),
             jobWorker.stop(),
         ]);
-        await Promise.all([database.close(), ingestDatabase.close()]);
+        await Promise.all([database.close(), sessionDatabase.close(), ingestDatabase.close()]);
         await changeBus.stop();
         logger.info('server stopped');
     }

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import { chunk } from 'lodash-es';
+import { chunk, identity } from 'lodash-es';
 import pg from 'pg';
 import { createSerialTask } from '../serialTask.js';
 import { getConnectionOptions } from './database.js';
@@ -15,7 +15,7 @@ export function createChangeSet() {
     const changesByKey = new Map();
 
     function add({ topic, org_id = null, site_id = null, ids = [] }) {
-        const key = `${topic} ${site_id ?? org_id}`;
+        const key = getChangeKey({ topic, org_id, site_id });
         if (!changesByKey.has(key)) {
             changesByKey.set(key, { topic, org_id, site_id, ids: new Set() });
         }
@@ -23,13 +23,19 @@ export function createChangeSet() {
         ids.forEach((id) => mergedIds.add(id));
     }
 
-    function takeAll() {
-        const changes = [...changesByKey.values()].map((change) => ({ ...change, ids: [...change.ids] }));
-        changesByKey.clear();
-        return changes;
+    /** Removes and returns the changes that `selectChanges` picks from all of them, which it gets oldest first. */
+    function take(selectChanges = identity) {
+        return selectChanges([...changesByKey.values()]).map((change) => {
+            changesByKey.delete(getChangeKey(change));
+            return { ...change, ids: [...change.ids] };
+        });
     }
 
-    return { add, takeAll };
+    return { add, take, isEmpty: () => changesByKey.size === 0 };
+}
+
+function getChangeKey({ topic, org_id, site_id }) {
+    return `${topic} ${site_id ?? org_id}`;
 }
 
 /**
@@ -93,7 +99,7 @@ export function createChangeBus({ databaseUrl, logger }) {
 
     async function sendChanges() {
         const sendingClient = client;
-        const changes = sendingClient ? unsentChanges.takeAll() : [];
+        const changes = sendingClient ? unsentChanges.take() : [];
         if (changes.length === 0) {
             return;
         }

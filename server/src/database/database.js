@@ -1,5 +1,8 @@
 import pg from 'pg';
 
+// Longer than the period of the frequent sweeps, or a request would keep paying for a new connection.
+const IDLE_TIMEOUT_MS = 300_000;
+
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 
 // By default pg returns these numbers as strings, and shifts a date into the process's time zone.
@@ -25,7 +28,11 @@ export function getConnectionOptions(databaseUrl) {
  * has `publish`, whose changes go to `publishChange` after the commit.
  */
 export function createDatabase({ databaseUrl, logger, maxConnections, publishChange }) {
-    const pool = new pg.Pool({ ...getConnectionOptions(databaseUrl), max: maxConnections });
+    const pool = new pg.Pool({
+        ...getConnectionOptions(databaseUrl),
+        max: maxConnections,
+        idleTimeoutMillis: IDLE_TIMEOUT_MS,
+    });
     const logConnectionError = (error) => logger.warn({ reason: error.message }, 'database connection lost');
     pool.on('error', logConnectionError);
 
@@ -55,8 +62,8 @@ export function createDatabase({ databaseUrl, logger, maxConnections, publishCha
 }
 
 function createQueryMethods(client) {
-    async function query({ text, values }) {
-        const { rows } = await client.query(text, values);
+    async function query({ name, text, values }) {
+        const { rows } = await client.query({ name, text, values });
         return rows;
     }
 

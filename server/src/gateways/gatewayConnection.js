@@ -4,7 +4,8 @@ import { listSubscribedAddresses } from '../parameters/subscriptions.js';
 import { createSerialTask } from '../serialTask.js';
 
 /** Joins a socket to its session, with the tasks that send to the bridge unasked. They wait for the handshake's end. */
-export function createGatewayConnection(runtime, { ingestQueue, registerConnection }, { socket, session }) {
+export function createGatewayConnection(runtime, endpoint, { socket, session }) {
+    const { sessionRuntime, ingestQueue, registerConnection } = endpoint;
     const send = (message) => socket.send(JSON.stringify(message));
     let isHandshakeComplete = false;
     let subscribedAddresses = [];
@@ -23,7 +24,7 @@ export function createGatewayConnection(runtime, { ingestQueue, registerConnecti
     }
 
     async function sendParameterSubscription() {
-        const addresses = await listSubscribedAddresses(runtime.database, session.gateway.id);
+        const addresses = await listSubscribedAddresses(sessionRuntime.database, session.gateway.id);
         if (!isEqual(addresses, subscribedAddresses)) {
             subscribedAddresses = addresses;
             send({ type: 'parameter_subscription', addresses });
@@ -50,5 +51,5 @@ export function createGatewayConnection(runtime, { ingestQueue, registerConnecti
         await Promise.all([dispatchTask.waitUntilIdle(), subscriptionTask.waitUntilIdle()]);
     }
 
-    return { runtime, ingestQueue, session, send, startOutboundTasks, dispose };
+    return { runtime, sessionRuntime, ingestQueue, session, send, startOutboundTasks, dispose };
 }

@@ -8,8 +8,9 @@ import { authenticateGateway } from './credentials.js';
 import { serveGateway } from './serveGateway.js';
 
 /** Accepts bridges at /gateway, and routes changes from any process to the connections that this one holds. */
-export function createGatewayEndpoint(runtime, { changeBus, ingestQueue }) {
+export function createGatewayEndpoint(runtime, { changeBus, ingestQueue, sessionDatabase }) {
     const { database, logger } = runtime;
+    const sessionRuntime = { ...runtime, database: sessionDatabase };
     const socketServer = createSocketServer({ logger, maxFrameBytes: MAX_FRAME_BYTES });
     const parseMessage = createMessageParser('BridgeMessage');
     // A gateway has two connections only until the older one is closed.
@@ -87,11 +88,11 @@ export function createGatewayEndpoint(runtime, { changeBus, ingestQueue }) {
     }
 
     async function handleUpgrade(request, socket, head) {
-        const credentials = await authenticateGateway(database, request.headers.authorization);
+        const credentials = await authenticateGateway(sessionDatabase, request.headers.authorization);
         socketServer.accept({ request, socket, head }, (webSocket, frames) =>
             serveGateway(
                 runtime,
-                { ingestQueue, parseMessage, registerConnection },
+                { sessionRuntime, ingestQueue, parseMessage, registerConnection },
                 { credentials, socket: webSocket, frames },
             ),
         );

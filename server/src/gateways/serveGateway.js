@@ -17,9 +17,9 @@ const MESSAGE_HANDLERS = {
         await ingestQueue.write({ session });
     },
 
-    async inventory({ runtime, ingestQueue, session }, { units }) {
+    async inventory({ sessionRuntime, ingestQueue, session }, { units }) {
         if (session.gateway.org_id !== null) {
-            await storeInventory(runtime, session, units);
+            await storeInventory(sessionRuntime, session, units);
         }
         await ingestQueue.write({ session });
     },
@@ -57,7 +57,7 @@ export async function serveGateway(runtime, endpoint, { credentials, socket, fra
                 await MESSAGE_HANDLERS[message.type](connection, message);
             } else {
                 requireSupportedHandshake(message);
-                const session = await openGatewaySession(runtime, credentials, message);
+                const session = await openGatewaySession(endpoint.sessionRuntime, credentials, message);
                 connection = createGatewayConnection(runtime, endpoint, { socket, session });
                 await acknowledgeHandshake(connection);
             }

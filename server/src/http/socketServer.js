@@ -1,4 +1,5 @@
-import { on, once } from 'node:events';
+import { once } from 'node:events';
+import { Readable } from 'node:stream';
 import { WebSocketServer } from 'ws';
 
 export const PING_INTERVAL_MS = 30_000;
@@ -92,11 +93,18 @@ export function createSocketServer({ logger, maxFrameBytes }) {
     return { accept, start, stop };
 }
 
-async function* readFrames(socket) {
-    for await (const [frame] of on(socket, 'message', {
-        close: ['close'],
+/** A stream rather than `events.on`, whose queues take 32 kB for each socket. */
+function readFrames(socket) {
+    const frames = new Readable({
+        objectMode: true,
         highWaterMark: MAX_UNREAD_FRAMES,
-    })) {
-        yield frame;
-    }
+        read: () => socket.resume(),
+    });
+    socket.on('message', (frame) => {
+        if (!frames.destroyed && !frames.push(frame)) {
+            socket.pause();
+        }
+    });
+    socket.on('close', () => frames.push(null));
+    return frames;
 }

@@ -1,4 +1,5 @@
 import sql, { join, raw } from 'sql-template-tag';
+import { castArray, prepare } from '../database/statements.js';
 
 // The columns of unit_states that ingest owns. A `time` is a timestamptz there, and epoch milliseconds in memory.
 const COLUMN_TYPES = {
@@ -26,23 +27,25 @@ const COLUMNS = Object.entries(COLUMN_TYPES).map(([name, type]) =>
     type === 'time'
         ? {
               name,
-              arrayType: 'float8[]',
+              elementType: 'float8',
               selection: `round(date_part('epoch', ${name}) * 1000) AS ${name}`,
               assignment: `${name} = to_timestamp(batch.${name} / 1000)`,
           }
-        : { name, arrayType: `${type}[]`, selection: name, assignment: `${name} = batch.${name}` },
+        : { name, elementType: type, selection: name, assignment: `${name} = batch.${name}` },
 );
 
 function listColumns(property) {
     return raw(COLUMNS.map((column) => column[property]).join(', '));
 }
 
-/** Resolves to the states of a gateway's units by address. */
+/** Resolves to the states of a gateway's units by address, each with the unit's `definition_hash`. */
 export async function loadUnitStates(transaction, gatewayId) {
-    const states = await transaction.query(sql`
-        SELECT unit_id, address, ${listColumns('selection')}
+    const states = await transaction.query(
+        prepare(sql`
+        SELECT unit_id, address, definition_hash, ${listColumns('selection')}
         FROM units JOIN unit_states ON unit_id = units.id
-        WHERE gateway_id = ${gatewayId}`);
+        WHERE gateway_id = ${gatewayId}`),
+    );
     return new Map(states.map((state) => [state.address, state]));
 }
 
@@ -50,12 +53,17 @@ export async function updateUnitStates(transaction, states) {
     if (states.length === 0) {
         return;
     }
-    const arrays = COLUMNS.map(
-        ({ name, arrayType }) => sql`${states.map((state) => state[name])}::${raw(arrayType)}`,
-    );
-    await transaction.query(sql`
+    const castColumn = ({ name, elementType }) =>
+        castArray(
+            states.map((state) => state[name]),
+            elementType,
+        );
+    // The prepared plan looks each row up by its key. One made for a large batch would scan the whole table.
+    await transaction.query(
+        prepare(sql`
         UPDATE unit_states SET ${listColumns('assignment')}
-        FROM unnest(${states.map((state) => state.unit_id)}::uuid[], ${join(arrays)})
+        FROM unnest(${castColumn({ name: 'unit_id', elementType: 'uuid' })}, ${join(COLUMNS.map(castColumn))})
             AS batch (unit_id, ${listColumns('name')})
-        WHERE unit_states.unit_id = batch.unit_id`);
+        WHERE unit_states.unit_id = batch.unit_id`),
+    );
 }

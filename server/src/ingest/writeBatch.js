@@ -2,6 +2,7 @@ import { isEqual } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { updateReadingAlerts } from '../alerts/readingAlerts.js';
 import { storeCommandResults } from '../commands/resolveCommands.js';
+import { prepare } from '../database/statements.js';
 import { publishConnectivityChange } from '../gateways/connectivity.js';
 import { recordExternalChanges } from '../policies/externalChanges.js';
 import { storeUsage } from '../statistics/storeUsage.js';
@@ -61,7 +62,8 @@ async function updateGateways(transaction, updates, currentTime) {
         last_sequence: lastSequence,
         unit_summary: unitSummary,
     }));
-    const previousRows = await transaction.query(sql`
+    const previousRows = await transaction.query(
+        prepare(sql`
         UPDATE gateways
         SET online = true, last_seen = ${currentTime}, last_sequence = batch.last_sequence,
             unit_summary = batch.unit_summary,
@@ -74,7 +76,8 @@ async function updateGateways(transaction, updates, currentTime) {
             FOR NO KEY UPDATE
         ) AS previous
         WHERE gateways.id = batch.id
-        RETURNING batch.connection_id, previous.online, previous.last_seen`);
+        RETURNING batch.connection_id, previous.online, previous.last_seen`),
+    );
     return new Map(previousRows.map((row) => [row.connection_id, row]));
 }
 
@@ -109,5 +112,6 @@ function getPublishPeriod(time) {
 function applyUpdateToSession({ session, transitions, lastSequence, unitSummary }) {
     session.lastSequence = lastSequence;
     session.unitSummary = unitSummary;
-    transitions.forEach(({ current }) => session.unitStates.set(current.address, current));
+    // In place, because a state that lived from one report to the next would be garbage in the old generation.
+    transitions.forEach(({ previous, current }) => Object.assign(previous, current));
 }

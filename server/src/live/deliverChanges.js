@@ -32,10 +32,17 @@ const ROW_TOPICS = {
 /** Sends changes to the connections that follow them, loading each row once and checking each membership anew. */
 export async function deliverChanges(runtime, connections, changes) {
     const connectionsByOrgId = groupBy(connections, 'orgId');
+    const orgIdsToRecheck = new Set(
+        changes.filter(({ topic }) => topic === 'members').map(({ org_id }) => org_id),
+    );
     const followedChanges = changes
         .map((change) => ({
             ...change,
-            connections: listFollowers(connectionsByOrgId[change.org_id] ?? [], change),
+            connections: listFollowers(
+                connectionsByOrgId[change.org_id] ?? [],
+                change,
+                orgIdsToRecheck.has(change.org_id),
+            ),
         }))
         .filter((change) => change.connections.length > 0);
     const rowTopicNames = Object.keys(ROW_TOPICS);
@@ -64,8 +71,13 @@ export async function deliverChanges(runtime, connections, changes) {
     }
 }
 
-function listFollowers(connections, { topic, site_id }) {
-    return connections.filter((connection) => ROW_TOPICS[topic]?.isSubscribed(connection, site_id) ?? true);
+/** The last known membership only spares the check of those who would be refused. It admits nobody. */
+function listFollowers(connections, { topic, site_id }, hasMembershipChanged) {
+    return connections.filter(
+        (connection) =>
+            (ROW_TOPICS[topic]?.isSubscribed(connection, site_id) ?? true) &&
+            (!site_id || hasMembershipChanged || canAccessSite(connection.lastKnownMember, site_id)),
+    );
 }
 
 /** Grouping by each row's current site keeps a row that has moved from the members of its former site. */

@@ -43,6 +43,7 @@ export async function authoriseConnections(runtime, connections) {
         const session = sessionsByTokenHash.get(connection.accessTokenHash);
         const member = session && findMember(session.members, connection.orgId);
         if (member) {
+            connection.lastKnownMember = member;
             recipients.push({ connection, user: session.user, member });
         } else if (session) {
             closeSocket(connection.socket, LIVE_CLOSE_CODES.notAMember, 'not a member of the organisation');

@@ -13,6 +13,7 @@ import { hashToken } from '../secrets.js';
 import { createSerialTask } from '../serialTask.js';
 import { deliverChanges } from './deliverChanges.js';
 import { authoriseConnections, LIVE_CLOSE_CODES, sendMessage } from './liveConnection.js';
+import { selectRound } from './selectRound.js';
 
 const MAX_FRAME_BYTES = 4096;
 const MESSAGE_RATE_LIMIT = { points: 100, duration: 10 };
@@ -25,10 +26,7 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
     const connections = new Set();
     const undeliveredChanges = createChangeSet();
 
-    const deliveryTask = createSerialTask(
-        () => deliverChanges(runtime, [...connections], undeliveredChanges.takeAll()),
-        handleDeliveryError,
-    );
+    const deliveryTask = createSerialTask(deliverRound, handleDeliveryError);
     const heartbeatTask = createSerialTask(sendHeartbeats, handleDeliveryError);
     let heartbeatTimer;
 
@@ -88,6 +86,15 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
             undeliveredChanges.add(change);
             deliveryTask.run();
         }
+    }
+
+    /** Under overload the changes of a row merge while they wait, so the backlog never exceeds one id per row. */
+    function deliverRound() {
+        const changes = undeliveredChanges.take(selectRound);
+        if (!undeliveredChanges.isEmpty()) {
+            deliveryTask.run();
+        }
+        return deliverChanges(runtime, [...connections], changes);
     }
 
     async function sendHeartbeats() {

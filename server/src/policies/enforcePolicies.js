@@ -1,4 +1,4 @@
-import { groupBy } from 'lodash-es';
+import { differenceBy, groupBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { clearAlerts, raiseAlerts } from '../alerts/alerts.js';
 import { enqueueCommands } from '../commands/enqueueCommands.js';
@@ -86,11 +86,15 @@ async function listDueUnitIds(transaction, currentTime) {
 }
 
 async function clearEndedAlerts(transaction, currentTime) {
-    const conditions = await transaction.query(sql`
-        SELECT kind, unit_id FROM alerts
-        WHERE kind = ${ALERT_KIND} AND cleared_at IS NULL
-            AND unit_id NOT IN (SELECT unit_id FROM (${selectViolations(currentTime)}) AS violations)`);
-    await clearAlerts(transaction, conditions, currentTime);
+    const conditions = await transaction.query(
+        sql`SELECT kind, unit_id FROM alerts WHERE kind = ${ALERT_KIND} AND cleared_at IS NULL`,
+    );
+    if (conditions.length === 0) {
+        return;
+    }
+    const violations = await transaction.query(sql`
+        ${selectViolations(currentTime)} AND units.id = ANY(${conditions.map(({ unit_id }) => unit_id)})`);
+    await clearAlerts(transaction, differenceBy(conditions, violations, 'unit_id'), currentTime);
 }
 
 async function enforceOnUnits(transaction, runtime, unitIds, currentTime) {

@@ -1,0 +1,19 @@
+import { memoize } from 'lodash-es';
+import sql, { raw } from 'sql-template-tag';
+import { hashToken } from '../secrets.js';
+
+const getStatementName = memoize(hashToken);
+
+/**
+ * Lets each connection parse and plan a frequent statement once. Its text must have few variants, its best plan must
+ * not depend on its values, and it must not return `*`, which a migration would change.
+ */
+export function prepare({ text, values }) {
+    return { name: getStatementName(text), text, values };
+}
+
+/** Passes a large array. pg quotes and escapes every element, which only text needs. */
+export function castArray(values, elementType) {
+    const parameter = elementType === 'text' ? values : `{${JSON.stringify(values).slice(1, -1)}}`;
+    return sql`${parameter}::${raw(elementType)}[]`;
+}
