@@ -1,11 +1,11 @@
 import { useEffect } from 'react';
 
-import { requireApiError } from '../services/api/ApiError';
 import { startReloader } from '../services/startReloader';
 import { selectCanSync } from '../stores/connectivityStore';
 import { useConnectivity } from './useConnectivity';
 import { useMembership } from './useMembership';
 import { useReloader } from './useReloader';
+import { useReloadProfile } from './useReloadProfile';
 import { useRuntime } from './useRuntime';
 import { useSession } from './useSession';
 
@@ -53,11 +53,9 @@ function useHealthCheck() {
 }
 
 function useProfileSync() {
-    const { loadProfile } = useRuntime();
+    const load = useReloadProfile();
     const userId = useSession((session) => session.profile?.id);
 
-    // After a failed request the stored profile stays in use until the next poll.
-    const load = () => loadProfile().catch(requireApiError);
     useReloader({ key: userId, load, topics: ['members'], enabled: Boolean(userId) });
 }
 

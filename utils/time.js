@@ -1,12 +1,12 @@
 import memoize from 'lodash/memoize';
-import { formatDate } from './calendarDate';
+import { formatDate, formatShortDate } from './calendarDate';
 import { formatCount } from './numbers';
 
 // An instant is an ISO timestamp, a Date or epoch milliseconds. A time zone is an IANA name.
 
-const MINUTE_MS = 60 * 1000;
+export const MINUTE_MS = 60 * 1000;
 const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 const NUMERIC_FORMAT = {
     year: 'numeric',
@@ -57,6 +57,11 @@ export function formatDateTime(instant, timeZone) {
     return `${formatDate(getCalendarDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
 }
 
+/** "10 Sep, 14:52" */
+export function formatShortDateTime(instant, timeZone) {
+    return `${formatShortDate(getCalendarDate(instant, timeZone))}, ${formatTime(instant, timeZone)}`;
+}
+
 /** "25 min", "2 h" or "1 h 30 min" */
 export function formatDuration(minuteCount) {
     const hours = Math.floor(Math.round(minuteCount) / MINUTES_PER_HOUR);
@@ -65,6 +70,13 @@ export function formatDuration(minuteCount) {
         return `${minutes} min`;
     }
     return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** As `formatDuration`, but in whole days from two days on: "4 days". */
+export function formatLongDuration(minuteCount) {
+    return minuteCount < 2 * MINUTES_PER_DAY
+        ? formatDuration(minuteCount)
+        : formatCount(Math.floor(minuteCount / MINUTES_PER_DAY), 'day');
 }
 
 /** "just now", "12 min ago", "3 h ago" or "2 days ago". An `instant` after `currentTime` is "just now". */

@@ -10,15 +10,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { formatShortDate } from '../../utils/calendarDate';
-import { formatAge, formatTime, getCalendarDate } from '../../utils/time';
+import { formatAge, formatShortDateTime } from '../../utils/time';
 import { getAlertIcon, getAlertTone, getSeverity } from './alertAppearance';
 import { describeDuration, describeLocation } from './alertDescriptions';
 
 function describeRaisedTime({ state, raised_at: raisedAt, timezone }, currentTime) {
-    return state === 'cleared'
-        ? `${formatShortDate(getCalendarDate(raisedAt, timezone))}, ${formatTime(raisedAt, timezone)}`
-        : formatAge(raisedAt, currentTime);
+    return state === 'cleared' ? formatShortDateTime(raisedAt, timezone) : formatAge(raisedAt, currentTime);
 }
 
 function Outcome({ icon: Icon, label }) {

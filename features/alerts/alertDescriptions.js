@@ -1,8 +1,4 @@
-import { formatCount } from '../../utils/numbers';
-import { formatDuration } from '../../utils/time';
-
-const MINUTE_MS = 60_000;
-const MINUTES_PER_DAY = 24 * 60;
+import { formatLongDuration, MINUTE_MS } from '../../utils/time';
 
 export function describeLocation(alert) {
     return `${alert.source_name} · ${alert.site_name}`;
@@ -11,10 +7,5 @@ export function describeLocation(alert) {
 /** How long the alert lasted, or has lasted by `currentTime`: "25 min", "3 h 10 min" or "4 days". */
 export function describeDuration(alert, currentTime) {
     const minuteCount = (new Date(alert.cleared_at ?? currentTime) - new Date(alert.raised_at)) / MINUTE_MS;
-    if (minuteCount < 1) {
-        return 'under 1 min';
-    }
-    return minuteCount < 2 * MINUTES_PER_DAY
-        ? formatDuration(minuteCount)
-        : formatCount(Math.floor(minuteCount / MINUTES_PER_DAY), 'day');
+    return minuteCount < 1 ? 'under 1 min' : formatLongDuration(minuteCount);
 }

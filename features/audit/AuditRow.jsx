@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { Divider } from '../../components/Divider';
+import { ListGroupCell } from '../../components/ListGroupCell';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsCompactWidth } from '../../components/useIsCompactWidth';
-import { colors, radii, spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { formatCount } from '../../utils/numbers';
 import { formatTime } from '../../utils/time';
 import { formatChangeValues } from './changeText';
@@ -21,8 +21,7 @@ export function AuditRow({ entry, timeZone, isFirst, isLast, onPress }) {
     const location = [entry.unit_name, entry.site_name].filter(Boolean).join(' · ');
 
     return (
-        <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
-            {!isFirst && <Divider />}
+        <ListGroupCell isFirst={isFirst} isLast={isLast}>
             <Touchable onPress={() => onPress(entry)} style={styles.row}>
                 {!isCompact && (
                     <Text variant="caption" tabular style={styles.time}>
@@ -57,24 +56,11 @@ export function AuditRow({ entry, timeZone, isFirst, isLast, onPress }) {
                     ) : null}
                 </View>
             </Touchable>
-        </View>
+        </ListGroupCell>
     );
 }
 
 const styles = StyleSheet.create({
-    segment: {
-        paddingHorizontal: spacing.lg,
-        borderLeftWidth: 1,
-        borderRightWidth: 1,
-        borderColor: colors.border,
-        backgroundColor: colors.card,
-    },
-    firstSegment: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-    lastSegment: {
-        borderBottomWidth: 1,
-        borderBottomLeftRadius: radii.card,
-        borderBottomRightRadius: radii.card,
-    },
     row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
     time: { minWidth: 38, paddingTop: spacing.xs },
     body: { flex: 1, gap: spacing.xxs },

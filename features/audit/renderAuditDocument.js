@@ -1,5 +1,5 @@
 import { html } from '../../utils/html';
-import { formatNumber } from '../../utils/numbers';
+import { formatCount } from '../../utils/numbers';
 import { formatDateTime } from '../../utils/time';
 import { renderTable } from '../reports/renderTable';
 import { REPORT_STYLES } from '../reports/reportStyles';
@@ -85,8 +85,8 @@ export function renderAuditDocument({ items, timezone }, { organisationName, fil
                     <h1>${organisationName}</h1>
                     <p>${filterLabels.join(' · ')}</p>
                     <p class="note">
-                        ${formatNumber(items.length)} ${items.length === 1 ? 'entry' : 'entries'}, newest
-                        first. Times are in ${timezone.replaceAll('_', ' ')}. Created with Plenum on
+                        ${formatCount(items.length, 'entry', 'entries')}, newest first. Times are in
+                        ${timezone.replaceAll('_', ' ')}. Created with Plenum on
                         ${formatDateTime(currentTime, timezone)}.
                     </p>
                 </header>

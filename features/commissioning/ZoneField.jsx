@@ -6,7 +6,7 @@ import { FilterChip } from '../../components/FilterChip';
 import { FormTextField } from '../../components/FormTextField';
 import { spacing } from '../../constants/theme';
 import { matchesSearch } from '../../utils/search';
-import { groupUnitsByZone } from '../sites/groupUnitsByZone';
+import { listZones } from '../sites/groupUnitsByZone';
 import { MAX_LABEL_LENGTH } from './unitNames';
 
 function normaliseZone(text) {
@@ -16,9 +16,7 @@ function normaliseZone(text) {
 /** The `zone` field of a form, with a chip for each zone of `site` that matches what has been typed. */
 export function ZoneField({ control, site }) {
     const { field } = useController({ control, name: 'zone' });
-    const zones = groupUnitsByZone(site.units)
-        .map((group) => group.zone)
-        .filter(Boolean);
+    const zones = listZones(site.units);
     const chosenZone = zones.find((zone) => normaliseZone(zone) === normaliseZone(field.value));
     const offeredZones = chosenZone ? zones : zones.filter((zone) => matchesSearch(field.value, zone));
     const isNewZone = !chosenZone && field.value.trim() !== '';

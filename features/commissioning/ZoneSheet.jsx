@@ -3,7 +3,7 @@ import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 import { formatCount } from '../../utils/numbers';
 import { patchUnits } from './patchUnits';
 import { ZoneField } from './ZoneField';
@@ -12,14 +12,15 @@ import { ZoneField } from './ZoneField';
 export function ZoneSheet({ site, units, onSaved, ...sheetProps }) {
     const form = useForm({ defaultValues: { zone: '' } });
     const hasZone = useWatch({ control: form.control, name: 'zone' }).trim() !== '';
-    const save = useMutation(
+    const save = useSheetMutation(
+        sheetProps.visible,
         (api, { zone }) =>
             patchUnits(
                 api,
                 site.id,
                 units.map(({ id }) => ({ id, zone })),
             ),
-        { form, onSuccess: onSaved, onError: () => sheetProps.visible },
+        { form, onSuccess: onSaved },
     );
     const isInAnyZone = units.some((unit) => unit.zone);
 
@@ -46,7 +47,7 @@ export function ZoneSheet({ site, units, onSaved, ...sheetProps }) {
             }
         >
             <ZoneField control={form.control} site={site} />
-            {save.error && <Notice tone="critical" message={save.error.message} />}
+            {save.errorMessage && <Notice tone="critical" message={save.errorMessage} />}
         </BottomSheet>
     );
 }

@@ -1,5 +1,6 @@
 import times from 'lodash/times';
-import { compareNaturally } from '../sites/groupUnitsByZone';
+
+import { compareNaturally } from '../../utils/compareNaturally';
 
 export const MAX_LABEL_LENGTH = 60;
 

@@ -19,12 +19,10 @@ function getInitialValue(kind, units) {
 export function GroupCommandSheet({ kind, units, sending, onSubmit, ...sheetProps }) {
     const { label, listOptions } = GROUP_SETTINGS[kind];
     const [value, setValue] = useState(() => getInitialValue(kind, units));
-    const [hasSubmitted, setHasSubmitted] = useState(false);
     const offlineCount = units.filter((unit) => !unit.online).length;
     const options = listOptions?.(units);
 
-    function submit() {
-        setHasSubmitted(true);
+    function submitCommand() {
         onSubmit({ kind, value: String(value), unit_ids: units.map((unit) => unit.id) });
     }
 
@@ -38,7 +36,7 @@ export function GroupCommandSheet({ kind, units, sending, onSubmit, ...sheetProp
                     label={`Apply to ${formatCount(units.length, 'unit')}`}
                     loading={sending.isPending}
                     disabled={value === null || sending.isDisabled}
-                    onPress={submit}
+                    onPress={submitCommand}
                 />
             }
         >
@@ -57,9 +55,7 @@ export function GroupCommandSheet({ kind, units, sending, onSubmit, ...sheetProp
                     message={`${formatCount(offlineCount, 'offline unit')} won’t get the command.`}
                 />
             )}
-            {hasSubmitted && sending.error ? (
-                <Notice tone="critical" message={sending.error.message} />
-            ) : null}
+            {sending.errorMessage && <Notice tone="critical" message={sending.errorMessage} />}
         </BottomSheet>
     );
 }

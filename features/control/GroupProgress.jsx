@@ -76,7 +76,7 @@ export function GroupProgress({ groupCommand, sheet }) {
                     {sending.isDisabled && !isFinished && (
                         <Notice tone="neutral" icon={WifiOff} message={OFFLINE_MESSAGE} />
                     )}
-                    {sending.error && <Notice tone="critical" message={sending.error.message} />}
+                    {sending.errorMessage && <Notice tone="critical" message={sending.errorMessage} />}
                 </View>
                 <GroupResultList results={results} />
             </BottomSheet>

@@ -4,6 +4,7 @@ import Power from 'lucide-react-native/icons/power';
 import PowerOff from 'lucide-react-native/icons/power-off';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import Thermometer from 'lucide-react-native/icons/thermometer';
+import { joinNames } from '../../utils/joinNames';
 import { FAN_OPTIONS, MODE_OPTIONS } from '../units/unitSettings';
 
 const POWER_OPTIONS = [
@@ -56,6 +57,6 @@ export function getCommonValue(units, field) {
 
 /** "Lobby", "Lobby and Spa" or "Lobby, Spa and 3 more" */
 export function describeUnits(units) {
-    const names = units.slice(0, 2).map((unit) => unit.name);
-    return units.length > 2 ? `${names.join(', ')} and ${units.length - 2} more` : names.join(' and ');
+    const names = units.map((unit) => unit.name);
+    return joinNames(names, 'and', 2);
 }

@@ -1,13 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import { useRef, useState } from 'react';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 
-/**
- * Sends group commands to a site and keeps the latest `group`. `sending` is the mutation, whose errors the caller
- * shows; it gets a toast only while `isErrorVisible` is false.
- */
-export function useGroupCommand(siteId, { isErrorVisible, onSent }) {
+/** Sends group commands to a site and keeps the latest `group`. `sending` is the result of `useSheetMutation`. */
+export function useGroupCommand(siteId, { isSheetVisible, onSent }) {
     const [group, setGroup] = useState(null);
     const unconfirmedRequestRef = useRef(null);
 
@@ -23,14 +20,13 @@ export function useGroupCommand(siteId, { isErrorVisible, onSent }) {
         });
     }
 
-    const sending = useMutation(postGroup, {
+    const sending = useSheetMutation(isSheetVisible, postGroup, {
         onSuccess: (newGroup, { earlierResults }) => {
             unconfirmedRequestRef.current = null;
             const results = Object.values(keyBy([...earlierResults, ...newGroup.results], 'unit_id'));
             setGroup({ ...newGroup, results });
             onSent();
         },
-        onError: () => isErrorVisible,
     });
 
     return {

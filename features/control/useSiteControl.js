@@ -8,7 +8,7 @@ export function useSiteControl(siteId, units) {
     const actionSheet = useSheet();
     const progressSheet = useSheet();
     const groupCommand = useGroupCommand(siteId, {
-        isErrorVisible: actionSheet.props.visible || progressSheet.props.visible,
+        isSheetVisible: actionSheet.props.visible || progressSheet.props.visible,
         onSent: () => actionSheet.props.visible && actionSheet.closeThen(progressSheet.open),
     });
     const hasFooter = selection.isActive || groupCommand.group !== null;

@@ -1,14 +1,15 @@
 import Router from 'lucide-react-native/icons/router';
 import Tag from 'lucide-react-native/icons/tag';
 import { BackHeader } from '../../components/BackHeader';
-import { DeniedState } from '../../components/DeniedState';
+import { DeniedScreen } from '../../components/connected/DeniedScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { Notice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
 import { usePermission } from '../../hooks/usePermission';
 import { SiteField } from '../sites/SiteField';
 import { ClaimFormScreen } from './ClaimFormScreen';
 import { GatewayLabelFields } from './GatewayLabelFields';
+
+const TITLE = 'Claim gateway';
 
 function postClaim(api, { name, ...values }) {
     return api.POST('/gateways/claim', { body: { ...values, name: name.trim() || undefined } });
@@ -17,18 +18,13 @@ function postClaim(api, { name, ...values }) {
 /** `siteId` preselects the site. */
 export function ClaimGatewayScreen({ siteId = '' }) {
     const canClaim = usePermission('gateway.claim');
-    const header = <BackHeader title="Claim gateway" />;
 
     if (!canClaim) {
-        return (
-            <Screen header={header}>
-                <DeniedState message="Only admins can claim gateways." />
-            </Screen>
-        );
+        return <DeniedScreen title={TITLE} message="Only admins can claim gateways." />;
     }
     return (
         <ClaimFormScreen
-            header={header}
+            header={<BackHeader title={TITLE} />}
             submitLabel="Claim gateway"
             defaultValues={{ site_id: siteId, name: '' }}
             sendRequest={postClaim}

@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { describeLastSeen } from '../units/unitDescriptions';
-import { GatewayStateBadge } from './GatewayList';
+import { GatewayStateBadge } from './GatewayStateBadge';
 
 const UNREPORTED = 'Not reported';
 

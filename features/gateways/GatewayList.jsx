@@ -1,25 +1,12 @@
 import { router } from 'expo-router';
 import Router from 'lucide-react-native/icons/router';
-import { Badge } from '../../components/Badge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/usePermission';
 import { useRow } from '../../hooks/useRow';
 import { describeLastSeen } from '../units/unitDescriptions';
-
-export function GatewayStateBadge({ gateway }) {
-    const isOffline = useIsOffline();
-    if (isOffline) {
-        return <Badge label={gateway.online ? 'Was online' : 'Was offline'} />;
-    }
-    return gateway.online ? (
-        <Badge label="Online" tone="success" />
-    ) : (
-        <Badge label="Offline" tone="critical" />
-    );
-}
+import { GatewayStateBadge } from './GatewayStateBadge';
 
 function GatewayRow({ gatewayId }) {
     const gateway = useRow(gatewayId);

@@ -7,9 +7,10 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { useSheet } from '../../components/useSheet';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 import { useToast } from '../../hooks/useToast';
 import { formatCount } from '../../utils/numbers';
+import { createSiteOptions } from '../sites/createSiteOptions';
 import { useSites } from '../sites/useSites';
 import { ConsequenceList } from './ConsequenceList';
 
@@ -36,15 +37,14 @@ export function MoveGatewayRow({ gateway, site, unitCount }) {
     // Holds the old site too, because `site` changes while the confirmation is closing.
     const [plannedMove, setPlannedMove] = useState(null);
 
-    const move = useMutation(
+    const move = useSheetMutation(
+        confirmationSheet.props.visible,
         (api, newSite) =>
             api.POST('/gateways/{gatewayId}/move', {
                 params: { path: { gatewayId: gateway.id } },
                 body: { site_id: newSite.id },
             }),
         {
-            // The sheet shows the error.
-            onError: () => true,
             onSuccess: (_gateway, newSite) =>
                 confirmationSheet.closeThen(() =>
                     showToast({ message: `Moved to ${newSite.name}`, tone: 'success' }),
@@ -70,7 +70,7 @@ export function MoveGatewayRow({ gateway, site, unitCount }) {
                 {...siteSheet.props}
                 title="Move to"
                 searchPlaceholder="Search sites"
-                options={otherSites.map(({ id, name }) => ({ value: id, label: name }))}
+                options={createSiteOptions(otherSites)}
                 onChange={planMove}
             />
             {plannedMove && (
@@ -80,7 +80,7 @@ export function MoveGatewayRow({ gateway, site, unitCount }) {
                     confirmLabel="Move"
                     confirmDisabled={move.isDisabled}
                     loading={move.isPending}
-                    error={move.error?.message}
+                    error={move.errorMessage}
                     onConfirm={() => move.mutate(plannedMove.newSite)}
                 >
                     <ConsequenceList items={listConsequences(plannedMove, unitCount)} />

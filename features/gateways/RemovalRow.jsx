@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
 import { useSheet } from '../../components/useSheet';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 import { ConsequenceList } from './ConsequenceList';
 
 /**
@@ -11,9 +11,7 @@ import { ConsequenceList } from './ConsequenceList';
  */
 export function RemovalRow({ siteId, sendRequest, question, consequences, confirmLabel, ...rowProps }) {
     const sheet = useSheet();
-    const removal = useMutation(sendRequest, {
-        // The sheet shows the error.
-        onError: () => true,
+    const removal = useSheetMutation(sheet.props.visible, sendRequest, {
         // Waiting for the sheet to close would let the reload of the removed equipment unmount it first.
         onSuccess: () => router.dismissTo(`/sites/${siteId}`),
     });
@@ -28,7 +26,7 @@ export function RemovalRow({ siteId, sendRequest, question, consequences, confir
                 confirmLabel={confirmLabel}
                 confirmDisabled={removal.isDisabled}
                 loading={removal.isPending}
-                error={removal.error?.message}
+                error={removal.errorMessage}
                 onConfirm={() => removal.mutate()}
             >
                 <ConsequenceList items={consequences} />

@@ -5,20 +5,20 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
 import { useSheet } from '../../components/useSheet';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 
 const NAME_RULES = { validate: (name) => name.trim().length >= 2 || 'Use at least 2 characters.' };
 
 export function RenameGatewayButton({ gateway }) {
     const sheet = useSheet();
     const form = useForm({ defaultValues: { name: gateway.name } });
-    const renaming = useMutation(
+    const renaming = useSheetMutation(
+        sheet.props.visible,
         (api, body) =>
             api.PATCH('/gateways/{gatewayId}', { params: { path: { gatewayId: gateway.id } }, body }),
-        // The sheet shows the error.
-        { form, onError: () => true, onSuccess: sheet.close },
+        { form, onSuccess: sheet.close },
     );
-    const submit = form.handleSubmit(renaming.mutate);
+    const submitForm = form.handleSubmit(renaming.mutate);
 
     function openSheet() {
         form.reset({ name: gateway.name });
@@ -40,8 +40,8 @@ export function RenameGatewayButton({ gateway }) {
                 confirmLabel="Save"
                 confirmDisabled={renaming.isDisabled}
                 loading={renaming.isPending}
-                error={form.formState.isSubmitted && renaming.error?.message}
-                onConfirm={submit}
+                error={renaming.errorMessage}
+                onConfirm={submitForm}
             >
                 <FormTextField
                     control={form.control}
@@ -52,7 +52,7 @@ export function RenameGatewayButton({ gateway }) {
                     maxLength={60}
                     autoFocus
                     enterKeyHint="done"
-                    onSubmitEditing={submit}
+                    onSubmitEditing={submitForm}
                 />
             </ConfirmationSheet>
         </>

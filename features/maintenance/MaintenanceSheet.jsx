@@ -8,11 +8,10 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useMutation } from '../../hooks/useMutation';
-import { formatDuration } from '../../utils/time';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
+import { formatDuration, MINUTE_MS } from '../../utils/time';
 import { formatEndTime, ISOLATION_WARNING } from './maintenanceTexts';
 
-const MINUTE_MS = 60_000;
 const DEFAULT_MINUTES = 120;
 const DURATION_OPTIONS = [60, 120, 240, 480, 1440].map((value) => ({ value, label: formatDuration(value) }));
 
@@ -20,13 +19,14 @@ const DURATION_OPTIONS = [60, 120, 240, 480, 1440].map((value) => ({ value, labe
 export function MaintenanceSheet({ unit, timeZone, ...sheetProps }) {
     const [minutes, setMinutes] = useState(DEFAULT_MINUTES);
     const currentTime = useCurrentTime();
-    const start = useMutation(
+    const start = useSheetMutation(
+        sheetProps.visible,
         (api) =>
             api.PUT('/units/{unitId}/maintenance', {
                 params: { path: { unitId: unit.id } },
                 body: { minutes },
             }),
-        { onSuccess: sheetProps.onClose, onError: () => sheetProps.visible },
+        { onSuccess: sheetProps.onClose },
     );
     const endTime = formatEndTime(currentTime + minutes * MINUTE_MS, currentTime, timeZone);
 
@@ -61,7 +61,7 @@ export function MaintenanceSheet({ unit, timeZone, ...sheetProps }) {
                     onChange={setMinutes}
                 />
             </Field>
-            {start.error && <Notice tone="critical" message={start.error.message} />}
+            {start.errorMessage && <Notice tone="critical" message={start.errorMessage} />}
         </BottomSheet>
     );
 }

@@ -4,22 +4,18 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ListRow } from '../../components/ListRow';
 import { useSheet } from '../../components/useSheet';
 import { useMembership } from '../../hooks/useMembership';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 import { useExitOrganisation } from './useExitOrganisation';
 
 export function LeaveOrganisationRow() {
     const sheet = useSheet();
     const exitOrganisation = useExitOrganisation();
     const { org_name: organisationName } = useMembership();
-    const departure = useMutation(
-        async (api) => {
-            await api.POST('/organisation/leave');
-            sheet.close();
-            await exitOrganisation();
-        },
-        // The sheet shows the error, such as that the only admin can't leave.
-        { onError: () => true },
-    );
+    const departure = useSheetMutation(sheet.props.visible, async (api) => {
+        await api.POST('/organisation/leave');
+        sheet.close();
+        await exitOrganisation();
+    });
 
     return (
         <>
@@ -38,7 +34,7 @@ export function LeaveOrganisationRow() {
                 confirmLabel="Leave"
                 confirmDisabled={departure.isDisabled}
                 loading={departure.isPending}
-                error={departure.error?.message}
+                error={departure.errorMessage}
                 onConfirm={() => departure.mutate()}
             />
         </>

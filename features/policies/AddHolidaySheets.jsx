@@ -4,7 +4,7 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { DateRangeSheet } from '../../components/DateRangeSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSheet } from '../../components/useSheet';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 import { describeHolidayDates } from './policyDescriptions';
 import { findNameError } from './policyFormValues';
 
@@ -15,14 +15,14 @@ export function AddHolidaySheets({ siteId, today, dateSheet }) {
     const nameSheet = useSheet();
     const [range, setRange] = useState(null);
     const form = useForm({ defaultValues: { name: '' } });
-    const creation = useMutation(
+    const creation = useSheetMutation(
+        nameSheet.props.visible,
         (api, { name }) =>
             api.POST('/sites/{siteId}/schedule-exceptions', {
                 params: { path: { siteId } },
                 body: { name: name.trim(), start_date: range.from, end_date: range.to },
             }),
-        // The sheet shows the error.
-        { form, onError: () => true, onSuccess: () => nameSheet.closeThen(() => form.reset()) },
+        { form, onSuccess: () => nameSheet.closeThen(() => form.reset()) },
     );
     const submitForm = form.handleSubmit(creation.mutate);
 
@@ -51,7 +51,7 @@ export function AddHolidaySheets({ siteId, today, dateSheet }) {
                 confirmLabel="Add holiday"
                 confirmDisabled={creation.isDisabled}
                 loading={creation.isPending}
-                error={creation.error?.message}
+                error={creation.errorMessage}
                 onConfirm={submitForm}
             >
                 <FormTextField

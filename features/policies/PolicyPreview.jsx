@@ -10,8 +10,9 @@ import { TextButton } from '../../components/TextButton';
 import { useSheet } from '../../components/useSheet';
 import { spacing } from '../../constants/theme';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { joinNames } from '../../utils/joinNames';
 import { formatCount } from '../../utils/numbers';
-import { describeAction, joinNames } from './policyDescriptions';
+import { describeAction } from './policyDescriptions';
 import { createPolicyRule, findRuleErrors } from './policyFormValues';
 import { usePolicyPreview } from './usePolicyPreview';
 

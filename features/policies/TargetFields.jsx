@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import { useMemo } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { Field } from '../../components/Field';
 import { ListGroup } from '../../components/ListGroup';
@@ -7,9 +8,9 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Switch } from '../../components/Switch';
 import { useSheet } from '../../components/useSheet';
+import { joinNames } from '../../utils/joinNames';
 import { formatCount } from '../../utils/numbers';
-import { groupUnitsByZone } from '../sites/groupUnitsByZone';
-import { joinNames } from './policyDescriptions';
+import { listZones, sortUnitsByZone } from '../sites/groupUnitsByZone';
 
 const SCOPE_OPTIONS = [
     { value: 'site', label: 'Site' },
@@ -72,9 +73,7 @@ function ZoneSelection({ units, disabled }) {
     const countUnits = (zones) =>
         formatCount(units.filter((unit) => zones.includes(unit.zone)).length, 'unit');
     // A selected zone stays on offer after its last unit has left it, so that it can be deselected.
-    const zones = uniq([...groupUnitsByZone(units).map(({ zone }) => zone), ...selectedZones]).filter(
-        Boolean,
-    );
+    const zones = uniq([...listZones(units), ...selectedZones]);
 
     return (
         <SelectionRow
@@ -90,14 +89,13 @@ function ZoneSelection({ units, disabled }) {
 
 function UnitSelection({ units, disabled }) {
     const selectedIds = useWatch({ name: 'unit_ids' });
-    const options = groupUnitsByZone(units)
-        .flatMap((group) => group.units)
-        .map(({ id, name, zone, address }) => ({
-            value: id,
-            label: name,
-            description: zone,
-            keywords: address,
-        }));
+    const sortedUnits = useMemo(() => sortUnitsByZone(units), [units]);
+    const options = sortedUnits.map(({ id, name, zone, address }) => ({
+        value: id,
+        label: name,
+        description: zone,
+        keywords: address,
+    }));
 
     return (
         <SelectionRow

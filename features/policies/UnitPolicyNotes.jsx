@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors, sizes } from '../../constants/theme';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { joinNames } from '../../utils/joinNames';
 import { formatTemperatureRange } from '../../utils/temperature';
-import { describeModes, joinNames } from './policyDescriptions';
+import { describeModes } from './policyDescriptions';
 
 /** "Public areas allows 20–26 °C" */
 export function SetpointLimitsNote({ limits }) {

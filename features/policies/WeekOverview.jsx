@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { colors, radii, spacing } from '../../constants/theme';
-import { formatDuration } from '../../utils/time';
-import { layOutWeek, MINUTES_PER_DAY } from './scheduleEntries';
+import { formatDuration, MINUTES_PER_DAY } from '../../utils/time';
+import { layOutWeek } from './scheduleEntries';
 
 const AXIS_LABELS = ['00', '06', '12', '18', '24'];
 const DAY_LABEL_WIDTH = 40;

@@ -5,21 +5,12 @@ import {
     formatShortDate,
     formatWeekday,
 } from '../../utils/calendarDate';
+import { joinNames } from '../../utils/joinNames';
 import { formatCount } from '../../utils/numbers';
 import { formatTemperature, formatTemperatureRange } from '../../utils/temperature';
-import { formatDuration, formatTime, getCalendarDate } from '../../utils/time';
+import { formatDuration, formatTime, getCalendarDate, MINUTE_MS } from '../../utils/time';
 import { formatFanSpeed, getModeOption, MODE_OPTIONS } from '../units/unitSettings';
 import { WEEKDAY_OPTIONS } from './scheduleEntries';
-
-const MAX_LISTED_NAMES = 3;
-const MINUTE_MS = 60 * 1000;
-
-/** "A", "A and B", "A, B and C" or "A, B, C and 4 more" */
-export function joinNames(names, conjunction = 'and', maxCount = MAX_LISTED_NAMES) {
-    const parts =
-        names.length > maxCount ? [...names.slice(0, maxCount), `${names.length - maxCount} more`] : names;
-    return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(` ${conjunction} `);
-}
 
 /** "Cool or Fan" */
 export function describeModes(modes) {
@@ -35,7 +26,7 @@ export function describeRule({ type, config }, temperatureUnit) {
         case 'mode_lock':
             return `Mode locked to ${describeModes(config.modes)}`;
         case 'schedule':
-            return `Schedule · ${config.entries.length} ${config.entries.length === 1 ? 'entry' : 'entries'}`;
+            return `Schedule · ${formatCount(config.entries.length, 'entry', 'entries')}`;
         default:
             return `Auto-off after ${formatDuration(config.minutes)}`;
     }
@@ -68,8 +59,8 @@ export function describeWeekdays(weekdays) {
         return 'Every day';
     }
     const labels = weekdays.map((weekday) => WEEKDAY_OPTIONS[weekday - 1].label);
-    const isRun = weekdays.length > 2 && weekdays.at(-1) - weekdays[0] === weekdays.length - 1;
-    return isRun ? `${labels[0]}–${labels.at(-1)}` : labels.join(', ');
+    const isConsecutive = weekdays.length > 2 && weekdays.at(-1) - weekdays[0] === weekdays.length - 1;
+    return isConsecutive ? `${labels[0]}–${labels.at(-1)}` : labels.join(', ');
 }
 
 /** "14 units · next: off today at 23:00" */

@@ -1,8 +1,9 @@
 import sortBy from 'lodash/sortBy';
 
+import { MINUTES_PER_DAY } from '../../utils/time';
+
 // An entry is `{ weekdays, time, action }`. Weekday 1 is Monday, and a time is 'HH:MM' at the site.
 
-export const MINUTES_PER_DAY = 24 * 60;
 export const WEEKDAY_OPTIONS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'].map((label, index) => ({
     value: index + 1,
     label,

@@ -1,12 +1,9 @@
 import sumBy from 'lodash/sumBy';
 import upperFirst from 'lodash/upperFirst';
-import { formatShortDate } from '../../utils/calendarDate';
 import { html } from '../../utils/html';
 import { formatCount, formatNumber } from '../../utils/numbers';
-import { formatDuration, formatTime, getCalendarDate } from '../../utils/time';
+import { formatLongDuration, formatShortDateTime } from '../../utils/time';
 import { renderTable } from './renderTable';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 const POLICY_ACTIONS = {
     setpoint_limits: 'Corrects setpoints outside its limits',
@@ -16,12 +13,7 @@ const POLICY_ACTIONS = {
 };
 
 function formatElapsedTime(minutes) {
-    if (minutes === null) {
-        return '–';
-    }
-    return minutes < 2 * MINUTES_PER_DAY
-        ? formatDuration(minutes)
-        : formatCount(Math.round(minutes / MINUTES_PER_DAY), 'day');
+    return minutes === null ? '–' : formatLongDuration(minutes);
 }
 
 function createNumberColumn(title, field, formatValue = formatNumber) {
@@ -51,11 +43,13 @@ const POLICY_COLUMNS = [
 ];
 
 function createAlertColumns(timeZone) {
-    const formatRaisedTime = ({ raised_at }) =>
-        `${formatShortDate(getCalendarDate(raised_at, timeZone))}, ${formatTime(raised_at, timeZone)}`;
     return [
         SEVERITY_COLUMN,
-        { title: 'Raised', className: 'label', getCell: formatRaisedTime },
+        {
+            title: 'Raised',
+            className: 'label',
+            getCell: (alert) => formatShortDateTime(alert.raised_at, timeZone),
+        },
         { title: 'Where', getCell: (alert) => alert.source_name },
         { title: 'Alert', getCell: (alert) => alert.title },
         createNumberColumn('Acknowledged in', 'minutes_to_acknowledge', formatElapsedTime),

@@ -4,16 +4,15 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { useSheet } from '../../components/useSheet';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 import { formatCount } from '../../utils/numbers';
 
 export function DeleteSiteButton({ site, onBeforeLeave }) {
     const sheet = useSheet();
-    const deletion = useMutation(
+    const deletion = useSheetMutation(
+        sheet.props.visible,
         (api) => api.DELETE('/sites/{siteId}', { params: { path: { siteId: site.id } } }),
         {
-            // The sheet shows the error.
-            onError: () => true,
             // Waiting for the sheet to close would let the reload of the deleted site unmount it first.
             onSuccess: () => {
                 onBeforeLeave();
@@ -40,7 +39,7 @@ export function DeleteSiteButton({ site, onBeforeLeave }) {
                 confirmLabel="Delete"
                 confirmDisabled={gatewayCount > 0 || deletion.isDisabled}
                 loading={deletion.isPending}
-                error={deletion.error?.message}
+                error={deletion.errorMessage}
                 onConfirm={() => deletion.mutate()}
             >
                 {gatewayCount > 0 && (

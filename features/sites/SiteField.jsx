@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SelectField } from '../../components/SelectField';
 import { useSheet } from '../../components/useSheet';
+import { createSiteOptions } from './createSiteOptions';
 import { useSites } from './useSites';
 
 /** A required form field whose value is a site's id. */
@@ -25,7 +26,7 @@ export function SiteField({ control, name }) {
                 {...sheet.props}
                 title="Site"
                 searchPlaceholder="Search sites"
-                options={sites.map((site) => ({ value: site.id, label: site.name }))}
+                options={createSiteOptions(sites)}
                 value={field.value}
                 onChange={field.onChange}
             />

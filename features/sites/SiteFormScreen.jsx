@@ -1,13 +1,9 @@
 import Building2 from 'lucide-react-native/icons/building-2';
 import { useForm } from 'react-hook-form';
 import { BackHeader } from '../../components/BackHeader';
-import { Button } from '../../components/Button';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
-import { ConnectionBanner } from '../../components/connected/ConnectionBanner';
+import { FormScreen } from '../../components/connected/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
-import { Screen } from '../../components/Screen';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { spacing } from '../../constants/theme';
 import { useMutation } from '../../hooks/useMutation';
 import { getDeviceTimeZone } from '../../utils/time';
 import { DeleteSiteButton } from './DeleteSiteButton';
@@ -41,8 +37,7 @@ export function SiteFormScreen({ site, onSaved }) {
     });
 
     return (
-        <Screen
-            banner={<ConnectionBanner />}
+        <FormScreen
             header={
                 <BackHeader
                     title={site ? 'Edit site' : 'Add site'}
@@ -52,15 +47,10 @@ export function SiteFormScreen({ site, onSaved }) {
                     }
                 />
             }
-            footer={
-                <Button
-                    label="Save site"
-                    loading={save.isPending}
-                    disabled={save.isDisabled}
-                    onPress={form.handleSubmit(save.mutate)}
-                />
-            }
-            contentStyle={{ gap: spacing.gutter, paddingTop: spacing.sm }}
+            mutation={save}
+            submitLabel="Save site"
+            onSubmit={form.handleSubmit(save.mutate)}
+            discardGuard={discardGuard}
         >
             <FormTextField
                 control={form.control}
@@ -81,7 +71,6 @@ export function SiteFormScreen({ site, onSaved }) {
                 multiline
                 maxLength={2000}
             />
-            <ConfirmationSheet {...discardGuard.sheetProps} />
-        </Screen>
+        </FormScreen>
     );
 }

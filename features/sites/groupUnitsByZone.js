@@ -1,18 +1,19 @@
-export const compareNaturally = new Intl.Collator('en', { numeric: true }).compare;
+import compact from 'lodash/compact';
+import uniq from 'lodash/uniq';
 
-function compareZones(first, second) {
-    if (first.zone === null || second.zone === null) {
-        return first.zone === null ? 1 : -1;
-    }
-    return compareNaturally(first.zone, second.zone);
+import { compareNaturally } from '../../utils/compareNaturally';
+
+/** The names of the zones that `units` are in, in natural order. */
+export function listZones(units) {
+    return compact(uniq(units.map((unit) => unit.zone))).sort(compareNaturally);
 }
 
-/** Returns `[{ zone, units }]` in natural order, "Room 9" before "Room 10". Units without a zone come last. */
+/** Returns `[{ zone, units }]` in natural order. Units without a zone come last. */
 export function groupUnitsByZone(units) {
     const sortedUnits = [...units].sort((first, second) => compareNaturally(first.name, second.name));
-    return [...new Set(units.map((unit) => unit.zone))]
+    return [...listZones(units), null]
         .map((zone) => ({ zone, units: sortedUnits.filter((unit) => unit.zone === zone) }))
-        .sort(compareZones);
+        .filter((group) => group.units.length > 0);
 }
 
 export function sortUnitsByZone(units) {

@@ -1,14 +1,13 @@
 import uniqBy from 'lodash/uniqBy';
-import { FilterChip } from '../../components/FilterChip';
-import { OptionSheet } from '../../components/OptionSheet';
-import { useSheet } from '../../components/useSheet';
+import { useMemo } from 'react';
+import { OptionChip } from '../../components/OptionChip';
 import { useResource } from '../../hooks/useResource';
-import { compareNaturally } from '../sites/groupUnitsByZone';
+import { compareNaturally } from '../../utils/compareNaturally';
 import { describeUnit } from './usageFormatting';
 
-const ALL_UNITS = { value: null, label: 'All units' };
+const ALL_UNITS = { label: 'All units' };
 
-function createOptions(siteUnits, usageUnits) {
+function createOptions(siteUnits = [], usageUnits = []) {
     const options = [
         ...siteUnits.map(({ id, name, zone }) => ({ value: id, label: name, description: zone })),
         ...usageUnits.map((unit) => ({
@@ -17,31 +16,25 @@ function createOptions(siteUnits, usageUnits) {
             description: describeUnit(unit),
         })),
     ];
-    return [
-        ALL_UNITS,
-        ...uniqBy(options, 'value').sort((first, second) => compareNaturally(first.label, second.label)),
-    ];
+    return uniqBy(options, 'value').sort((first, second) => compareNaturally(first.label, second.label));
 }
 
 /** Offers the site's units, and the former ones that `usage` lists. `onChange` gets null for all units. */
 export function UnitFilterChip({ siteId, usage, value, onChange }) {
-    const sheet = useSheet();
     const site = useResource('/sites/{siteId}', { params: { path: { siteId } }, isPolled: false });
-    const options = createOptions(site.data?.units ?? [], usage?.units ?? []);
-    const selectedValue = value ?? null;
-    const label = options.find((option) => option.value === selectedValue)?.label ?? 'One unit';
+    const siteUnits = site.data?.units;
+    const usageUnits = usage?.units;
+    const options = useMemo(() => createOptions(siteUnits, usageUnits), [siteUnits, usageUnits]);
 
     return (
-        <>
-            <FilterChip label={label} selected={Boolean(value)} hasMenu onPress={sheet.open} />
-            <OptionSheet
-                {...sheet.props}
-                title="Unit"
-                searchPlaceholder="Search units"
-                options={options}
-                value={selectedValue}
-                onChange={onChange}
-            />
-        </>
+        <OptionChip
+            title="Unit"
+            searchPlaceholder="Search units"
+            placeholder={value ? 'One unit' : ALL_UNITS.label}
+            allOption={ALL_UNITS}
+            options={options}
+            value={value}
+            onChange={onChange}
+        />
     );
 }

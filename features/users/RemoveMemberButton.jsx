@@ -6,7 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { useSheet } from '../../components/useSheet';
 import { useMembership } from '../../hooks/useMembership';
-import { useMutation } from '../../hooks/useMutation';
+import { useSheetMutation } from '../../hooks/useSheetMutation';
 import { useExitOrganisation } from '../organisations/useExitOrganisation';
 import { getMemberName } from './memberDescriptions';
 
@@ -39,20 +39,16 @@ export function RemoveMemberButton({ member, isSelf, isLastAdmin, onBeforeLeave 
     const sheet = useSheet();
     const exitOrganisation = useExitOrganisation();
     const { label, message, ...sheetTexts } = getRemovalTexts(member, isSelf, useMembership().org_name);
-    const removal = useMutation(
-        async (api) => {
-            await api.DELETE('/users/{memberId}', { params: { path: { memberId: member.id } } });
-            // The live update can unmount this button before the reply arrives, which would skip `onSuccess`.
-            onBeforeLeave();
-            if (isSelf) {
-                await exitOrganisation();
-            } else {
-                router.dismissTo('/users');
-            }
-        },
-        // The sheet shows the error.
-        { onError: () => true },
-    );
+    const removal = useSheetMutation(sheet.props.visible, async (api) => {
+        await api.DELETE('/users/{memberId}', { params: { path: { memberId: member.id } } });
+        // The live update can unmount this button before the reply arrives, which would skip `onSuccess`.
+        onBeforeLeave();
+        if (isSelf) {
+            await exitOrganisation();
+        } else {
+            router.dismissTo('/users');
+        }
+    });
 
     return (
         <>
@@ -70,7 +66,7 @@ export function RemoveMemberButton({ member, isSelf, isLastAdmin, onBeforeLeave 
                 message={isLastAdmin ? undefined : message}
                 confirmDisabled={isLastAdmin || removal.isDisabled}
                 loading={removal.isPending}
-                error={removal.error?.message}
+                error={removal.errorMessage}
                 onConfirm={() => removal.mutate()}
             >
                 {isLastAdmin && (

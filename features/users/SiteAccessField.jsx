@@ -6,6 +6,7 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { SelectField } from '../../components/SelectField';
 import { TextButton } from '../../components/TextButton';
 import { useSheet } from '../../components/useSheet';
+import { createSiteOptions } from '../sites/createSiteOptions';
 import { useSites } from '../sites/useSites';
 import { describeSiteAccess } from './memberDescriptions';
 
@@ -59,7 +60,7 @@ export function SiteAccessField({ control }) {
                 multiple
                 title="Sites"
                 searchPlaceholder="Search sites"
-                options={sites?.map((site) => ({ value: site.id, label: site.name })) ?? []}
+                options={createSiteOptions(sites)}
                 value={siteIds}
                 onChange={field.onChange}
             />
