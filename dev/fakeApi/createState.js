@@ -50,6 +50,7 @@ export function createState() {
         auditEntries: [],
         policies: [],
         scheduleExceptions: [],
+        thresholds: [],
         commandGroups: [],
         /** Unit id to the result that a group command gives it instead of a command. */
         groupRefusals: new Map(),

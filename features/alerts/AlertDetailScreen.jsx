@@ -8,6 +8,8 @@ import { useSheet } from '../../components/useSheet';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/usePermission';
 import { AcknowledgeSheet } from './AcknowledgeSheet';
+import { AlertEvidence } from './AlertEvidence';
+import { AlertSnapshot } from './AlertSnapshot';
 import { AlertSource } from './AlertSource';
 import { AlertSummary } from './AlertSummary';
 import { AlertTimeline } from './AlertTimeline';
@@ -51,8 +53,10 @@ export function AlertDetailScreen({ alertId }) {
                 {(alert) => (
                     <>
                         <AlertSummary alert={alert} />
+                        <AlertEvidence alert={alert} />
                         <AlertSource alert={alert} />
                         <AlertTimeline alert={alert} />
+                        {alert.snapshot && <AlertSnapshot snapshot={alert.snapshot} />}
                     </>
                 )}
             </ConnectedScreen>

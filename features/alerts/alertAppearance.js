@@ -3,6 +3,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Info from 'lucide-react-native/icons/info';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unplug from 'lucide-react-native/icons/unplug';
 import Wind from 'lucide-react-native/icons/wind';
@@ -19,6 +21,8 @@ const KIND_ICONS = {
     gateway_offline: CloudOff,
     unit_unreachable: Unplug,
     filter_dirty: Wind,
+    setpoint_not_reached: ThermometerSun,
+    temperature_threshold: Thermometer,
     policy_unenforced: ShieldAlert,
 };
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
+import { TextButton } from '../../components/TextButton';
 import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { ParameterChange } from './ParameterChange';
@@ -12,7 +13,7 @@ import { describeParameterValue, getInitialInput, parseParameterInput } from './
  * Takes a new value, asks for confirmation, then calls `onWrite` with the body of the command.
  * `lock` is the result of `useControlLock`. The other props are the sheet's.
  */
-export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, ...sheetProps }) {
+export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onShowHistory, ...sheetProps }) {
     const parameter = useRow(parameterId);
     const temperatureUnit = useTemperatureUnit();
     // Null until the user edits, so that the editor follows the live value and shows no error yet.
@@ -82,6 +83,9 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, ...
                     onChange={setEditedInput}
                     onSubmit={startReview}
                 />
+            )}
+            {parameter.value_type === 'number' && editedInput === null && (
+                <TextButton label="Show history" align="left" onPress={() => onShowHistory(parameter)} />
             )}
             {lock && <Notice {...lock} />}
         </ConfirmationSheet>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useCallback, useState } from 'react';
@@ -23,6 +24,10 @@ const FILTERS = [
     { label: 'Read-only', isMatch: (parameter) => !parameter.writable },
 ];
 
+function openHistory({ unit_id: unitId, code }) {
+    router.push({ pathname: `/units/${unitId}/parameter-history`, params: { code } });
+}
+
 function NoMatchesState({ query, filter, onShowAll }) {
     if (filter === FILTERS[0]) {
         return <NoResultsState query={query} />;
@@ -44,7 +49,7 @@ export function ParameterList({ unit, parameters, ...listProps }) {
     const [query, setQuery] = useState('');
     const [filter, setFilter] = useState(FILTERS[0]);
     const [editedParameterId, setEditedParameterId] = useState(null);
-    const { open: openEditor, props: editorProps } = useSheet();
+    const { open: openEditor, closeThen: closeEditorThen, props: editorProps } = useSheet();
     const lock = useControlLock(unit);
     const commands = useUnitCommands(unit.id);
 
@@ -53,8 +58,8 @@ export function ParameterList({ unit, parameters, ...listProps }) {
     const listedParameters = sortBy(searchResults.filter(filter.isMatch), 'writable');
 
     const editParameter = useCallback(
-        (parameterId) => {
-            setEditedParameterId(parameterId);
+        (parameter) => {
+            setEditedParameterId(parameter.id);
             openEditor();
         },
         [openEditor],
@@ -62,6 +67,7 @@ export function ParameterList({ unit, parameters, ...listProps }) {
 
     function renderRow({ item: parameter, index }) {
         const writeStatus = commands.statuses.find(({ input }) => input.param_code === parameter.code);
+        const readOnlyAction = parameter.value_type === 'number' ? openHistory : undefined;
         return (
             <ParameterRow
                 parameterId={parameter.id}
@@ -70,7 +76,7 @@ export function ParameterList({ unit, parameters, ...listProps }) {
                 isStale={Boolean(lock)}
                 writeStatus={writeStatus}
                 disabled={parameter.writable && (Boolean(lock) || writeStatus?.state === 'sending')}
-                onPress={parameter.writable ? editParameter : undefined}
+                onPress={parameter.writable ? editParameter : readOnlyAction}
             />
         );
     }
@@ -108,6 +114,7 @@ export function ParameterList({ unit, parameters, ...listProps }) {
                 unitName={unit.name}
                 lock={lock}
                 onWrite={commands.sendCommand}
+                onShowHistory={(parameter) => closeEditorThen(() => openHistory(parameter))}
             />
         </>
     );

@@ -1,3 +1,4 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { memo } from 'react';
@@ -52,7 +53,7 @@ function WriteStatus({ parameter, status: { input, state, reason } }) {
 
 /**
  * Subscribes to its own parameter, so a live update renders one row. Consecutive rows form one card, from `isFirst`
- * to `isLast`. `onPress` receives `parameterId`, and `writeStatus` is one of the `statuses` of `useUnitCommands`.
+ * to `isLast`. `onPress` receives the parameter, and `writeStatus` is one of the `statuses` of `useUnitCommands`.
  */
 export const ParameterRow = memo(function ParameterRowContent({
     parameterId,
@@ -67,14 +68,15 @@ export const ParameterRow = memo(function ParameterRowContent({
     if (!parameter) {
         return null;
     }
-    const Icon = parameter.writable ? Pencil : Lock;
+    const readOnlyIcon = onPress ? ChartLine : Lock;
+    const Icon = parameter.writable ? Pencil : readOnlyIcon;
     const Container = onPress ? Touchable : View;
 
     return (
         <ListGroupCell isFirst={isFirst} isLast={isLast}>
             <Container
                 accessible
-                {...(onPress && { onPress: () => onPress(parameterId), disabled, dimmed: false })}
+                {...(onPress && { onPress: () => onPress(parameter), disabled, dimmed: false })}
                 style={styles.row}
             >
                 <View style={styles.texts}>
@@ -86,7 +88,7 @@ export const ParameterRow = memo(function ParameterRowContent({
                 <ParameterValue parameter={parameter} isStale={isStale} />
                 <Icon
                     size={sizes.smallIcon}
-                    color={parameter.writable && !disabled ? colors.accentText : colors.inactive}
+                    color={onPress && !disabled ? colors.accentText : colors.inactive}
                 />
             </Container>
             {writeStatus && <WriteStatus parameter={parameter} status={writeStatus} />}

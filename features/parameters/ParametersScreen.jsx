@@ -6,11 +6,10 @@ import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { useConnectivity } from '../../hooks/useConnectivity';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useLiveSubscription } from '../../hooks/useLiveSubscription';
-import { useResource } from '../../hooks/useResource';
 import { useUnitDetail } from '../units/useUnitDetail';
 import { ParameterList } from './ParameterList';
 import { ParameterListSkeleton } from './ParameterListSkeleton';
+import { useParameters } from './useParameters';
 
 function LiveBadge() {
     const isLive = useConnectivity((connectivity) => connectivity.isLive);
@@ -20,13 +19,7 @@ function LiveBadge() {
 
 export function ParametersScreen({ unitId }) {
     const { resource: unitResource, unit } = useUnitDetail(unitId);
-    const resource = useResource('/units/{unitId}/parameters', {
-        params: { path: { unitId } },
-        topics: ['sites'],
-        siteId: unit?.site_id,
-    });
-    // The server polls a subscribed unit's parameters fast, and sends their changes.
-    useLiveSubscription({ parameterUnitId: unit?.id });
+    const resource = useParameters(unitId, unit);
     const hasParameters = resource.data?.items.length > 0;
 
     return (

@@ -27,7 +27,7 @@ export const BOOLEAN_OPTIONS = [
     { value: 'true', label: 'On' },
 ];
 
-function convertToDisplay({ quantity }, number, temperatureUnit) {
+export function convertToDisplay({ quantity }, number, temperatureUnit) {
     return CONVERSIONS[quantity]?.toDisplay(number, temperatureUnit) ?? number;
 }
 
@@ -36,7 +36,7 @@ export function getParameterSymbol({ quantity, unit }, temperatureUnit) {
     return quantity ? getTemperatureSymbol(temperatureUnit) : unit;
 }
 
-function appendSymbol(text, parameter, temperatureUnit) {
+export function appendSymbol(text, parameter, temperatureUnit) {
     return [text, getParameterSymbol(parameter, temperatureUnit)].filter(Boolean).join(' ');
 }
 

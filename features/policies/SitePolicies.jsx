@@ -6,11 +6,13 @@ import { ChipRow } from '../../components/ChipRow';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ListGroup } from '../../components/ListGroup';
 import { SkeletonList } from '../../components/SkeletonList';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/usePermission';
 import { OrganisationHeader } from '../organisations/OrganisationHeader';
 import { SiteFilterChip } from '../sites/SiteFilterChip';
+import { ThresholdsRow } from '../thresholds/ThresholdsRow';
 import { HolidaysLink } from './HolidaysLink';
 import { PolicyCard } from './PolicyCard';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
@@ -51,31 +53,36 @@ export function SitePolicies({ sites, site }) {
 
     return (
         <ConnectedScreen resource={policies} subject="site" header={header} skeleton={<PolicyListSkeleton />}>
-            {({ items }) =>
-                hasPolicies ? (
-                    <>
-                        {!canWrite && <ReadOnlyNotice subject="policies" />}
-                        {sortBy(items, ({ name }) => name.toLowerCase()).map((policy) => (
-                            <PolicyCard key={policy.id} policy={policy} timeZone={site.timezone} />
-                        ))}
-                        <HolidaysLink siteId={site.id} />
-                    </>
-                ) : (
-                    <EmptyState
-                        icon={ShieldCheck}
-                        title="No policies yet"
-                        message={
-                            canWrite
-                                ? 'Limit setpoints, lock modes, or switch units on and off by themselves.'
-                                : 'A manager or an admin can add limits and schedules for this site.'
-                        }
-                        actionLabel="Add a policy"
-                        actionIcon={Plus}
-                        actionDisabled={isOffline}
-                        onAction={canWrite ? openAddPolicy : undefined}
-                    />
-                )
-            }
+            {({ items }) => (
+                <>
+                    {hasPolicies ? (
+                        <>
+                            {!canWrite && <ReadOnlyNotice subject="policies" />}
+                            {sortBy(items, ({ name }) => name.toLowerCase()).map((policy) => (
+                                <PolicyCard key={policy.id} policy={policy} timeZone={site.timezone} />
+                            ))}
+                            <HolidaysLink siteId={site.id} />
+                        </>
+                    ) : (
+                        <EmptyState
+                            icon={ShieldCheck}
+                            title="No policies yet"
+                            message={
+                                canWrite
+                                    ? 'Limit setpoints, lock modes, or switch units on and off by themselves.'
+                                    : 'A manager or an admin can add limits and schedules for this site.'
+                            }
+                            actionLabel="Add a policy"
+                            actionIcon={Plus}
+                            actionDisabled={isOffline}
+                            onAction={canWrite ? openAddPolicy : undefined}
+                        />
+                    )}
+                    <ListGroup>
+                        <ThresholdsRow siteId={site.id} />
+                    </ListGroup>
+                </>
+            )}
         </ConnectedScreen>
     );
 }

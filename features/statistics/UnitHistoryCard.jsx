@@ -5,29 +5,14 @@ import { LineChart } from '../../components/charts/LineChart';
 import { ResourcePlaceholder } from '../../components/connected/ResourcePlaceholder';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { colors } from '../../constants/theme';
 import { useResource } from '../../hooks/useResource';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatTemperature } from '../../utils/temperature';
-import { formatTime } from '../../utils/time';
-import { convertChartTemperature, getTemperatureChartProps } from './usageFormatting';
+import { createTemperaturePoint, ROOM_SERIES, SETPOINT_SERIES } from './temperatureChart';
+import { getTemperatureChartProps } from './usageFormatting';
 
 const TITLE = 'Last 24 hours';
-const SERIES = [
-    { label: 'Room', color: colors.cool },
-    { label: 'Setpoint', color: colors.accentText, dashed: true, stepped: true },
-];
-
-function createPoint(bucket, timeZone, temperatureUnit) {
-    const time = formatTime(bucket.time, timeZone);
-    return {
-        label: time.endsWith(':00') ? time : undefined,
-        title: time,
-        values: [bucket.avg_room_temp, bucket.avg_setpoint].map((celsius) =>
-            convertChartTemperature(celsius, temperatureUnit),
-        ),
-    };
-}
+const SERIES = [ROOM_SERIES, SETPOINT_SERIES];
 
 function summariseHistory(buckets, temperatureUnit) {
     const temperatures = buckets.map((bucket) => bucket.avg_room_temp).filter(Number.isFinite);
@@ -47,7 +32,10 @@ export function UnitHistoryCard({ unitId, timeZone }) {
     const buckets = history.data?.items;
     // Formatting 97 local times is slow on Hermes, and each live reading renders this card's screen.
     const points = useMemo(
-        () => buckets?.map((bucket) => createPoint(bucket, timeZone, temperatureUnit)),
+        () =>
+            buckets?.map(({ time, avg_room_temp, avg_setpoint }) =>
+                createTemperaturePoint(time, [avg_room_temp, avg_setpoint], { timeZone, temperatureUnit }),
+            ),
         [buckets, timeZone, temperatureUnit],
     );
 

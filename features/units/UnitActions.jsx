@@ -7,8 +7,9 @@ import { useSheet } from '../../components/useSheet';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/usePermission';
 import { MaintenanceSheet } from '../maintenance/MaintenanceSheet';
+import { ThresholdsRow } from '../thresholds/ThresholdsRow';
 
-/** Neither action needs the unit to be online. */
+/** None of the actions needs the unit to be online. */
 export function UnitActions({ unit, timeZone }) {
     const canUpdate = usePermission('unit.update');
     const isDisabled = useIsOffline() || !canUpdate;
@@ -17,6 +18,7 @@ export function UnitActions({ unit, timeZone }) {
     return (
         <>
             <ListGroup>
+                <ThresholdsRow siteId={unit.site_id} unitId={unit.id} />
                 <ListRow
                     icon={HardHat}
                     title="Maintenance mode"

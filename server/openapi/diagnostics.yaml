@@ -5,6 +5,9 @@ paths:
     get:
       operationId: listThresholds
       summary: List a site's temperature thresholds
+      description: With `unit_id`, only those that apply to that unit.
+      parameters:
+        - $ref: 'common.yaml#/parameters/UnitFilter'
       responses:
         '200':
           description: The thresholds, oldest first, on one page.

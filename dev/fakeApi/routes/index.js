@@ -3,6 +3,7 @@ import { ALERT_ROUTES } from './alerts';
 import { AUDIT_ROUTES } from './audit';
 import { COMMAND_ROUTES } from './commands';
 import { CONTROL_ROUTES } from './control';
+import { DIAGNOSTICS_ROUTES } from './diagnostics';
 import { GATEWAY_LIFE_CYCLE_ROUTES } from './gatewayLifeCycle';
 import { GATEWAY_ROUTES } from './gateways';
 import { MEMBER_ROUTES } from './members';
@@ -26,6 +27,7 @@ export const ROUTES = {
     ...AUDIT_ROUTES,
     ...COMMAND_ROUTES,
     ...CONTROL_ROUTES,
+    ...DIAGNOSTICS_ROUTES,
     ...GATEWAY_ROUTES,
     ...GATEWAY_LIFE_CYCLE_ROUTES,
     ...MEMBER_ROUTES,

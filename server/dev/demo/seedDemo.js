@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { seedMembers, seedOrganisation } from './accounts.js';
 import { seedAlerts } from './alerts.js';
+import { seedDiagnostics } from './diagnostics.js';
 import { seedPolicies } from './policies.js';
 import { seedAuditTrail } from './audit.js';
 import { seedSites } from './sites.js';
@@ -14,6 +15,7 @@ const SEED_STEPS = [
     seedPolicies,
     seedUsage,
     seedAlerts,
+    seedDiagnostics,
     seedAuditTrail,
     // Must stay last.
     markSeeded,

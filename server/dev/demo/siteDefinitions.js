@@ -68,7 +68,7 @@ const HOTEL_SPA_WING = assignAddresses([
     createZone('Spa', PUBLIC_AREA_STATES, [
         'Spa lounge',
         { name: 'Pool hall', mode: 'dry', setpoint: 27, roomTemperature: 27.8, heatGain: 3 },
-        { name: 'Gym', setpoint: 20, roomTemperature: 21.2, fan: 'high' },
+        { name: 'Gym', setpoint: 20, roomTemperature: 25.4, fan: 'high', capacity: 0.1, heatGain: 4 },
         { name: 'Yoga studio', mode: 'fan' },
         { name: 'Treatment 1', ...HEATED, setpoint: 25, roomTemperature: 24.4 },
         { name: 'Treatment 2', ...HEATED, setpoint: 25, roomTemperature: 24.9 },

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { requirePermission } from '../access/authorisation.js';
 import { createSinglePage } from '../database/pagination.js';
 import { getAccessibleSite, getOrganisationSite } from '../sites/siteQueries.js';
+import { getAccessibleUnit } from '../units/unitQueries.js';
 import {
     createThreshold,
     deleteThreshold,
@@ -14,9 +15,10 @@ import {
 export function createThresholdRouter() {
     const router = Router();
 
-    router.get('/sites/:siteId/thresholds', async ({ context, params }, response) => {
+    router.get('/sites/:siteId/thresholds', async ({ context, params, query }, response) => {
         const site = await getAccessibleSite(context, params.siteId);
-        response.json(createSinglePage(await listThresholds(context.database, site.id)));
+        const unit = query.unit_id && (await getAccessibleUnit(context, query.unit_id));
+        response.json(createSinglePage(await listThresholds(context.database, site.id, unit?.id)));
     });
 
     router.post('/sites/:siteId/thresholds', async ({ context, params, body }, response) => {

@@ -1,8 +1,9 @@
 import { difference, pick } from 'lodash-es';
-import sql, { join, raw } from 'sql-template-tag';
+import sql, { empty, join, raw } from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { Problem, requireFound } from '../http/problems.js';
 import { parseTargets } from '../policies/policyInput.js';
+import { matchTargetedUnits } from '../policies/policyQueries.js';
 import { renameZones } from '../units/zones.js';
 
 const MAX_THRESHOLDS_PER_SITE = 50;
@@ -17,8 +18,13 @@ export function pickAuditedFields(threshold) {
     return { ...pick(threshold, ['name', ...RULE_FIELDS]), threshold_enabled: threshold.enabled };
 }
 
-export function listThresholds(database, siteId) {
-    return database.query(sql`SELECT ${COLUMNS} FROM thresholds WHERE site_id = ${siteId} ORDER BY sequence`);
+/** With `unitId`, lists only the thresholds that apply to that unit. */
+export function listThresholds(database, siteId, unitId) {
+    const unitCondition = unitId
+        ? sql`AND EXISTS (SELECT FROM units WHERE units.id = ${unitId} AND ${matchTargetedUnits(sql`thresholds`)})`
+        : empty;
+    return database.query(sql`
+        SELECT ${COLUMNS} FROM thresholds WHERE site_id = ${siteId} ${unitCondition} ORDER BY sequence`);
 }
 
 /** Loads a threshold for a write, which must then pass `requirePermission`. */

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { updateThresholdAlerts } from '../../src/thresholds/thresholdAlerts.js';
 import { listAlerts } from '../support/alerts.js';
-import { createSiteFixture, listAuditEntries } from '../support/fixtures.js';
+import { createSite, createSiteFixture, listAuditEntries } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 import { createThreshold, reportThenSweep, SERVER_ROOM_THRESHOLD } from './fixtures.js';
 
@@ -101,6 +101,26 @@ test('audits an edit with the values before and after', async () => {
         { label: 'Temperature', before: '28.0 °C', after: '30.0 °C' },
         { label: 'Applies to', before: 'Whole site', after: unit.name },
     ]);
+});
+
+test('lists only the thresholds that apply to a unit', async () => {
+    const { manager, site, threshold, unit } = await createFixture();
+    await createThreshold(manager, site, { scope: 'zones', zones: ['Basement'] });
+
+    const response = await manager.get(`/sites/${site.id}/thresholds`, { unit_id: unit.id });
+
+    expect(response.body.items).toEqual([threshold]);
+});
+
+test('drops a unit whose gateway is moved to another site', async () => {
+    const { admin, site, gateway, unit } = await createSiteFixture(server);
+    await createThreshold(admin, site, { scope: 'units', unit_ids: [unit.id] });
+    const otherSite = await createSite(admin, { name: 'Depot' });
+
+    await admin.post(`/gateways/${gateway.id}/move`, { site_id: otherSite.id }).expect(200);
+
+    const response = await admin.get(`/sites/${site.id}/thresholds`);
+    expect(response.body.items).toMatchObject([{ unit_ids: [] }]);
 });
 
 test('refuses a unit of another site', async () => {
