@@ -62,7 +62,8 @@ test('badges', async ({ page, signIn, capture }) => {
     await capture('site-shortcut');
 });
 
-test('no match and offline', async ({ page, context, signIn, capture }) => {
+test('no match and offline', async ({ page, context, backend, signIn, capture }) => {
+    await backend.server.database.query({ text: "DELETE FROM alerts WHERE severity = 'warning'" });
     await signIn('viewer', '/alerts');
     await pressButton(page, 'Any severity');
     await pressButton(page, 'Warning', 'radio');
