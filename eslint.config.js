@@ -46,7 +46,7 @@ module.exports = defineConfig([
         },
     },
     {
-        files: ['server/**', 'e2e/**', 'scripts/**', '**/*.config.js'],
+        files: ['server/**', 'e2e/**', 'scripts/**', 'plugins/**', '**/*.config.js'],
         languageOptions: { globals: globals.node },
         rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
     },
