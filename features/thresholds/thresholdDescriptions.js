@@ -1,8 +1,8 @@
 import ThermometerSnowflake from 'lucide-react-native/icons/thermometer-snowflake';
 import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import { joinNames } from '../../utils/joinNames';
 import { formatTemperature } from '../../utils/temperature';
 import { formatDuration } from '../../utils/time';
-import { joinNames } from '../policies/policyDescriptions';
 
 export const DIRECTIONS = [
     { value: 'above', label: 'Above', icon: ThermometerSun, tone: 'heat' },
