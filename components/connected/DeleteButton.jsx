@@ -4,7 +4,7 @@ import { ConfirmationSheet } from '../ConfirmationSheet';
 import { IconButton } from '../IconButton';
 import { useSheet } from '../useSheet';
 
-/** A header button that asks before it deletes the item called `name` through `sendRequest(api)`. */
+/** An icon button that asks before it deletes the item called `name` through `sendRequest(api)`. */
 export function DeleteButton({ label, name, message, sendRequest, onDeleted }) {
     const sheet = useSheet();
     const deletion = useMutation(sendRequest, { onSuccess: onDeleted });
@@ -24,7 +24,8 @@ export function DeleteButton({ label, name, message, sendRequest, onDeleted }) {
                 title={`Delete ${name}?`}
                 message={message}
                 confirmLabel="Delete"
-                // The deletion unmounts this screen, so the sheet has to be gone first.
+                confirmDisabled={deletion.isDisabled}
+                // The deletion unmounts this button, so the sheet has to be gone first.
                 onConfirm={() => sheet.closeThen(() => deletion.mutate())}
             />
         </>

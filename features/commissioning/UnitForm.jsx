@@ -50,12 +50,12 @@ export function UnitForm({ site, units, previousChange, onContinue }) {
     });
 
     function renderSaveButton({ shouldContinue, ...buttonProps }) {
-        const submit = (values) => save.mutate({ changes: createChanges(units, values), shouldContinue });
+        const saveValues = (values) => save.mutate({ changes: createChanges(units, values), shouldContinue });
         return (
             <Button
                 {...buttonProps}
                 disabled={save.isDisabled || save.isPending}
-                onPress={form.handleSubmit(submit)}
+                onPress={form.handleSubmit(saveValues)}
                 style={styles.button}
             />
         );

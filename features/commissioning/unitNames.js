@@ -21,7 +21,7 @@ export function sortUnitsByAddress({ gateways, units }) {
 }
 
 /** Adds `offset` to the last number in `name`, keeping its leading zeros. Returns null when there is no number. */
-export function incrementName(name, offset) {
+function incrementName(name, offset) {
     if (!LAST_NUMBER_PATTERN.test(name)) {
         return null;
     }

@@ -28,14 +28,14 @@ export function GroupProgress({ groupCommand, sheet }) {
         .filter((result) => RESULT_STATES[getResultStatus(result).state].isRetryable)
         .map((result) => result.unit_id);
     const canRetry = isFinished && retryableUnitIds.length > 0;
-    const close = isFinished ? () => sheet.closeThen(clear) : sheet.close;
+    const closeSheet = isFinished ? () => sheet.closeThen(clear) : sheet.close;
 
     const buttons = (
         <View style={styles.buttons}>
             <Button
                 label={isFinished ? 'Done' : 'Hide'}
                 variant={isFinished && !canRetry ? 'primary' : 'secondary'}
-                onPress={close}
+                onPress={closeSheet}
                 style={styles.button}
             />
             {canRetry && (
@@ -64,7 +64,7 @@ export function GroupProgress({ groupCommand, sheet }) {
             </Card>
             <BottomSheet
                 {...sheet.props}
-                onClose={close}
+                onClose={closeSheet}
                 title={title}
                 subtitle={formatCount(results.length, 'unit')}
                 scrollable={false}

@@ -19,7 +19,7 @@ const DURATION_OPTIONS = [60, 120, 240, 480, 1440].map((value) => ({ value, labe
 export function MaintenanceSheet({ unit, timeZone, ...sheetProps }) {
     const [minutes, setMinutes] = useState(DEFAULT_MINUTES);
     const currentTime = useCurrentTime();
-    const start = useSheetMutation(
+    const update = useSheetMutation(
         sheetProps.visible,
         (api) =>
             api.PUT('/units/{unitId}/maintenance', {
@@ -38,9 +38,9 @@ export function MaintenanceSheet({ unit, timeZone, ...sheetProps }) {
             footer={
                 <Button
                     label={unit.maintenance_until ? 'Change end time' : 'Start maintenance'}
-                    loading={start.isPending}
-                    disabled={start.isDisabled}
-                    onPress={() => start.mutate()}
+                    loading={update.isPending}
+                    disabled={update.isDisabled}
+                    onPress={() => update.mutate()}
                 />
             }
         >
@@ -61,7 +61,7 @@ export function MaintenanceSheet({ unit, timeZone, ...sheetProps }) {
                     onChange={setMinutes}
                 />
             </Field>
-            {start.errorMessage && <Notice tone="critical" message={start.errorMessage} />}
+            {update.errorMessage && <Notice tone="critical" message={update.errorMessage} />}
         </BottomSheet>
     );
 }

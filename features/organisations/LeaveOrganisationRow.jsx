@@ -11,7 +11,7 @@ export function LeaveOrganisationRow() {
     const sheet = useSheet();
     const exitOrganisation = useExitOrganisation();
     const { org_name: organisationName } = useMembership();
-    const departure = useSheetMutation(sheet.props.visible, async (api) => {
+    const removal = useSheetMutation(sheet.props.visible, async (api) => {
         await api.POST('/organisation/leave');
         sheet.close();
         await exitOrganisation();
@@ -23,7 +23,7 @@ export function LeaveOrganisationRow() {
                 icon={DoorOpen}
                 title="Leave organisation"
                 showChevron={false}
-                disabled={departure.isDisabled}
+                disabled={removal.isDisabled}
                 onPress={sheet.open}
             />
             <ConfirmationSheet
@@ -32,10 +32,10 @@ export function LeaveOrganisationRow() {
                 title={`Leave ${organisationName}?`}
                 message="You lose access to its sites and alerts at once, and need a new invite to come back. You keep your account."
                 confirmLabel="Leave"
-                confirmDisabled={departure.isDisabled}
-                loading={departure.isPending}
-                error={departure.errorMessage}
-                onConfirm={() => departure.mutate()}
+                confirmDisabled={removal.isDisabled}
+                loading={removal.isPending}
+                error={removal.errorMessage}
+                onConfirm={() => removal.mutate()}
             />
         </>
     );

@@ -21,7 +21,7 @@ export function ScheduleFields({ disabled }) {
     const temperatureUnit = useTemperatureUnit();
     const { field, fieldState } = useController({ name: 'config.entries' });
     const entries = sortEntries(field.value);
-    const isFull = entries.length >= MAX_ENTRY_COUNT;
+    const isAtEntryLimit = entries.length >= MAX_ENTRY_COUNT;
     const sheet = useSheet();
     // `key` changes with each opening, which gives the sheet a new form.
     const [editor, setEditor] = useState({ key: 0, entry: undefined, otherEntries: [] });
@@ -42,7 +42,9 @@ export function ScheduleFields({ disabled }) {
             <Field
                 error={fieldState.error?.message}
                 hint={
-                    isFull && !disabled ? `A schedule holds at most ${MAX_ENTRY_COUNT} entries.` : undefined
+                    isAtEntryLimit && !disabled
+                        ? `A schedule holds at most ${MAX_ENTRY_COUNT} entries.`
+                        : undefined
                 }
             >
                 <SectionLabel>{`Entries · ${entries.length} of ${MAX_ENTRY_COUNT}`}</SectionLabel>
@@ -65,7 +67,7 @@ export function ScheduleFields({ disabled }) {
                             icon={Plus}
                             title="Add an entry"
                             showChevron={false}
-                            disabled={isFull}
+                            disabled={isAtEntryLimit}
                             onPress={() => openEntry(undefined)}
                         />
                     )}

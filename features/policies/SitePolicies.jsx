@@ -13,7 +13,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { OrganisationHeader } from '../organisations/OrganisationHeader';
 import { SiteFilterChip } from '../sites/SiteFilterChip';
 import { ThresholdsRow } from '../thresholds/ThresholdsRow';
-import { HolidaysLink } from './HolidaysLink';
+import { ScheduleExceptionsLink } from './ScheduleExceptionsLink';
 import { PolicyCard } from './PolicyCard';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { useSitePolicies } from './usePolicies';
@@ -61,7 +61,7 @@ export function SitePolicies({ sites, site }) {
                             {sortBy(items, ({ name }) => name.toLowerCase()).map((policy) => (
                                 <PolicyCard key={policy.id} policy={policy} timeZone={site.timezone} />
                             ))}
-                            <HolidaysLink siteId={site.id} />
+                            <ScheduleExceptionsLink siteId={site.id} />
                         </>
                     ) : (
                         <EmptyState

@@ -94,7 +94,7 @@ function describeSwitchOff(delayMs) {
 }
 
 /** "24–26 Dec · 3 days", with the year when it is not this year's. */
-export function describeHolidayDates(range, today) {
+export function describeExceptionDates(range, today) {
     const [fromYear, toYear, currentYear] = [range.from, range.to, today].map((date) => date.slice(0, 4));
     const year = fromYear === toYear && fromYear !== currentYear ? ` ${fromYear}` : '';
     return `${formatDateRange(range)}${year} · ${formatCount(countDays(range.from, range.to), 'day')}`;

@@ -11,7 +11,7 @@ import { describePower } from './unitDescriptions';
 /** `pendingValue` and the argument of `onChange` are 'on' or 'off'. */
 export function PowerControl({ unit, pendingValue, isStale, disabled, onChange, trailing }) {
     const temperatureUnit = useTemperatureUnit();
-    const isLit = unit.power && !isStale;
+    const isHighlighted = unit.power && !isStale;
     const roomText =
         unit.room_temp === null
             ? 'No room reading'
@@ -30,11 +30,11 @@ export function PowerControl({ unit, pendingValue, isStale, disabled, onChange, 
                 label="Power"
                 role="switch"
                 aria-checked={Boolean(unit.power)}
-                variant={isLit ? 'primary' : 'secondary'}
+                variant={isHighlighted ? 'primary' : 'secondary'}
                 size={52}
                 disabled={disabled}
                 onPress={togglePower}
-                style={[isLit && shadows.glow, pendingValue && styles.pending]}
+                style={[isHighlighted && shadows.glow, pendingValue && styles.pending]}
             />
             <View style={styles.texts}>
                 <Text variant="subheading" color={isStale ? colors.textSecondary : colors.text}>

@@ -38,9 +38,9 @@ export function MemberList({ members, onInvite, onRefresh, refreshing }) {
     const [query, setQuery] = useState('');
     const isOffline = useIsOffline();
     const sites = useSites().data?.items ?? [];
-    const isAlone = members.length === 1;
+    const isOnlyMember = members.length === 1;
     const matchingMembers = members.filter(
-        ({ name, email, role }) => isAlone || matchesSearch(query, name, email, ROLE_LABELS[role]),
+        ({ name, email, role }) => isOnlyMember || matchesSearch(query, name, email, ROLE_LABELS[role]),
     );
 
     function renderItem({ item: { type, label, member, isFirst, isLast } }) {
@@ -59,13 +59,13 @@ export function MemberList({ members, onInvite, onRefresh, refreshing }) {
             renderItem={renderItem}
             ItemSeparatorComponent={null}
             ListHeaderComponent={
-                !isAlone ? (
+                !isOnlyMember ? (
                     <SearchField value={query} onChangeText={setQuery} placeholder="Search people" />
                 ) : null
             }
             ListEmptyComponent={<NoResultsState query={query} />}
             ListFooterComponent={
-                isAlone ? (
+                isOnlyMember ? (
                     <EmptyState
                         compact
                         icon={UserPlus}

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
-import { HolidaysScreen } from '../../../../features/policies/HolidaysScreen';
+import { ScheduleExceptionsScreen } from '../../../../features/policies/ScheduleExceptionsScreen';
 
-export default function HolidaysRoute() {
+export default function ScheduleExceptionsRoute() {
     const { siteId } = useLocalSearchParams();
-    return <HolidaysScreen siteId={siteId} />;
+    return <ScheduleExceptionsScreen siteId={siteId} />;
 }

@@ -5,7 +5,7 @@ import { ListRow } from '../../components/ListRow';
 import { formatDateRange } from '../../utils/calendarDate';
 import { useScheduleExceptions } from './usePolicies';
 
-export function HolidaysLink({ siteId }) {
+export function ScheduleExceptionsLink({ siteId }) {
     const next = useScheduleExceptions(siteId).data?.items[0];
     return (
         <ListGroup>

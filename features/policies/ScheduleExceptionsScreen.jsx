@@ -13,14 +13,14 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/usePermission';
 import { getCalendarDate } from '../../utils/time';
 import { useSites } from '../sites/useSites';
-import { AddHolidaySheets } from './AddHolidaySheets';
-import { HolidayRow } from './HolidayRow';
+import { AddScheduleExceptionSheets } from './AddScheduleExceptionSheets';
+import { ScheduleExceptionRow } from './ScheduleExceptionRow';
 import { ReadOnlyNotice } from './ReadOnlyNotice';
 import { useScheduleExceptions } from './usePolicies';
 
 const EXPLANATION = 'On a holiday, schedules don’t switch units on. They still switch them off.';
 
-export function HolidaysScreen({ siteId }) {
+export function ScheduleExceptionsScreen({ siteId }) {
     const exceptions = useScheduleExceptions(siteId);
     const site = useSites().data?.items.find(({ id }) => id === siteId);
     const today = getCalendarDate(useCurrentTime(), site?.timezone);
@@ -52,7 +52,11 @@ export function HolidaysScreen({ siteId }) {
                             {!canWrite && <ReadOnlyNotice subject="holidays" />}
                             <ListGroup>
                                 {items.map((exception) => (
-                                    <HolidayRow key={exception.id} exception={exception} today={today} />
+                                    <ScheduleExceptionRow
+                                        key={exception.id}
+                                        exception={exception}
+                                        today={today}
+                                    />
                                 ))}
                             </ListGroup>
                             <Notice message={EXPLANATION} />
@@ -68,7 +72,7 @@ export function HolidaysScreen({ siteId }) {
                             onAction={canWrite ? dateSheet.open : undefined}
                         />
                     )}
-                    <AddHolidaySheets siteId={siteId} today={today} dateSheet={dateSheet} />
+                    <AddScheduleExceptionSheets siteId={siteId} today={today} dateSheet={dateSheet} />
                 </>
             )}
         </ConnectedScreen>

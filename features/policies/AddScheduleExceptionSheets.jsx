@@ -5,13 +5,13 @@ import { DateRangeSheet } from '../../components/DateRangeSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSheet } from '../../components/useSheet';
 import { useSheetMutation } from '../../hooks/useSheetMutation';
-import { describeHolidayDates } from './policyDescriptions';
+import { describeExceptionDates } from './policyDescriptions';
 import { findNameError } from './policyFormValues';
 
-const MAX_HOLIDAY_DAYS = 366;
+const MAX_DAY_COUNT = 366;
 
 /** Asks for the dates in `dateSheet`, which the screen opens, and then for the name. */
-export function AddHolidaySheets({ siteId, today, dateSheet }) {
+export function AddScheduleExceptionSheets({ siteId, today, dateSheet }) {
     const nameSheet = useSheet();
     const [range, setRange] = useState(null);
     const form = useForm({ defaultValues: { name: '' } });
@@ -41,13 +41,13 @@ export function AddHolidaySheets({ siteId, today, dateSheet }) {
                 presets={[]}
                 minDate={today}
                 maxDate={null}
-                maxDayCount={MAX_HOLIDAY_DAYS}
+                maxDayCount={MAX_DAY_COUNT}
                 onChange={selectRange}
             />
             <ConfirmationSheet
                 {...nameSheet.props}
                 title="Name the holiday"
-                subtitle={range && describeHolidayDates(range, today)}
+                subtitle={range && describeExceptionDates(range, today)}
                 confirmLabel="Add holiday"
                 confirmDisabled={creation.isDisabled}
                 loading={creation.isPending}
