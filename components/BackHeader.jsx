@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 /** A screen opened from a link or a notification has no history, and returns to the first tab. */
 export function navigateBack() {
@@ -15,11 +16,17 @@ export function navigateBack() {
 }
 
 export function BackHeader({ title, subtitle, actions, onBack = navigateBack }) {
+    const isCompact = useIsCompactWidth();
     return (
         <View style={styles.header}>
             <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
             <View style={styles.titles}>
-                <Text variant="heading" role="heading" numberOfLines={2}>
+                <Text
+                    variant="heading"
+                    role="heading"
+                    numberOfLines={2}
+                    style={isCompact && styles.compactTitle}
+                >
                     {title}
                 </Text>
                 {subtitle ? (
@@ -36,4 +43,5 @@ export function BackHeader({ title, subtitle, actions, onBack = navigateBack }) 
 const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     titles: { flex: 1, marginLeft: spacing.xxs },
+    compactTitle: { fontSize: 17, lineHeight: 22 },
 });

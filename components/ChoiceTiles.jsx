@@ -4,6 +4,11 @@ import { colors, radii, sizes, spacing, tones } from '../constants/theme';
 import { playSelectionHaptic } from '../utils/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompactWidth } from './useIsCompactWidth';
+
+const TILE_GAP = 6;
+// More tiles in a row of a 320 pt window would be narrower than a touch target.
+const MAX_COMPACT_COLUMN_COUNT = 6;
 
 function getTileColors({ tone, isSelected, isPending }) {
     if (isPending) {
@@ -17,7 +22,7 @@ function getTileColors({ tone, isSelected, isPending }) {
         const { foreground } = tones[tone];
         return { color: colors.textOnFill, backgroundColor: foreground, borderColor: foreground };
     }
-    return { color: colors.text, backgroundColor: colors.accentSurface, borderColor: colors.accent };
+    return { color: colors.textOnAccent, backgroundColor: colors.accent, borderColor: colors.accent };
 }
 
 /**
@@ -25,13 +30,20 @@ function getTileColors({ tone, isSelected, isPending }) {
  * With `multiple`, `value` is an array. `pendingValue` outlines an option that is requested but not in effect.
  */
 export function ChoiceTiles({ label, options, value, pendingValue, onChange, multiple = false, disabled }) {
+    const isWrapped = useIsCompactWidth() && options.length > MAX_COMPACT_COLUMN_COUNT;
+    const wrappedWidth = `${100 / Math.ceil(options.length / 2)}%`;
+
     function selectValue(selectedValue) {
         playSelectionHaptic();
         onChange(multiple ? xor(value, [selectedValue]) : selectedValue);
     }
 
     return (
-        <View role={multiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.row}>
+        <View
+            role={multiple ? 'group' : 'radiogroup'}
+            aria-label={label}
+            style={[styles.row, isWrapped && styles.wrappedRow]}
+        >
             {options.map(({ value: optionValue, label: optionLabel, icon: Icon, tone }) => {
                 const isSelected = multiple ? value.includes(optionValue) : optionValue === value;
                 const isPending = !isSelected && optionValue === pendingValue;
@@ -45,12 +57,19 @@ export function ChoiceTiles({ label, options, value, pendingValue, onChange, mul
                         disabled={disabled}
                         dimmed={disabled && !isSelected}
                         onPress={() => selectValue(optionValue)}
-                        style={[styles.tile, tileStyle]}
+                        style={[styles.target, isWrapped ? { width: wrappedWidth } : styles.equalShare]}
                     >
-                        {Icon && <Icon size={sizes.icon} color={color} />}
-                        <Text variant="badge" color={color} align="center" maxFontSizeMultiplier={1.3}>
-                            {optionLabel}
-                        </Text>
+                        <View style={[styles.tile, tileStyle]}>
+                            {Icon && <Icon size={sizes.icon} color={color} />}
+                            <Text
+                                variant={Icon ? 'badge' : 'captionMedium'}
+                                color={color}
+                                align="center"
+                                maxFontSizeMultiplier={1.3}
+                            >
+                                {optionLabel}
+                            </Text>
+                        </View>
                     </Touchable>
                 );
             })}
@@ -59,9 +78,13 @@ export function ChoiceTiles({ label, options, value, pendingValue, onChange, mul
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', gap: 6 },
+    // The gaps between tiles belong to their touch targets.
+    row: { flexDirection: 'row', margin: -TILE_GAP / 2 },
+    wrappedRow: { flexWrap: 'wrap' },
+    target: { padding: TILE_GAP / 2 },
+    equalShare: { flex: 1 },
     tile: {
-        flex: 1,
+        flexGrow: 1,
         alignItems: 'center',
         justifyContent: 'center',
         gap: spacing.xs,

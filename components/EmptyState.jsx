@@ -1,9 +1,10 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { colors, radii, spacing, tones } from '../constants/theme';
+import { FADE_IN } from './animations';
 import { Button } from './Button';
 import { Text } from './Text';
-
-const SHORT_WINDOW_HEIGHT = 640;
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** An icon, one sentence and the next action. `compact` fits inside a card, a sheet or below filters. */
 export function EmptyState({
@@ -18,11 +19,11 @@ export function EmptyState({
     compact = false,
 }) {
     const { foreground, background, border } = tones[tone];
-    const isSmall = useWindowDimensions().height < SHORT_WINDOW_HEIGHT || compact;
+    const isSmall = useIsShortWindow() || compact;
     const circleSize = isSmall ? 64 : 120;
 
     return (
-        <View style={[styles.state, !isSmall && styles.spacious]}>
+        <Animated.View entering={FADE_IN} style={[styles.state, !isSmall && styles.spacious]}>
             <View aria-hidden style={[styles.ring, { borderColor: background, padding: circleSize / 6 }]}>
                 <View
                     style={[
@@ -55,7 +56,7 @@ export function EmptyState({
                     style={styles.action}
                 />
             )}
-        </View>
+        </Animated.View>
     );
 }
 

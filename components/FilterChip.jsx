@@ -20,17 +20,17 @@ export function FilterChip({ label, selected = false, hasMenu = false, ...toucha
 }
 
 const styles = StyleSheet.create({
-    target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+    target: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, justifyContent: 'center' },
     chip: {
         flexDirection: 'row',
         alignItems: 'center',
+        justifyContent: 'center',
         gap: spacing.xs,
         minHeight: 36,
-        maxWidth: 220,
         paddingHorizontal: 14,
         borderRadius: radii.pill,
         backgroundColor: colors.control,
     },
     selected: { backgroundColor: colors.accent },
-    label: { flexShrink: 1 },
+    label: { maxWidth: 160 },
 });

@@ -11,7 +11,7 @@ import { NoResultsState } from './NoResultsState';
 import { OptionRow } from './OptionRow';
 import { SearchField } from './SearchField';
 
-const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+const MAX_OPTIONS_WITHOUT_SEARCH = 9;
 
 /**
  * Chooses among `options` of the form `{ value, label, description, icon, keywords }`. A single choice closes

@@ -8,15 +8,19 @@ import { addDays, countDays, formatDate } from '../utils/calendarDate';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
 const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const CALENDAR_THEME = { calendarBackground: colors.transparent, weekVerticalMargin: 0 };
 const DAY_CIRCLE_SIZE = 38;
+// Seven touch targets need this much of each gutter in a 320 pt window.
+const COMPACT_OVERHANG = 14;
 
 function MonthHeader({ month, addMonth }) {
+    const isCompact = useIsCompactWidth();
     return (
         <View>
-            <View style={styles.monthRow}>
+            <View style={[styles.monthRow, isCompact && styles.compactMonthRow]}>
                 <IconButton icon={ChevronLeft} label="Previous month" onPress={() => addMonth(-1)} />
                 <Text variant="subheading" aria-live="polite">
                     {month.toString('MMMM yyyy')}
@@ -76,6 +80,7 @@ function getMarkedDates({ from, to }) {
 
 /** One month at a time, with `range` highlighted. Changing `initialDate` moves to its month. */
 export function RangeCalendar({ range, initialDate, minDate, maxDate, onDatePress }) {
+    const isCompact = useIsCompactWidth();
     return (
         <Calendar
             initialDate={initialDate}
@@ -88,7 +93,7 @@ export function RangeCalendar({ range, initialDate, minDate, maxDate, onDatePres
             customHeader={MonthHeader}
             dayComponent={Day}
             theme={CALENDAR_THEME}
-            style={styles.calendar}
+            style={[styles.calendar, isCompact && styles.compactCalendar]}
         />
     );
 }
@@ -96,6 +101,8 @@ export function RangeCalendar({ range, initialDate, minDate, maxDate, onDatePres
 const styles = StyleSheet.create({
     // The height of a month of six weeks, so that the sheet does not jump between months.
     calendar: { minHeight: 7 * sizes.touchTarget + 30, paddingLeft: 0, paddingRight: 0 },
+    compactCalendar: { marginHorizontal: -COMPACT_OVERHANG },
+    compactMonthRow: { paddingHorizontal: COMPACT_OVERHANG },
     monthRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     weekdayRow: { flexDirection: 'row', paddingVertical: spacing.sm },
     weekday: { flex: 1 },

@@ -24,7 +24,9 @@ export function Screen({
 
     return (
         <View style={styles.screen}>
-            <Glow color={colors.glow} opacity={0.45} style={styles.glow} />
+            <View style={styles.backdrop}>
+                <Glow color={colors.glow} opacity={0.45} style={styles.glow} />
+            </View>
             {/* Android draws edge to edge and does not resize the window, so it needs the padding too. */}
             <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: topInset }]}>
                 <View style={[styles.top, header && styles.topWithHeader]}>
@@ -54,7 +56,8 @@ export function Screen({
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1, backgroundColor: colors.background, overflow: 'hidden' },
+    screen: { flex: 1, backgroundColor: colors.background },
+    backdrop: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
     fill: { flex: 1 },
     glow: { top: -230, height: 460, left: '-20%', right: '-20%' },
     top: { paddingHorizontal: spacing.gutter, gap: spacing.md },

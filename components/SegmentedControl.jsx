@@ -1,11 +1,28 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../constants/theme';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { colors, durations, opacities, radii, sizes, spacing } from '../constants/theme';
 import { playSelectionHaptic } from '../utils/haptics';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** The fill behind the selected option, which slides to the next one. */
+function Thumb({ index, optionCount, disabled }) {
+    const widthPercent = 100 / optionCount;
+    const positionStyle = useAnimatedStyle(
+        () => ({ left: withTiming(`${index * widthPercent}%`, { duration: durations.transition }) }),
+        [index, widthPercent],
+    );
+    return (
+        <Animated.View style={[styles.thumb, { width: `${widthPercent}%` }, positionStyle]}>
+            <View style={[styles.fill, disabled && styles.dimmed]} />
+        </Animated.View>
+    );
+}
+
 /** One choice among a few `options` of the form `{ value, label }`. */
 export function SegmentedControl({ label, options, value, onChange, disabled, style }) {
+    const selectedIndex = options.findIndex((option) => option.value === value);
+
     function selectValue(selectedValue) {
         playSelectionHaptic();
         onChange(selectedValue);
@@ -13,6 +30,9 @@ export function SegmentedControl({ label, options, value, onChange, disabled, st
 
     return (
         <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
+            {selectedIndex >= 0 && (
+                <Thumb index={selectedIndex} optionCount={options.length} disabled={disabled} />
+            )}
             {options.map((option) => {
                 const isSelected = option.value === value;
                 return (
@@ -24,15 +44,13 @@ export function SegmentedControl({ label, options, value, onChange, disabled, st
                         onPress={() => selectValue(option.value)}
                         style={styles.target}
                     >
-                        <View style={[styles.segment, isSelected && styles.selected]}>
-                            <Text
-                                variant="bodyMedium"
-                                color={isSelected ? colors.textOnAccent : colors.textSecondary}
-                                numberOfLines={1}
-                            >
-                                {option.label}
-                            </Text>
-                        </View>
+                        <Text
+                            variant="bodyMedium"
+                            color={isSelected ? colors.textOnAccent : colors.textSecondary}
+                            numberOfLines={1}
+                        >
+                            {option.label}
+                        </Text>
                     </Touchable>
                 );
             })}
@@ -48,13 +66,15 @@ const styles = StyleSheet.create({
         borderColor: colors.border,
         backgroundColor: colors.card,
     },
-    target: { flex: 1, minWidth: 56, minHeight: sizes.touchTarget, padding: spacing.xs },
-    segment: {
-        flexGrow: 1,
+    target: {
+        flex: 1,
         alignItems: 'center',
         justifyContent: 'center',
+        minWidth: 56,
+        minHeight: sizes.touchTarget,
         paddingHorizontal: spacing.sm,
-        borderRadius: radii.pill,
     },
-    selected: { backgroundColor: colors.accent },
+    thumb: { position: 'absolute', top: 0, bottom: 0, padding: spacing.xs },
+    fill: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.accent },
+    dimmed: { opacity: opacities.disabled },
 });

@@ -8,7 +8,7 @@ import { useIsCompactWidth } from './useIsCompactWidth';
 export function StatTile({ value, label, color }) {
     const isCompact = useIsCompactWidth();
     return (
-        <Card accessible label={`${label}: ${value}`} style={styles.tile}>
+        <Card accessible label={`${label}: ${value}`} style={[styles.tile, isCompact && styles.compactTile]}>
             <Text
                 variant={isCompact ? 'heading' : 'metric'}
                 color={color}
@@ -26,4 +26,5 @@ export function StatTile({ value, label, color }) {
 
 const styles = StyleSheet.create({
     tile: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md, paddingHorizontal: spacing.md },
+    compactTile: { alignItems: 'center', paddingHorizontal: spacing.xs },
 });

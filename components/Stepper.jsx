@@ -56,5 +56,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
     stepper: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.xs },
-    value: { minWidth: 76 },
+    value: { minWidth: 68 },
 });

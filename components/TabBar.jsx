@@ -1,24 +1,28 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { colors, gradients, radii, shadows, sizes, spacing } from '../constants/theme';
 import { playSelectionHaptic } from '../utils/haptics';
+import { FADE_IN } from './animations';
+import { CountBadge } from './CountBadge';
 import { FloatingBar } from './FloatingBar';
 import { GradientFill } from './GradientFill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useFloatingBarOffset } from './useBottomInset';
+import { useIsCompactWidth } from './useIsCompactWidth';
 
-const MAX_BADGE_COUNT = 99;
 const MAX_TAB_WIDTH = 84;
 
 function PrimaryTab({ options, isFocused, onPress }) {
+    const size = useIsCompactWidth() ? sizes.compactPrimaryTab : sizes.primaryTab;
     return (
         <Touchable
             role="tab"
             aria-label={options.title}
             aria-selected={isFocused}
             onPress={onPress}
-            style={[styles.primaryTab, isFocused && shadows.glow]}
+            style={[styles.primaryTab, { width: size, height: size }, isFocused && shadows.glow]}
         >
             <GradientFill colors={gradients.brand}>
                 {options.tabBarIcon({ focused: isFocused, color: colors.textOnAccent, size: 30 })}
@@ -38,20 +42,13 @@ function Tab({ options, isFocused, onPress }) {
             onPress={onPress}
             style={styles.tab}
         >
-            <View>
+            <CountBadge count={badgeCount}>
                 {options.tabBarIcon({ focused: isFocused, color, size: 22 })}
-                {badgeCount ? (
-                    <View style={styles.badge}>
-                        <Text variant="tab" color={colors.textOnAccent} maxFontSizeMultiplier={1}>
-                            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-                        </Text>
-                    </View>
-                ) : null}
-            </View>
+            </CountBadge>
             <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit>
                 {options.title}
             </Text>
-            {isFocused && <View style={styles.focusIndicator} />}
+            {isFocused && <Animated.View entering={FADE_IN} style={styles.focusIndicator} />}
         </Touchable>
     );
 }
@@ -59,8 +56,8 @@ function Tab({ options, isFocused, onPress }) {
 /** The `tabBar` of expo-router's Tabs. The route named `primaryRouteName` is the raised circle. */
 export function TabBar({ state, descriptors, navigation, primaryRouteName = 'index' }) {
     const bottomOffset = useFloatingBarOffset();
+    const paddingHorizontal = useIsCompactWidth() ? spacing.sm : spacing.lg;
     const maxWidth = state.routes.length * MAX_TAB_WIDTH;
-    const startsWithPrimaryTab = state.routes[0].name === primaryRouteName;
 
     function openRoute(route, isFocused) {
         const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
@@ -71,12 +68,9 @@ export function TabBar({ state, descriptors, navigation, primaryRouteName = 'ind
     }
 
     return (
-        <View style={[styles.container, { paddingBottom: bottomOffset }]}>
+        <View style={[styles.container, { paddingBottom: bottomOffset, paddingHorizontal }]}>
             <LinearGradient colors={gradients.bottomFade} style={styles.fade} />
-            <FloatingBar
-                role="tablist"
-                style={[styles.bar, { maxWidth }, startsWithPrimaryTab && styles.flushStart]}
-            >
+            <FloatingBar role="tablist" style={[styles.bar, { maxWidth }]}>
                 {state.routes.map((route, index) => {
                     const TabComponent = route.name === primaryRouteName ? PrimaryTab : Tab;
                     const isFocused = index === state.index;
@@ -102,14 +96,12 @@ const styles = StyleSheet.create({
         bottom: 0,
         alignItems: 'center',
         paddingTop: spacing.lg,
-        paddingHorizontal: spacing.lg,
         pointerEvents: 'box-none',
     },
     fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
     bar: { width: '100%' },
-    flushStart: { paddingLeft: 0 },
     tab: { flex: 1, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', gap: 3 },
-    primaryTab: { width: sizes.primaryTab, height: sizes.primaryTab, borderRadius: radii.pill },
+    primaryTab: { marginHorizontal: spacing.xs, borderRadius: radii.pill },
     focusIndicator: {
         position: 'absolute',
         bottom: 5,
@@ -117,17 +109,5 @@ const styles = StyleSheet.create({
         height: 4,
         borderRadius: radii.pill,
         backgroundColor: colors.accentText,
-    },
-    badge: {
-        position: 'absolute',
-        top: -6,
-        left: 13,
-        minWidth: 18,
-        height: 18,
-        alignItems: 'center',
-        justifyContent: 'center',
-        paddingHorizontal: spacing.xs,
-        borderRadius: radii.pill,
-        backgroundColor: colors.criticalFill,
     },
 });

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { colors, radii, shadows, spacing } from '../constants/theme';
 import { Notice } from './Notice';
 import { TextButton } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
 
-export function Toast({ message, tone = 'info', actionLabel = 'Retry', onAction }) {
+/** A toast covers the header, so a tap anywhere on it calls `onDismiss`. */
+export function Toast({ message, tone = 'info', actionLabel = 'Retry', onAction, onDismiss }) {
     useAnnouncement(message);
     return (
-        <View style={styles.toast}>
+        <Pressable accessible={false} onPress={onDismiss} style={styles.toast}>
             <Notice
                 role="alert"
                 tone={tone}
@@ -15,11 +16,11 @@ export function Toast({ message, tone = 'info', actionLabel = 'Retry', onAction 
                 action={onAction && <TextButton label={actionLabel} onPress={onAction} />}
                 style={styles.notice}
             />
-        </View>
+        </Pressable>
     );
 }
 
 const styles = StyleSheet.create({
-    toast: { alignSelf: 'stretch', paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-    notice: { minHeight: 52, borderRadius: radii.card, backgroundColor: colors.sheet, ...shadows.floating },
+    toast: { alignSelf: 'stretch', paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+    notice: { minHeight: 64, borderRadius: radii.card, backgroundColor: colors.sheet, ...shadows.floating },
 });

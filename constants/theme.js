@@ -57,7 +57,7 @@ export const gradients = {
     button: ['#602FBE', '#8947CA'],
     brand: ['#7B2FBE', '#3981B9', '#44C8CA'],
     bar: ['#A866E8', '#602FBE'],
-    bottomFade: [`${colors.background}00`, `${colors.background}E6`],
+    bottomFade: [`${colors.background}00`, `${colors.background}E6`, colors.background],
 };
 
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 };
@@ -72,11 +72,17 @@ export const sizes = {
     smallIcon: 16,
     tabBar: 64,
     primaryTab: 74,
+    compactPrimaryTab: 66,
     // Below this window width, rows drop decoration to keep their text readable.
     compactWidth: 360,
+    // Below this window height, secondary content shrinks or moves down.
+    shortHeight: 640,
 };
 
 export const opacities = { pressed: 0.7, disabled: 0.4 };
+
+// Milliseconds. Reanimated skips every animation when the phone asks for reduced motion.
+export const durations = { transition: 200 };
 
 export const shadows = {
     floating: { boxShadow: '0 8px 24px rgba(0, 0, 0, 0.5)' },

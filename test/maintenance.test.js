@@ -36,7 +36,8 @@ test('starts for the chosen duration', async () => {
 test('shows a viewer who set it and the warning, with no way to end it', async () => {
     await renderSite({ role: 'viewer', route: getUnitRoute, arrange: startMaintenance });
 
-    expect(screen.getByText(/^Set by technician@example.com.*not electrical isolation/)).toBeOnTheScreen();
+    expect(screen.getByText('Set by technician@example.com')).toBeOnTheScreen();
+    expect(screen.getByText(/are paused.*not electrical isolation/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'End maintenance' })).toBeNull();
 });
 

@@ -187,7 +187,7 @@ describe('Unit Detail', () => {
     test('names the policy behind the limits', async () => {
         await renderUnit({ setpoint_limits: { min: 20, max: 26, policy_names: ['Public areas'] } });
 
-        expect(screen.getByText('Public areas allows 20–26 °C')).toBeOnTheScreen();
+        expect(screen.getByText('“Public areas” allows 20–26 °C')).toBeOnTheScreen();
     });
 
     test('names the modes that locks allow', async () => {

@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 import { spacing } from '../../constants/theme';
 import { playSelectionHaptic } from '../../utils/haptics';
+import { FADE_IN } from '../animations';
 import { ChartAxes } from './ChartAxes';
 import { createChartLayout } from './chartLayout';
 import { ChartTooltip } from './ChartTooltip';
@@ -46,7 +48,8 @@ export function ChartFrame({
     }
 
     return (
-        <View
+        <Animated.View
+            entering={FADE_IN}
             accessible
             role="img"
             aria-label={summary}
@@ -72,7 +75,7 @@ export function ChartFrame({
                 onResponderMove={(event) => setSelectedIndex(layout.getIndex(event.nativeEvent.locationX))}
                 onResponderTerminate={() => setSelectedIndex(null)}
             />
-        </View>
+        </Animated.View>
     );
 }
 

@@ -14,7 +14,7 @@ test('acceptance check 5: limits of 20–26 reject 28 by name, send nothing and 
     await pressButton(page, 'Save policy');
     await expect(getText(page, 'Setpoint 20–26 °C')).toBeVisible();
     await page.goto(`/units/${unit.id}`);
-    await expect(getText(page, 'Reading comfort allows 20–26 °C')).toBeVisible();
+    await expect(getText(page, '“Reading comfort” allows 20–26 °C')).toBeVisible();
 
     // Eight quick taps of 0.5 °C make one command, from 24 to 28.
     await getControl(page, 'Increase setpoint').click({ clickCount: 8 });

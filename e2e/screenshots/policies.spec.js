@@ -115,7 +115,7 @@ test('unit', async ({ page, backend, signIn, capture }) => {
     };
     await backend.clients.admin.post('/policies', { ...lock, site_id: unit.site_id });
     await signIn('manager', `/units/${unit.id}`);
-    await expect(getText(page, /^Public areas allows/)).toBeVisible();
+    await expect(getText(page, /^“Public areas” allows/)).toBeVisible();
     await capture('unit');
 
     await pressButton(page, 'Heat', 'radio');

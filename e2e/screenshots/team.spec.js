@@ -98,7 +98,7 @@ test('states that block an admin task', async ({ page, backend, signIn, capture 
     const [membership] = (await backend.clients.manager.get('/me')).memberships;
     await backend.clients.admin.put(`/users/${membership.id}`, { role: 'admin', site_ids: [] });
     await page.goto('/organisation/delete');
-    await expect(getControl(page, 'Open Users')).toBeVisible();
+    await expect(getControl(page, 'Manage users')).toBeVisible();
     await capture('organisation-delete-blocked');
 
     await page.goto('/delete-account');

@@ -80,11 +80,12 @@ const styles = StyleSheet.create({
     titles: { flex: 1 },
     footer: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
         alignItems: 'center',
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,
         paddingBottom: 14,
     },
-    time: { flexGrow: 1, flexBasis: 50 },
+    time: { flexGrow: 1 },
     outcome: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
 });

@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenList } from '../../components/ScreenList';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SkeletonList } from '../../components/SkeletonList';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useSheet } from '../../components/useSheet';
 import { spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
@@ -52,6 +53,8 @@ export function AlertsScreen() {
     const alerts = useAlertList({ state, ...filters });
     const openCount = useOpenAlertCount(filters);
     const trend = useAlertTrend({ ...getRecentRange(today, DEFAULT_TREND_DAY_COUNT), ...filters });
+    // On a short phone the chart would push every open alert off the screen.
+    const isTrendLast = useIsShortWindow() && state === 'active';
     const stateOptions = [
         { value: 'active', label: openCount ? `Open · ${formatNumber(openCount, 0)}` : 'Open' },
         { value: 'cleared', label: 'History' },
@@ -105,7 +108,7 @@ export function AlertsScreen() {
                             onSeverityChange={setSeverity}
                             onRangeChange={setRange}
                         />
-                        <AlertTrendCard trend={trend} />
+                        {!isTrendLast && <AlertTrendCard trend={trend} />}
                         <NotificationPrompt />
                     </>
                 }
@@ -125,11 +128,10 @@ export function AlertsScreen() {
                     )
                 }
                 ListFooterComponent={
-                    alerts.isLoadingMore ? (
-                        <View style={styles.footer}>
-                            <SkeletonList rowCount={1} rowHeight={CARD_HEIGHT} />
-                        </View>
-                    ) : null
+                    <View style={styles.footer}>
+                        {alerts.isLoadingMore && <SkeletonList rowCount={1} rowHeight={CARD_HEIGHT} />}
+                        {isTrendLast && <AlertTrendCard trend={trend} />}
+                    </View>
                 }
             />
             <AcknowledgeSheet sheet={acknowledgeSheet} alert={alertToAcknowledge} />
@@ -138,5 +140,5 @@ export function AlertsScreen() {
 }
 
 const styles = StyleSheet.create({
-    footer: { paddingTop: spacing.md },
+    footer: { gap: spacing.md, paddingTop: spacing.md },
 });

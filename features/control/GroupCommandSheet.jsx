@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { ChoiceTiles } from '../../components/ChoiceTiles';
 import { Notice } from '../../components/Notice';
 import { formatCount } from '../../utils/numbers';
+import { FanControl } from '../units/FanControl';
 import { DEFAULT_SETPOINT, snapSetpoint } from '../units/unitSettings';
 import { GroupSetpointPicker } from './GroupSetpointPicker';
 import { combineSetpointRanges, describeUnits, getCommonValue, GROUP_SETTINGS } from './groupSettings';
@@ -13,6 +14,17 @@ function getInitialValue(kind, units) {
     return kind === 'setpoint'
         ? snapSetpoint(getCommonValue(units, 'setpoint') ?? DEFAULT_SETPOINT, combineSetpointRanges(units))
         : null;
+}
+
+function ValuePicker({ kind, units, options, ...valueProps }) {
+    switch (kind) {
+        case 'setpoint':
+            return <GroupSetpointPicker range={combineSetpointRanges(units)} {...valueProps} />;
+        case 'fan':
+            return <FanControl fanSpeeds={options.map(({ value }) => value)} {...valueProps} />;
+        default:
+            return <ChoiceTiles label={GROUP_SETTINGS[kind].label} options={options} {...valueProps} />;
+    }
 }
 
 /** Chooses the value of a `kind` command for `units`. `sending` is the mutation that `onSubmit(input)` starts. */
@@ -40,11 +52,7 @@ export function GroupCommandSheet({ kind, units, sending, onSubmit, ...sheetProp
                 />
             }
         >
-            {options ? (
-                <ChoiceTiles label={label} options={options} value={value} onChange={setValue} />
-            ) : (
-                <GroupSetpointPicker range={combineSetpointRanges(units)} value={value} onChange={setValue} />
-            )}
+            <ValuePicker kind={kind} units={units} options={options} value={value} onChange={setValue} />
             {options?.length === 0 && (
                 <Notice tone="neutral" message="These units don’t have this setting." />
             )}

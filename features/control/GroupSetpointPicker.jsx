@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Slider } from '../../components/Slider';
 import { Stepper } from '../../components/Stepper';
-import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
-import { formatDegrees, formatTemperature } from '../../utils/temperature';
+import { formatTemperature } from '../../utils/temperature';
+import { SetpointReading } from '../units/SetpointReading';
 
 /** `range` has a unit's `setpoint_min`, `setpoint_max` and `setpoint_step`. Values are in °C. */
 export function GroupSetpointPicker({ range, value, onChange }) {
@@ -23,16 +23,7 @@ export function GroupSetpointPicker({ range, value, onChange }) {
     return (
         <GestureHandlerRootView style={styles.picker}>
             <Stepper {...props} label="setpoint" buttonSize={52}>
-                <Text
-                    variant="setpoint"
-                    tabular
-                    aria-label={`Setpoint ${valueText}`}
-                    aria-live="polite"
-                    maxFontSizeMultiplier={1}
-                    style={styles.number}
-                >
-                    {formatDegrees(value, temperatureUnit)}
-                </Text>
+                <SetpointReading celsius={value} aria-live="polite" />
             </Stepper>
             <Slider {...props} label="Setpoint" valueText={valueText} onDrag={onChange} />
         </GestureHandlerRootView>
@@ -41,5 +32,4 @@ export function GroupSetpointPicker({ range, value, onChange }) {
 
 const styles = StyleSheet.create({
     picker: { gap: spacing.xs },
-    number: { fontSize: 52, lineHeight: 62 },
 });

@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { SLIDE_IN } from '../../components/animations';
 import { FloatingBar } from '../../components/FloatingBar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -37,37 +38,43 @@ export function SelectionBar({ selectedCount, actions, disabled, onClose }) {
         .onFinalize(() => offsetY.set(withTiming(0)));
 
     return (
-        <GestureDetector gesture={dismissGesture}>
-            <Animated.View style={offsetStyle}>
-                <FloatingBar role="toolbar">
-                    <Touchable
-                        aria-label={`End selection, ${selectedCount} selected`}
-                        onPress={onClose}
-                        style={[styles.close, isCompact && styles.compactClose]}
-                    >
-                        <X size={sizes.icon} color={colors.text} />
-                        <View>
-                            <Text
-                                variant={isCompact ? 'badge' : 'heading'}
-                                align="center"
-                                tabular
-                                maxFontSizeMultiplier={1}
-                            >
-                                {selectedCount}
-                            </Text>
-                            {!isCompact && (
-                                <Text variant="tab" color={colors.textSecondary} maxFontSizeMultiplier={1}>
-                                    selected
+        <Animated.View entering={SLIDE_IN}>
+            <GestureDetector gesture={dismissGesture}>
+                <Animated.View style={offsetStyle}>
+                    <FloatingBar role="toolbar">
+                        <Touchable
+                            aria-label={`End selection, ${selectedCount} selected`}
+                            onPress={onClose}
+                            style={[styles.close, isCompact && styles.compactClose]}
+                        >
+                            <X size={sizes.icon} color={colors.text} />
+                            <View>
+                                <Text
+                                    variant={isCompact ? 'badge' : 'heading'}
+                                    align="center"
+                                    tabular
+                                    maxFontSizeMultiplier={1}
+                                >
+                                    {selectedCount}
                                 </Text>
-                            )}
-                        </View>
-                    </Touchable>
-                    {actions.map((action) => (
-                        <BarAction key={action.label} {...action} disabled={disabled} />
-                    ))}
-                </FloatingBar>
-            </Animated.View>
-        </GestureDetector>
+                                {!isCompact && (
+                                    <Text
+                                        variant="tab"
+                                        color={colors.textSecondary}
+                                        maxFontSizeMultiplier={1}
+                                    >
+                                        selected
+                                    </Text>
+                                )}
+                            </View>
+                        </Touchable>
+                        {actions.map((action) => (
+                            <BarAction key={action.label} {...action} disabled={disabled} />
+                        ))}
+                    </FloatingBar>
+                </Animated.View>
+            </GestureDetector>
+        </Animated.View>
     );
 }
 

@@ -2,7 +2,6 @@ import Cpu from 'lucide-react-native/icons/cpu';
 import Package from 'lucide-react-native/icons/package';
 import Router from 'lucide-react-native/icons/router';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { IconCircle } from '../../components/IconCircle';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -16,13 +15,18 @@ const UNREPORTED = 'Not reported';
 export function GatewayInformation({ gateway }) {
     const currentTime = useCurrentTime();
     const isOffline = useIsOffline();
-    const liveTone = gateway.online ? 'success' : 'critical';
 
     return (
         <>
+            {!gateway.online && !isOffline && (
+                <Notice
+                    tone="warning"
+                    message="Check the gateway’s power and network. If it is broken, replace it to keep its units."
+                />
+            )}
             <ListGroup>
                 <ListRow
-                    leading={<IconCircle icon={Router} tone={isOffline ? 'neutral' : liveTone} />}
+                    icon={Router}
                     title="Connection"
                     subtitle={describeLastSeen(gateway.last_seen, currentTime)}
                     trailing={<GatewayStateBadge gateway={gateway} />}
@@ -31,12 +35,6 @@ export function GatewayInformation({ gateway }) {
                 <ListRow icon={Package} title="Model" value={gateway.model ?? UNREPORTED} />
                 <ListRow icon={Cpu} title="Firmware" value={gateway.firmware ?? UNREPORTED} />
             </ListGroup>
-            {!gateway.online && !isOffline && (
-                <Notice
-                    tone="warning"
-                    message="Check the gateway’s power and network. If it is broken, replace it to keep its units."
-                />
-            )}
         </>
     );
 }

@@ -21,7 +21,8 @@ export function MaintenanceNotice({ unit, timeZone }) {
         <Notice
             icon={HardHat}
             title={`Maintenance until ${formatEndTime(unit.maintenance_until, currentTime, timeZone)}`}
-            message={`Set by ${author}. Automation and notifications are paused. ${ISOLATION_WARNING}`}
+            message={`Set by ${author}`}
+            detail={`Automation and notifications are paused. ${ISOLATION_WARNING}`}
             action={
                 canUpdate && (
                     <TextButton

@@ -78,7 +78,7 @@ export function DeleteOrganisationScreen() {
                         title={`This organisation has ${formatCount(otherAdminCount, 'other admin')}`}
                         message="Only the last admin can delete it. Remove the others, or change their roles, first."
                     />
-                    <Button label="Open Users" variant="secondary" onPress={() => router.push('/users')} />
+                    <Button label="Manage users" variant="secondary" onPress={() => router.push('/users')} />
                 </>
             ) : (
                 <>

@@ -13,8 +13,8 @@ import { SetpointStepper } from './SetpointStepper';
 
 const KEEP_OPTION = { value: null, label: 'Keep' };
 const POWER_OPTIONS = [KEEP_OPTION, { value: true, label: 'On' }, { value: false, label: 'Off' }];
-const MODE_TILES = [{ ...KEEP_OPTION, icon: Minus, tone: 'accent' }, ...MODE_OPTIONS];
-const FAN_TILES = [KEEP_OPTION, ...FAN_OPTIONS].map((option) => ({ ...option, tone: 'accent' }));
+const MODE_TILES = [{ ...KEEP_OPTION, icon: Minus }, ...MODE_OPTIONS];
+const FAN_TILES = [KEEP_OPTION, ...FAN_OPTIONS];
 
 /** Edits a schedule entry's action. A field that is kept is absent from it, and a switch-off sets nothing else. */
 export function ActionFields({ action, error, onChange }) {

@@ -97,7 +97,7 @@ export function PolicyFormScreen({ site, policy, updatedAt, onReload }) {
                 banner={<ConnectionBanner updatedAt={updatedAt} />}
                 header={header}
                 footer={footer}
-                contentStyle={{ gap: spacing.lg }}
+                contentStyle={{ gap: spacing.lg, paddingTop: spacing.sm }}
             >
                 {canWrite ? (
                     <FormTextField

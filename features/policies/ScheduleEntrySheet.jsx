@@ -12,8 +12,6 @@ import { spacing } from '../../constants/theme';
 import { ActionFields } from './ActionFields';
 import { hasEntryAt, parseTimeOfDay, WEEKDAY_OPTIONS } from './scheduleEntries';
 
-const WEEKDAY_TILES = WEEKDAY_OPTIONS.map((option) => ({ ...option, tone: 'accent' }));
-
 /** After a single switch-on, the default is the switch-off of the same days. */
 function createDefaultEntry(otherEntries) {
     const [firstEntry] = otherEntries;
@@ -68,7 +66,7 @@ export function ScheduleEntrySheet({ sheet, entry, otherEntries, onSave, onRemov
                 <ChoiceTiles
                     multiple
                     label="Days"
-                    options={WEEKDAY_TILES}
+                    options={WEEKDAY_OPTIONS}
                     value={weekdays.field.value}
                     onChange={weekdays.field.onChange}
                 />

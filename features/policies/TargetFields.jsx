@@ -41,17 +41,19 @@ export function TargetFields({ site, disabled }) {
     };
 
     return (
-        <Field label="Applies to" error={(formState.errors.unit_ids ?? formState.errors.zones)?.message}>
-            {!disabled && (
-                <SegmentedControl
-                    label="Applies to"
-                    options={SCOPE_OPTIONS}
-                    value={scope.value}
-                    onChange={changeScope}
-                />
-            )}
+        <>
+            <Field label="Applies to" error={(formState.errors.unit_ids ?? formState.errors.zones)?.message}>
+                {!disabled && (
+                    <SegmentedControl
+                        label="Applies to"
+                        options={SCOPE_OPTIONS}
+                        value={scope.value}
+                        onChange={changeScope}
+                    />
+                )}
+                <ListGroup>{targetRows[scope.value]}</ListGroup>
+            </Field>
             <ListGroup>
-                {targetRows[scope.value]}
                 <ListRow
                     title="Enabled"
                     trailing={
@@ -64,7 +66,7 @@ export function TargetFields({ site, disabled }) {
                     }
                 />
             </ListGroup>
-        </Field>
+        </>
     );
 }
 

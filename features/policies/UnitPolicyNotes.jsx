@@ -8,7 +8,7 @@ import { joinNames } from '../../utils/joinNames';
 import { formatTemperatureRange } from '../../utils/temperature';
 import { describeModes } from './policyDescriptions';
 
-/** "Public areas allows 20–26 °C" */
+/** "“Public areas” allows 20–26 °C" */
 export function SetpointLimitsNote({ limits }) {
     const temperatureUnit = useTemperatureUnit();
     const allowedText =
@@ -18,7 +18,7 @@ export function SetpointLimitsNote({ limits }) {
     return <PolicyNote icon={ShieldCheck} policyNames={limits.policy_names} allowedText={allowedText} />;
 }
 
-/** "Summer allows only Cool or Fan" */
+/** "“Summer” allows only Cool or Fan" */
 export function ModeLockNote({ lock }) {
     const allowedText = lock.modes.length > 0 ? `only ${describeModes(lock.modes)}` : 'no mode';
     return <PolicyNote icon={Lock} policyNames={lock.policy_names} allowedText={allowedText} />;
@@ -30,11 +30,12 @@ export function markLockedMode(option, lock) {
 }
 
 function PolicyNote({ icon: Icon, policyNames, allowedText }) {
+    const quotedNames = policyNames.map((name) => `“${name}”`);
     return (
         <View style={styles.note}>
             <Icon size={sizes.smallIcon} color={colors.accentText} />
             <Text variant="caption" style={styles.text}>
-                {`${joinNames(policyNames)} ${policyNames.length === 1 ? 'allows' : 'allow'} ${allowedText}`}
+                {`${joinNames(quotedNames)} ${policyNames.length === 1 ? 'allows' : 'allow'} ${allowedText}`}
             </Text>
         </View>
     );

@@ -27,7 +27,7 @@ export function ProfileSection() {
                 <ListRow
                     leading={<IconCircle icon={MailWarning} tone="warning" />}
                     title="Confirm your e-mail"
-                    subtitle="Needed for alerts by e-mail."
+                    subtitle="Needed for e-mail alerts"
                     onPress={() => router.push('/account/confirm-email')}
                 />
             )}

@@ -9,12 +9,12 @@ function renderToast({ message, data: { tone, onRetry }, onHide }) {
         onHide();
         onRetry();
     }
-    return <Toast message={message} tone={tone} onAction={onRetry && retryAction} />;
+    return <Toast message={message} tone={tone} onAction={onRetry && retryAction} onDismiss={onHide} />;
 }
 
 /** Toasts appear at the top, clear of the keyboard, the tab bar and a form's button. */
 export function ToastHost({ children }) {
-    const offsetTop = useSafeAreaInsets().top + spacing.sm;
+    const offsetTop = Math.max(useSafeAreaInsets().top, spacing.gutter);
 
     return (
         <ToastProvider placement="top" offsetTop={offsetTop} renderToast={renderToast}>

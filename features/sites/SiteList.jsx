@@ -9,12 +9,13 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { matchesSearch } from '../../utils/search';
 import { UnitRow } from '../units/UnitRow';
 import { SiteCard } from './SiteCard';
+import { sortSitesBySeverity } from './siteSummaries';
 import { SiteTotals } from './SiteTotals';
 import { MAX_QUERY_LENGTH, useUnitSearch } from './useUnitSearch';
 
 function createItems({ sites, query, units }) {
     const sitesById = keyBy(sites, 'id');
-    const siteItems = sites
+    const siteItems = sortSitesBySeverity(sites)
         .filter((site) => matchesSearch(query, site.name))
         .map((site) => ({ type: 'site', key: site.id, site }));
     const unitItems = units.map((unit) => ({

@@ -5,9 +5,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { CountBadge } from '../../components/CountBadge';
 import { Text } from '../../components/Text';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useMembership } from '../../hooks/useMembership';
+import { useOpenAlertCount } from '../alerts/useAlerts';
 
 // `dismissTo` returns to the tabs that are already in the stack, where `push` would add a second set.
 const SHORTCUTS = [
@@ -37,13 +39,16 @@ const SHORTCUTS = [
 /** The screens that open filtered to the site. A shortcut with a `permission` is shown only to those who have it. */
 export function SiteShortcuts({ siteId }) {
     const { permissions } = useMembership();
+    const countsByTitle = { Alerts: useOpenAlertCount({ site_id: siteId }) };
     const shortcuts = SHORTCUTS.filter(({ permission }) => !permission || permissions.includes(permission));
 
     return (
         <View style={styles.row}>
             {shortcuts.map(({ title, icon: Icon, open }) => (
                 <Card key={title} label={title} onPress={() => open(siteId)} style={styles.tile}>
-                    <Icon size={sizes.icon} color={colors.accentText} />
+                    <CountBadge count={countsByTitle[title]}>
+                        <Icon size={sizes.icon} color={colors.accentText} />
+                    </CountBadge>
                     <Text variant="captionMedium" color={colors.text} numberOfLines={1} adjustsFontSizeToFit>
                         {title}
                     </Text>

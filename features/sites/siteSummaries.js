@@ -1,7 +1,15 @@
 import orderBy from 'lodash/orderBy';
+import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
+import { SEVERITIES } from '../alerts/alertAppearance';
 import { getModeOption } from '../units/unitSettings';
+
+/** Worst open alert first. Sites of equal severity keep their order. */
+export function sortSitesBySeverity(sites) {
+    const severityOrder = [...SEVERITIES.map(({ value }) => value), null];
+    return sortBy(sites, (site) => severityOrder.indexOf(site.worst_alert_severity));
+}
 
 export function countRunningUnits(site) {
     return sum(Object.values(site.running_unit_counts));

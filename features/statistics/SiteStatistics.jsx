@@ -60,7 +60,12 @@ export function SiteStatistics({ sites, site, unitId }) {
                     onChange={(siteId) => navigation.setParams({ siteId, unitId: undefined })}
                 />
                 <UnitFilterChip siteId={site.id} usage={usage.data} value={unitId} onChange={selectUnit} />
-                <FilterChip label={rangeLabel} hasMenu onPress={dateSheet.open} />
+                <FilterChip
+                    label={rangeLabel}
+                    selected={Boolean(chosenRange)}
+                    hasMenu
+                    onPress={dateSheet.open}
+                />
             </ChipRow>
             <SegmentedControl
                 label="Group by"

@@ -6,8 +6,9 @@ import { Text } from '../../components/Text';
 import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { colors, spacing, tones } from '../../constants/theme';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
-import { formatTemperature, formatTemperatureValue, getTemperatureSymbol } from '../../utils/temperature';
+import { formatTemperature } from '../../utils/temperature';
 import { SetpointLimitsNote } from '../policies/UnitPolicyNotes';
+import { SetpointReading } from './SetpointReading';
 import { DEFAULT_SETPOINT, snapSetpoint } from './unitSettings';
 
 /**
@@ -42,29 +43,10 @@ export function SetpointControl({
                 disabled={disabled}
                 onChange={changeSetpoint}
             >
-                <View
-                    accessible
-                    aria-label={`Setpoint ${formatTemperature(unit.setpoint, temperatureUnit)}`}
-                    style={styles.reading}
-                >
-                    <Text
-                        variant="setpoint"
-                        color={isStale ? colors.textSecondary : colors.text}
-                        tabular
-                        maxFontSizeMultiplier={1}
-                        style={isCompact && styles.compactNumber}
-                    >
-                        {formatTemperatureValue(unit.setpoint, temperatureUnit)}
-                    </Text>
-                    <Text
-                        variant="heading"
-                        color={colors.textSecondary}
-                        maxFontSizeMultiplier={1}
-                        style={styles.symbol}
-                    >
-                        {getTemperatureSymbol(temperatureUnit)}
-                    </Text>
-                </View>
+                <SetpointReading
+                    celsius={unit.setpoint}
+                    color={isStale ? colors.textSecondary : colors.text}
+                />
             </Stepper>
             <Text
                 variant="bodyMedium"
@@ -94,8 +76,5 @@ export function SetpointControl({
 
 const styles = StyleSheet.create({
     glow: { top: -70, bottom: -30, left: 0, right: 0 },
-    reading: { flexDirection: 'row', gap: spacing.xxs },
-    compactNumber: { fontSize: 52, lineHeight: 62 },
-    symbol: { marginTop: spacing.sm },
     caption: { marginTop: -spacing.xs },
 });

@@ -11,6 +11,7 @@ import { UnitHistoryCard } from '../statistics/UnitHistoryCard';
 import { UnitActions } from './UnitActions';
 import { UnitControls } from './UnitControls';
 import { UnitInformation } from './UnitInformation';
+import { UnitLinks } from './UnitLinks';
 import { useUnitDetail } from './useUnitDetail';
 
 export function UnitDetailScreen({ unitId }) {
@@ -40,12 +41,13 @@ export function UnitDetailScreen({ unitId }) {
                     <MaintenanceNotice unit={unit} timeZone={resource.data.site.timezone} />
                     <UnitControls key={unit.id} unit={unit} policies={resource.data.policies} />
                     <UnitHistoryCard unitId={unit.id} timeZone={resource.data.site.timezone} />
-                    <UnitActions unit={unit} timeZone={resource.data.site.timezone} />
-                    <UnitInformation
+                    <UnitLinks
                         unit={unit}
                         nextAction={resource.data.policies.next_action}
                         timeZone={resource.data.site.timezone}
                     />
+                    <UnitActions unit={unit} timeZone={resource.data.site.timezone} />
+                    <UnitInformation unit={unit} />
                     <DecommissionUnitSection unit={unit} />
                 </>
             )}

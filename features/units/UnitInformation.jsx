@@ -5,29 +5,33 @@ import Hash from 'lucide-react-native/icons/hash';
 import { Badge } from '../../components/Badge';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { SectionLabel } from '../../components/SectionLabel';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatAge } from '../../utils/time';
-import { NextActionRow } from '../policies/NextActionRow';
-import { UnitStatisticsRow } from '../statistics/UnitStatisticsRow';
 
-export function UnitInformation({ unit, nextAction, timeZone }) {
+export function UnitInformation({ unit }) {
     const currentTime = useCurrentTime();
     return (
-        <ListGroup>
-            {nextAction && <NextActionRow nextAction={nextAction} timeZone={timeZone} />}
-            <UnitStatisticsRow unit={unit} />
-            {unit.filter_dirty ? (
-                <ListRow
-                    icon={Grid3x3}
-                    title="Filter"
-                    trailing={<Badge label="Needs cleaning" tone="info" />}
-                />
-            ) : null}
-            {unit.brand ? <ListRow icon={Factory} title="Brand" value={unit.brand} /> : null}
-            <ListRow icon={Hash} title="Address" value={unit.address} />
-            {unit.last_seen ? (
-                <ListRow icon={Clock} title="Last reading" value={formatAge(unit.last_seen, currentTime)} />
-            ) : null}
-        </ListGroup>
+        <>
+            <SectionLabel>Equipment</SectionLabel>
+            <ListGroup>
+                {unit.filter_dirty ? (
+                    <ListRow
+                        icon={Grid3x3}
+                        title="Filter"
+                        trailing={<Badge label="Needs cleaning" tone="info" />}
+                    />
+                ) : null}
+                {unit.brand ? <ListRow icon={Factory} title="Brand" value={unit.brand} /> : null}
+                <ListRow icon={Hash} title="Address" value={unit.address} />
+                {unit.last_seen ? (
+                    <ListRow
+                        icon={Clock}
+                        title="Last reading"
+                        value={formatAge(unit.last_seen, currentTime)}
+                    />
+                ) : null}
+            </ListGroup>
+        </>
     );
 }

@@ -97,7 +97,13 @@ const styles = StyleSheet.create({
         paddingHorizontal: 14,
     },
     texts: { flex: 1 },
-    titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    titleLine: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: spacing.sm,
+        rowGap: spacing.xxs,
+    },
     name: { flexShrink: 1 },
     badge: { paddingVertical: spacing.xxs, paddingHorizontal: spacing.sm },
 });
