@@ -1,8 +1,10 @@
 import { readFileSync } from 'node:fs';
 import dotenv from 'dotenv';
-import { cleanEnv, host, makeValidator, num, port, str, url } from 'envalid';
+import { cleanEnv, host, makeValidator, port, str, url } from 'envalid';
 import proxyAddress from 'proxy-addr';
+import { isLoopbackUrl } from './loopback.js';
 import { StartupError } from './startup.js';
+import { HOUR_MS, SECOND_MS } from './time.js';
 
 const fileContent = makeValidator((path) => readFileSync(path));
 
@@ -19,6 +21,22 @@ const smtpUrl = makeValidator((text) => {
     return text;
 });
 
+const httpsUrl = makeValidator((text) => {
+    const protocol = URL.canParse(text) && new URL(text).protocol;
+    if (protocol !== 'https:' && !(protocol === 'http:' && isLoopbackUrl(text))) {
+        throw new Error('expected a URL that starts with https://, or with http:// for a loopback host');
+    }
+    return text;
+});
+
+const milliseconds = makeValidator((text) => {
+    const value = Number(text);
+    if (!Number.isInteger(value) || value < SECOND_MS || value > HOUR_MS) {
+        throw new Error(`expected a whole number of milliseconds from ${SECOND_MS} to ${HOUR_MS}`);
+    }
+    return value;
+});
+
 const DATABASE_VARIABLES = {
     DATABASE_URL: url({ desc: "PostgreSQL's address, such as postgres://user:password@host:5432/plenum" }),
 };
@@ -33,10 +51,14 @@ const SERVER_VARIABLES = {
     TRUST_PROXY: addressList({ default: undefined }),
     SMTP_URL: smtpUrl({ desc: "the mail server's address, such as smtp://user:password@host:587" }),
     MAIL_FROM: str({ desc: 'the sender of all mail, such as "Plenum <plenum@example.com>"' }),
-    PUSH_RELAY_URL: url({ default: undefined }),
+    PUSH_RELAY_URL: httpsUrl({ default: undefined }),
     PUSH_RELAY_TOKEN: str({ default: undefined }),
     PUSH_IOS_BUNDLE_ID: str({ default: 'app.plenum.mobile' }),
-    COMMAND_TIMEOUT_MS: num({ default: 30_000 }),
+    METRICS_HOST: host({ default: '127.0.0.1' }),
+    METRICS_PORT: port({ default: undefined }),
+    COMMAND_TIMEOUT_MS: milliseconds({ default: 30_000 }),
+    DATABASE_TIMEOUT_MS: milliseconds({ default: 30_000 }),
+    PING_INTERVAL_MS: milliseconds({ default: undefined }),
 };
 
 /** Returns the process's environment, with server/.env filling in the variables that it lacks. */
@@ -73,7 +95,13 @@ export function loadConfig(environment) {
             accessToken: variables.PUSH_RELAY_TOKEN,
             iosBundleId: variables.PUSH_IOS_BUNDLE_ID,
         },
+        metricsAddress: variables.METRICS_PORT && {
+            host: variables.METRICS_HOST,
+            port: variables.METRICS_PORT,
+        },
         commandTimeoutMs: variables.COMMAND_TIMEOUT_MS,
+        databaseTimeoutMs: variables.DATABASE_TIMEOUT_MS,
+        pingIntervalMs: variables.PING_INTERVAL_MS,
     };
 }
 

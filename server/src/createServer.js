@@ -14,6 +14,14 @@ import { createIngestQueue, INGEST_WRITER_COUNT } from './ingest/ingestQueue.js'
 import { createJobWorker } from './jobs/jobWorker.js';
 import { TASKS } from './jobs/tasks.js';
 import { createLiveEndpoint } from './live/liveEndpoint.js';
+import {
+    instrumentChangeBus,
+    instrumentEndpoints,
+    instrumentIngestQueue,
+    instrumentPools,
+} from './metrics/instrumentation.js';
+import { createMetrics } from './metrics/metrics.js';
+import { startMetricsServer } from './metrics/metricsServer.js';
 import { createSweepScheduler } from './sweeps.js';
 
 const REQUEST_CONNECTION_COUNT = 16;
@@ -23,15 +31,21 @@ const DEFAULT_SHUTDOWN_TIMEOUT_MS = 10_000;
 /**
  * Assembles a server from the services that an entry point hands in. Nothing connects until `start`.
  *
- * The `runtime` that every feature receives is those services plus `database`, `rateLimiters` and
+ * The `runtime` that every feature receives is those services plus `database`, `metrics`, `rateLimiters` and
  * `availabilityMonitor`. A request's `context` is the runtime plus `user`, `sessionId` and `member`.
  */
 export async function createServer(services) {
     const { config, logger } = services;
     const apiDocument = await loadApiDocument();
 
-    const changeBus = createChangeBus({ databaseUrl: config.databaseUrl, logger });
-    const databaseOptions = { databaseUrl: config.databaseUrl, logger, publishChange: changeBus.publish };
+    const metrics = createMetrics();
+    const connectionOptions = {
+        databaseUrl: config.databaseUrl,
+        timeoutMs: config.databaseTimeoutMs,
+        logger,
+    };
+    const changeBus = createChangeBus(connectionOptions);
+    const databaseOptions = { ...connectionOptions, publishChange: changeBus.publish };
     const database = createDatabase({ ...databaseOptions, maxConnections: REQUEST_CONNECTION_COUNT });
     // Ingest and the opening of gateway sessions have their own pools, so that neither a burst of reports nor a whole
     // fleet reconnecting can starve requests and commands.
@@ -41,16 +55,24 @@ export async function createServer(services) {
     const runtime = {
         ...services,
         database,
+        metrics,
         rateLimiters: createRateLimiters(database),
         availabilityMonitor: createAvailabilityMonitor({ ...services, database }),
     };
-    const ingestQueue = createIngestQueue({ ...runtime, database: ingestDatabase });
+    const ingestQueue = instrumentIngestQueue(
+        metrics,
+        createIngestQueue({ ...runtime, database: ingestDatabase }),
+    );
     const sweepScheduler = createSweepScheduler(runtime);
     const jobWorker = createJobWorker(runtime, TASKS);
     const endpoints = {
         '/gateway': createGatewayEndpoint(runtime, { changeBus, ingestQueue, sessionDatabase }),
         '/live': createLiveEndpoint(runtime, { changeBus, apiDocument }),
     };
+    instrumentChangeBus(metrics, changeBus);
+    instrumentEndpoints(metrics, endpoints);
+    instrumentPools(metrics, { requests: database, sessions: sessionDatabase, ingest: ingestDatabase });
+    let metricsServer;
 
     const app = createApp(runtime, apiDocument);
     const httpServer = config.tls ? https.createServer(config.tls, app) : http.createServer(app);
@@ -60,6 +82,7 @@ export async function createServer(services) {
     async function start() {
         await requireMigratedDatabase(config.databaseUrl);
         await changeBus.start();
+        metricsServer = config.metricsAddress && (await startMetricsServer(metrics, config.metricsAddress));
         await once(httpServer.listen({ host: config.host, port: config.port, backlog: 4096 }), 'listening');
         Object.values(endpoints).forEach((endpoint) => endpoint.start());
         await runtime.availabilityMonitor.recordHeartbeat();
@@ -78,6 +101,7 @@ export async function createServer(services) {
             ...Object.values(endpoints).map((endpoint) => endpoint.stop()),
             sweepScheduler.stop(),
             jobWorker.stop(),
+            metricsServer?.stop(),
         ]);
         await Promise.all([database.close(), sessionDatabase.close(), ingestDatabase.close()]);
         await changeBus.stop();

@@ -47,11 +47,24 @@ const SWEEPS = [
 ];
 
 export function createSweepScheduler(runtime) {
+    const { logger, metrics } = runtime;
+
+    async function runSweep(sweep) {
+        const stopTimer = metrics.sweepDuration.startTimer({ sweep: sweep.name });
+        await sweep(runtime);
+        stopTimer();
+    }
+
+    function recordFailure(sweep, error) {
+        metrics.sweepFailures.inc({ sweep: sweep.name });
+        logger.error({ err: error, sweep: sweep.name }, 'sweep failed');
+    }
+
     const tasks = SWEEPS.map(({ sweep, intervalMs }) => ({
         intervalMs,
         ...createSerialTask(
-            () => sweep(runtime),
-            (error) => runtime.logger.error({ err: error, sweep: sweep.name }, 'sweep failed'),
+            () => runSweep(sweep),
+            (error) => recordFailure(sweep, error),
         ),
     }));
     let timers = [];

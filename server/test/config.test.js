@@ -31,6 +31,35 @@ test('refuses a mail server address of another protocol', () => {
     );
 });
 
+test('refuses a push relay without TLS', () => {
+    expect(() => loadConfig({ ...ENVIRONMENT, PUSH_RELAY_URL: 'http://relay.example.com' })).toThrow(
+        'PUSH_RELAY_URL is invalid',
+    );
+});
+
+test.each(['https://relay.example.com', 'http://localhost:8088', 'http://[::1]:8088'])(
+    'accepts the push relay %s',
+    (url) => {
+        expect(loadConfig({ ...ENVIRONMENT, PUSH_RELAY_URL: url }).pushRelay.url).toBe(url);
+    },
+);
+
+test.each(['30', '1500.5', '30s'])('refuses the timeout %s', (text) => {
+    expect(() => loadConfig({ ...ENVIRONMENT, COMMAND_TIMEOUT_MS: text })).toThrow(
+        'COMMAND_TIMEOUT_MS is invalid',
+    );
+});
+
+test('serves no metrics by default', () => {
+    expect(loadConfig(ENVIRONMENT).metricsAddress).toBeUndefined();
+});
+
+test('serves metrics on loopback by default', () => {
+    const config = loadConfig({ ...ENVIRONMENT, METRICS_PORT: '9464' });
+
+    expect(config.metricsAddress).toEqual({ host: '127.0.0.1', port: 9464 });
+});
+
 test('has no default database in production', () => {
     expect(() => loadConfig({ ...ENVIRONMENT, DATABASE_URL: undefined })).toThrow('DATABASE_URL is not set');
 });

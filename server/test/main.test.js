@@ -1,9 +1,5 @@
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { generate } from 'selfsigned';
 import supertest from 'supertest';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startMailServer } from '../dev/mailServer.js';
@@ -11,6 +7,8 @@ import { startProcess } from './support/childProcess.js';
 import { openGatewaySocket } from './support/fakeBridge.js';
 import { createEmail, PASSWORD } from './support/fixtures.js';
 import { findFreePort } from './support/ports.js';
+import { spawnServerProcess } from './support/serverProcess.js';
+import { writeCertificate } from './support/temporaryFiles.js';
 import { createTestDatabase } from './support/testServer.js';
 
 vi.setConfig({ testTimeout: 90_000 });
@@ -25,39 +23,19 @@ beforeAll(async () => {
 afterAll(() => Promise.all([testDatabase.drop(), mailServer.stop()]));
 
 async function spawnServer(environment) {
-    const port = await findFreePort();
-    const serverProcess = startProcess(process.execPath, ['src/main.js'], {
+    const server = await spawnServerProcess({
         DATABASE_URL: testDatabase.databaseUrl,
-        HOST: '127.0.0.1',
-        PORT: port,
-        LOG_LEVEL: 'info',
         SMTP_URL: mailServer.url,
-        MAIL_FROM: 'plenum@example.com',
         ...environment,
     });
-    return { ...serverProcess, url: `${environment.TLS_CERT_FILE ? 'https' : 'http'}://127.0.0.1:${port}` };
+    onTestFinished(server.kill);
+    return server;
 }
 
 async function startServer(environment = { TRUST_PROXY: 'loopback' }) {
     const server = await spawnServer(environment);
     await server.waitForOutput(/server started/);
     return server;
-}
-
-async function writeCertificate() {
-    const { cert, private: key } = await generate([{ name: 'commonName', value: 'localhost' }], {
-        algorithm: 'sha256',
-        extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
-    });
-    const directory = mkdtempSync(path.join(tmpdir(), 'plenum-tls-'));
-    onTestFinished(() => rmSync(directory, { recursive: true }));
-    const environment = {
-        TLS_CERT_FILE: path.join(directory, 'cert.pem'),
-        TLS_KEY_FILE: path.join(directory, 'key.pem'),
-    };
-    writeFileSync(environment.TLS_CERT_FILE, cert);
-    writeFileSync(environment.TLS_KEY_FILE, key);
-    return { cert, environment };
 }
 
 async function provisionGateway() {

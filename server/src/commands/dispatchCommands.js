@@ -67,7 +67,7 @@ export function takeDispatchableCommands(runtime, session) {
 /** Lists nothing once the session has ended, so that only one process dispatches. */
 function listOpenCommands(transaction, { gateway, connectionId }, currentTime) {
     return transaction.query(sql`
-        SELECT id, unit_id, actor_type, user_id, is_bulk, kind, param_code, value, previous_values, state
+        SELECT id, gateway_id, unit_id, actor_type, user_id, is_bulk, kind, param_code, value, previous_values, state
         FROM commands
         WHERE gateway_id = ${gateway.id}
             AND (state = 'sent' OR state = 'pending' AND expires_at > ${currentTime})
@@ -107,6 +107,10 @@ function findRefusal(command, unit, member, violatedPolicy) {
     }
     if (command.actor_type === 'system' && unit.maintenance_until) {
         return { reason: 'the unit is in maintenance mode' };
+    }
+    // A request that read the unit before a replacement committed queues its command on the old gateway.
+    if (unit.gateway_id !== command.gateway_id) {
+        return { reason: 'the gateway was replaced' };
     }
     const isAuthorised =
         command.actor_type === 'system' ||

@@ -6,9 +6,9 @@ import { resolveCommands } from './resolveCommands.js';
 export const COMMAND_RETENTION_MS = 7 * DAY_MS;
 
 /** Expires commands past their deadline, and the queue of a gateway that has gone offline. */
-export function expireCommands({ database, clock }) {
+export async function expireCommands({ database, clock, metrics }) {
     const currentTime = clock.getCurrentTime();
-    return database.runTransaction(async (transaction) => {
+    const expiredCount = await database.runTransaction(async (transaction) => {
         const commands = await transaction.query(sql`
             SELECT commands.id FROM commands JOIN gateways ON gateways.id = gateway_id
             WHERE state IN ('pending', 'sent')
@@ -19,7 +19,9 @@ export function expireCommands({ database, clock }) {
             commands.map(({ id }) => ({ id, state: 'expired', reason: 'no reply from the gateway' })),
             currentTime,
         );
+        return commands.length;
     });
+    metrics.commandEvents.inc({ event: 'expired' }, expiredCount);
 }
 
 export async function deleteOldCommands({ database, clock }) {

@@ -6,7 +6,7 @@ import { getConnectionOptions } from './database.js';
 
 const CHANNEL = 'plenum_changes';
 const RECONNECT_DELAY_MS = 1000;
-const QUERY_TIMEOUT_MS = 10_000;
+const MAX_QUERY_TIMEOUT_MS = 10_000;
 // A NOTIFY payload must stay under 8,000 bytes.
 const MAX_IDS_PER_PAYLOAD = 190;
 
@@ -44,11 +44,14 @@ function getChangeKey({ topic, org_id, site_id }) {
  *
  * Emits `change` for each change, and `gap` after a reconnect, when changes may have been missed.
  */
-export function createChangeBus({ databaseUrl, logger }) {
+export function createChangeBus({ databaseUrl, timeoutMs = Infinity, logger }) {
+    const queryTimeoutMs = Math.min(timeoutMs, MAX_QUERY_TIMEOUT_MS);
     const events = new EventEmitter();
     const unsentChanges = createChangeSet();
     const sendTask = createSerialTask(sendChanges, logFailure);
+    const checkTask = createSerialTask(checkConnection, logFailure);
     let client = null;
+    let checkTimer = null;
     let reconnectTimer = null;
     let isStopped = false;
 
@@ -57,10 +60,7 @@ export function createChangeBus({ databaseUrl, logger }) {
     }
 
     async function connect() {
-        const newClient = new pg.Client({
-            ...getConnectionOptions(databaseUrl),
-            query_timeout: QUERY_TIMEOUT_MS,
-        });
+        const newClient = new pg.Client(getConnectionOptions(databaseUrl, queryTimeoutMs));
         newClient.on('error', logFailure);
         newClient.on('notification', ({ payload }) => events.emit('change', JSON.parse(payload)));
         try {
@@ -115,6 +115,22 @@ export function createChangeBus({ databaseUrl, logger }) {
         }
     }
 
+    /** A connection that only listens would never notice that it has gone silent. */
+    async function checkConnection() {
+        const checkedClient = client;
+        try {
+            await checkedClient?.query('SELECT 1');
+        } catch (error) {
+            await checkedClient.end();
+            throw error;
+        }
+    }
+
+    async function start() {
+        await connect();
+        checkTimer = setInterval(checkTask.run, queryTimeoutMs);
+    }
+
     function publish(change) {
         unsentChanges.add(change);
         sendTask.run();
@@ -123,11 +139,12 @@ export function createChangeBus({ databaseUrl, logger }) {
     async function stop() {
         isStopped = true;
         clearTimeout(reconnectTimer);
-        await sendTask.waitUntilIdle();
+        clearInterval(checkTimer);
+        await Promise.all([sendTask.waitUntilIdle(), checkTask.waitUntilIdle()]);
         await client?.end();
     }
 
-    return { events, publish, start: connect, stop };
+    return { events, publish, start, stop, isConnected: () => client !== null };
 }
 
 function splitChange(change) {

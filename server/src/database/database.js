@@ -1,7 +1,10 @@
 import pg from 'pg';
+import { HOUR_MS } from '../time.js';
+import { isConnectionError } from './connectionErrors.js';
 
 // Longer than the period of the frequent sweeps, or a request would keep paying for a new connection.
 const IDLE_TIMEOUT_MS = 300_000;
+const MAX_CONNECT_TIMEOUT_MS = 10_000;
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 
@@ -11,10 +14,19 @@ types.setTypeParser(INT8, Number);
 types.setTypeParser(NUMERIC, Number);
 types.setTypeParser(DATE, String);
 
-export function getConnectionOptions(databaseUrl) {
+/** Options of `query` for a deletion that cascades through a tenant's whole history. */
+export const CASCADE_QUERY_OPTIONS = { timeoutMs: HOUR_MS };
+
+/**
+ * `timeoutMs` bounds both ends of a connection that has gone silent: this process gives up on the query, and
+ * PostgreSQL rolls back the open transaction, whose locks would otherwise block the next connection.
+ */
+export function getConnectionOptions(databaseUrl, timeoutMs) {
     return {
         connectionString: databaseUrl,
-        connectionTimeoutMillis: 10_000,
+        connectionTimeoutMillis: Math.min(timeoutMs ?? Infinity, MAX_CONNECT_TIMEOUT_MS),
+        query_timeout: timeoutMs,
+        idle_in_transaction_session_timeout: timeoutMs,
         keepAlive: true,
         keepAliveInitialDelayMillis: 10_000,
         // JIT compilation costs more than it saves on queries that take milliseconds.
@@ -27,9 +39,9 @@ export function getConnectionOptions(databaseUrl) {
  * A database and a transaction both have `query` and `queryOne`, which take a `sql` template. Only a transaction
  * has `publish`, whose changes go to `publishChange` after the commit.
  */
-export function createDatabase({ databaseUrl, logger, maxConnections, publishChange }) {
+export function createDatabase({ databaseUrl, timeoutMs, logger, maxConnections, publishChange }) {
     const pool = new pg.Pool({
-        ...getConnectionOptions(databaseUrl),
+        ...getConnectionOptions(databaseUrl, timeoutMs),
         max: maxConnections,
         idleTimeoutMillis: IDLE_TIMEOUT_MS,
     });
@@ -41,7 +53,7 @@ export function createDatabase({ databaseUrl, logger, maxConnections, publishCha
         // The pool listens only to idle clients, and an unhandled error event ends the process.
         client.on('error', logConnectionError);
         const changes = [];
-        let rollbackError;
+        let connectionError;
         try {
             await client.query('BEGIN');
             const publish = (change) => changes.push(change);
@@ -50,11 +62,16 @@ export function createDatabase({ databaseUrl, logger, maxConnections, publishCha
             changes.forEach((change) => publishChange?.(change));
             return result;
         } catch (error) {
-            await client.query('ROLLBACK').catch((cause) => (rollbackError = cause));
+            if (isConnectionError(error)) {
+                connectionError = error;
+            } else {
+                await client.query('ROLLBACK').catch((cause) => (connectionError = cause));
+            }
             throw error;
         } finally {
             client.off('error', logConnectionError);
-            client.release(rollbackError);
+            // Releasing with an error closes the connection, which also ends its transaction.
+            client.release(connectionError);
         }
     }
 
@@ -62,8 +79,8 @@ export function createDatabase({ databaseUrl, logger, maxConnections, publishCha
 }
 
 function createQueryMethods(client) {
-    async function query({ name, text, values }) {
-        const { rows } = await client.query({ name, text, values });
+    async function query({ name, text, values }, { timeoutMs } = {}) {
+        const { rows } = await client.query({ name, text, values, query_timeout: timeoutMs });
         return rows;
     }
 

@@ -1,12 +1,13 @@
 import { isEqual } from 'lodash-es';
 import { takeDispatchableCommands } from '../commands/dispatchCommands.js';
+import { sendFrame } from '../http/socketServer.js';
 import { listSubscribedAddresses } from '../parameters/subscriptions.js';
 import { createSerialTask } from '../serialTask.js';
 
 /** Joins a socket to its session, with the tasks that send to the bridge unasked. They wait for the handshake's end. */
 export function createGatewayConnection(runtime, endpoint, { socket, session }) {
     const { sessionRuntime, ingestQueue, registerConnection } = endpoint;
-    const send = (message) => socket.send(JSON.stringify(message));
+    const send = (message) => sendFrame(socket, JSON.stringify(message));
     let isHandshakeComplete = false;
     let subscribedAddresses = [];
 
@@ -21,6 +22,7 @@ export function createGatewayConnection(runtime, endpoint, { socket, session }) 
     async function dispatchCommands() {
         const commands = await takeDispatchableCommands(runtime, session);
         commands.forEach((command) => send({ type: 'command', ...command }));
+        runtime.metrics.commandEvents.inc({ event: 'sent' }, commands.length);
     }
 
     async function sendParameterSubscription() {

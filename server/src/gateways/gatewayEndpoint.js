@@ -7,11 +7,17 @@ import { SECOND_MS } from '../time.js';
 import { authenticateGateway } from './credentials.js';
 import { serveGateway } from './serveGateway.js';
 
+// The bridge peaks at about 200 frames a second, when it replays its backlog while it polls parameters.
+const SOCKET_LIMITS = {
+    maxFrameBytes: MAX_FRAME_BYTES,
+    frameRateLimit: { frameCount: 2000, windowSeconds: 5 },
+};
+
 /** Accepts bridges at /gateway, and routes changes from any process to the connections that this one holds. */
 export function createGatewayEndpoint(runtime, { changeBus, ingestQueue, sessionDatabase }) {
     const { database, logger } = runtime;
     const sessionRuntime = { ...runtime, database: sessionDatabase };
-    const socketServer = createSocketServer({ logger, maxFrameBytes: MAX_FRAME_BYTES });
+    const socketServer = createSocketServer(runtime, SOCKET_LIMITS);
     const parseMessage = createMessageParser('BridgeMessage');
     // A gateway has two connections only until the older one is closed.
     const connectionsByGatewayId = new Map();
@@ -111,5 +117,5 @@ export function createGatewayEndpoint(runtime, { changeBus, ingestQueue, session
         await Promise.all([sessionCheckTask.waitUntilIdle(), dispatchSweepTask.waitUntilIdle()]);
     }
 
-    return { handleUpgrade, start, stop };
+    return { handleUpgrade, start, stop, countSockets: socketServer.countSockets };
 }

@@ -11,6 +11,7 @@ import { createCommandGroupRouter } from '../commands/groupRoutes.js';
 import { createCommandRouter } from '../commands/routes.js';
 import { createGatewayRouter } from '../gateways/routes.js';
 import { createInviteRouter, createMemberRouter } from '../members/routes.js';
+import { createRequestTimer } from '../metrics/instrumentation.js';
 import { createNotificationRouter } from '../notifications/routes.js';
 import { createOrganisationCreationRouter, createOrganisationRouter } from '../organisations/routes.js';
 import { createParameterRouter } from '../parameters/routes.js';
@@ -35,6 +36,7 @@ export function createApp(runtime, apiDocument) {
     app.set('trust proxy', config.trustedProxies ?? false);
     app.set('etag', false);
 
+    app.use(createRequestTimer(runtime.metrics));
     app.use(pinoHttp({ logger, customLogLevel: getRequestLogLevel }));
     app.use(helmet());
     app.use(cors({ origin: config.corsOrigin ?? false, maxAge: 600 }));

@@ -1,4 +1,5 @@
 import { uniqBy } from 'lodash-es';
+import { isConnectionError } from '../database/connectionErrors.js';
 import { Problem } from './problems.js';
 
 // Express's body parser and the OpenAPI validator signal their errors by status alone.
@@ -55,7 +56,11 @@ function convertToProblem(error) {
             errors: uniqBy(error.errors.map(createFieldError), 'field'),
         });
     }
-    return new Problem(CODES_BY_STATUS[error.status] ?? 'internal_error');
+    if (error.status in CODES_BY_STATUS) {
+        return new Problem(CODES_BY_STATUS[error.status]);
+    }
+    // PostgreSQL is the only service that a request waits for.
+    return new Problem(isConnectionError(error) ? 'database_unavailable' : 'internal_error');
 }
 
 function createFieldError({ path, message, errorCode = '' }) {

@@ -1,10 +1,14 @@
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { WebSocketServer } from 'ws';
 
 export const PING_INTERVAL_MS = 30_000;
 export const STANDARD_CLOSE_CODES = { goingAway: 1001, internalError: 1011, serviceRestart: 1012 };
 
+// On both endpoints, for a peer that floods or has stopped reading.
+const OVERLOADED_CLOSE_CODE = 4429;
+const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 const CLOSE_TIMEOUT_MS = 2000;
 const FIRST_FRAME_TIMEOUT_MS = 10_000;
 const MAX_UNREAD_FRAMES = 8;
@@ -21,12 +25,25 @@ export class CloseError extends Error {
 
 export function closeSocket(socket, closeCode, reason) {
     socket.close(closeCode, reason.replace(/[^ -~]/g, '?').slice(0, MAX_CLOSE_REASON_LENGTH));
-    // A paused socket would not read the peer's closing frame.
+    // A paused socket would not read the peer's closing frame. What arrives before that frame is discarded.
+    socket.removeAllListeners('message');
     socket.resume();
 }
 
-/** A WebSocket server that drops dead and silent peers, and stops reading from one whose handler falls behind. */
-export function createSocketServer({ logger, maxFrameBytes }) {
+/** Sends a serialised message, or closes a socket whose peer has stopped reading. */
+export function sendFrame(socket, frame) {
+    if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
+        closeSocket(socket, OVERLOADED_CLOSE_CODE, 'messages are not being read');
+    } else {
+        socket.send(frame);
+    }
+}
+
+/**
+ * A WebSocket server that drops dead and silent peers, stops reading from one whose handler falls behind, and closes
+ * one that exceeds `frameRateLimit`, which is `{ frameCount, windowSeconds }`.
+ */
+export function createSocketServer({ config, logger }, { maxFrameBytes, frameRateLimit }) {
     const server = new WebSocketServer({
         noServer: true,
         maxPayload: maxFrameBytes,
@@ -49,6 +66,7 @@ export function createSocketServer({ logger, maxFrameBytes }) {
     async function runHandler(socket, handleConnection) {
         const firstFrameTimer = setTimeout(() => socket.terminate(), FIRST_FRAME_TIMEOUT_MS);
         socket.once('message', () => clearTimeout(firstFrameTimer));
+        limitFrameRate(socket);
         socket.on('pong', () => socketsAwaitingPong.delete(socket));
         socket.on('error', (error) => logger.info({ reason: error.message }, 'socket closed after an error'));
         try {
@@ -65,6 +83,22 @@ export function createSocketServer({ logger, maxFrameBytes }) {
         }
     }
 
+    /** Counts frames as they arrive, not as they are handled. */
+    function limitFrameRate(socket) {
+        const { frameCount, windowSeconds } = frameRateLimit;
+        const rateLimiter = new RateLimiterMemory({ points: frameCount, duration: windowSeconds });
+
+        function closeFloodingSocket() {
+            if (socket.readyState === socket.OPEN) {
+                const reason = `more than ${frameCount} frames in ${windowSeconds} s`;
+                logger.warn({ reason }, 'closing a flooding socket');
+                closeSocket(socket, OVERLOADED_CLOSE_CODE, reason);
+            }
+        }
+
+        socket.on('message', () => rateLimiter.consume('frames').catch(closeFloodingSocket));
+    }
+
     function pingSockets() {
         for (const socket of server.clients) {
             if (socketsAwaitingPong.has(socket)) {
@@ -77,7 +111,7 @@ export function createSocketServer({ logger, maxFrameBytes }) {
     }
 
     function start() {
-        pingTimer = setInterval(pingSockets, PING_INTERVAL_MS);
+        pingTimer = setInterval(pingSockets, config.pingIntervalMs ?? PING_INTERVAL_MS);
     }
 
     async function stop() {
@@ -90,11 +124,12 @@ export function createSocketServer({ logger, maxFrameBytes }) {
         await Promise.all([closed, ...runningHandlers]);
     }
 
-    return { accept, start, stop };
+    return { accept, start, stop, countSockets: () => server.clients.size };
 }
 
-/** A stream rather than `events.on`, whose queues take 32 kB for each socket. */
-function readFrames(socket) {
+/** Ends once the socket is closing. The frames left unread were never acknowledged, so their sender repeats them. */
+async function* readFrames(socket) {
+    // A stream rather than `events.on`, whose queues take 32 kB for each socket.
     const frames = new Readable({
         objectMode: true,
         highWaterMark: MAX_UNREAD_FRAMES,
@@ -106,5 +141,10 @@ function readFrames(socket) {
         }
     });
     socket.on('close', () => frames.push(null));
-    return frames;
+    for await (const frame of frames) {
+        if (socket.readyState !== socket.OPEN) {
+            return;
+        }
+        yield frame;
+    }
 }

@@ -24,7 +24,10 @@ export function createJobWorker(runtime, tasks) {
     };
     const logFailure = (error) => logger.warn({ reason: error.message }, 'job worker failed');
 
-    const pool = new pg.Pool({ ...getConnectionOptions(config.databaseUrl), max: CONNECTION_COUNT });
+    const pool = new pg.Pool({
+        ...getConnectionOptions(config.databaseUrl, config.databaseTimeoutMs),
+        max: CONNECTION_COUNT,
+    });
     pool.on('error', logFailure);
     pool.on('connect', (client) => client.on('error', logFailure));
 

@@ -2,9 +2,10 @@ import { groupBy } from 'lodash-es';
 import { canAccessSite, hasPermission } from '../access/roles.js';
 import { listCommandsById } from '../commands/commandQueries.js';
 import { listGatewaysById } from '../gateways/gatewayQueries.js';
+import { sendFrame } from '../http/socketServer.js';
 import { listParametersById } from '../parameters/parameterQueries.js';
 import { listUnitsById } from '../units/unitQueries.js';
-import { authoriseConnections, sendFrame, sendMessage } from './liveConnection.js';
+import { authoriseConnections, sendMessage } from './liveConnection.js';
 
 const isSiteSubscribed = (connection, siteId) => connection.siteIds?.includes(siteId) ?? true;
 
@@ -67,7 +68,7 @@ export async function deliverChanges(runtime, connections, changes) {
     });
     for (const change of followedChanges.filter(({ topic }) => !ROW_TOPICS[topic])) {
         const frame = JSON.stringify({ type: 'invalidate', topic: change.topic, site_id: change.site_id });
-        listRecipients(change).forEach(({ connection }) => sendFrame(connection, frame));
+        listRecipients(change).forEach(({ connection }) => sendFrame(connection.socket, frame));
     }
 }
 
@@ -97,6 +98,6 @@ function sendRows(topic, rows, recipients) {
         }
     } else if (rows.length > 0) {
         const frame = JSON.stringify({ type: topic, items: rows });
-        recipients.forEach(({ connection }) => sendFrame(connection, frame));
+        recipients.forEach(({ connection }) => sendFrame(connection.socket, frame));
     }
 }

@@ -1,27 +1,15 @@
 import { findMember } from '../access/middleware.js';
 import { findSessions } from '../accounts/sessions.js';
-import { closeSocket } from '../http/socketServer.js';
+import { closeSocket, sendFrame } from '../http/socketServer.js';
 
 export const LIVE_CLOSE_CODES = {
     invalidMessage: 4400,
     unauthenticated: 4401,
     notAMember: 4403,
-    overloaded: 4429,
 };
 
-const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
-
-/** Sends a serialised message, or closes a connection whose phone has stopped reading. */
-export function sendFrame({ socket }, frame) {
-    if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
-        closeSocket(socket, LIVE_CLOSE_CODES.overloaded, 'messages are not being read');
-    } else {
-        socket.send(frame);
-    }
-}
-
-export function sendMessage(connection, message) {
-    sendFrame(connection, JSON.stringify(message));
+export function sendMessage({ socket }, message) {
+    sendFrame(socket, JSON.stringify(message));
 }
 
 /**

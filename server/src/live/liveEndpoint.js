@@ -1,5 +1,4 @@
 import Ajv from 'ajv';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { createChangeSet } from '../database/changeBus.js';
 import {
     CloseError,
@@ -15,13 +14,12 @@ import { deliverChanges } from './deliverChanges.js';
 import { authoriseConnections, LIVE_CLOSE_CODES, sendMessage } from './liveConnection.js';
 import { selectRound } from './selectRound.js';
 
-const MAX_FRAME_BYTES = 4096;
-const MESSAGE_RATE_LIMIT = { points: 100, duration: 10 };
+const SOCKET_LIMITS = { maxFrameBytes: 4096, frameRateLimit: { frameCount: 100, windowSeconds: 10 } };
 
 /** Accepts phones at /live, and sends them the changes of every process. */
 export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
     const { logger } = runtime;
-    const socketServer = createSocketServer({ logger, maxFrameBytes: MAX_FRAME_BYTES });
+    const socketServer = createSocketServer(runtime, SOCKET_LIMITS);
     const validateMessage = new Ajv().compile(apiDocument.components.schemas.LiveClientMessage);
     const connections = new Set();
     const undeliveredChanges = createChangeSet();
@@ -45,12 +43,8 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
 
     async function servePhone(socket, frames) {
         const connection = { socket, parameterUnitIds: [] };
-        const rateLimiter = new RateLimiterMemory(MESSAGE_RATE_LIMIT);
         try {
             for await (const frame of frames) {
-                await rateLimiter.consume('messages').catch(() => {
-                    throw new CloseError(LIVE_CLOSE_CODES.overloaded, 'too many messages');
-                });
                 if (connections.has(connection)) {
                     await subscribe(connection, parseMessage(frame, 'subscribe'));
                 } else {
@@ -133,5 +127,5 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
         socketServer.accept({ request, socket, head }, servePhone);
     }
 
-    return { handleUpgrade, start, stop };
+    return { handleUpgrade, start, stop, countSockets: socketServer.countSockets };
 }

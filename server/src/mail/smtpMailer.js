@@ -1,15 +1,15 @@
 import nodemailer from 'nodemailer';
+import { isLoopbackUrl } from '../loopback.js';
 import { SECOND_MS } from '../time.js';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
-const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d{1,3}){3}|::1)$/i;
 
 /** `smtps:` connects with TLS. `smtp:` must upgrade by STARTTLS, except on loopback. */
 export function getTransportOptions(smtpUrl) {
     const url = new URL(smtpUrl);
     const host = url.hostname.replace(/^\[|\]$/g, '');
     const secure = url.protocol === 'smtps:';
-    const isLoopback = LOOPBACK_HOST_PATTERN.test(host);
+    const isLoopback = isLoopbackUrl(smtpUrl);
     return {
         host,
         port: Number(url.port) || (secure ? 465 : 587),

@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { CASCADE_QUERY_OPTIONS } from '../database/database.js';
 import { unclaimGateways } from '../gateways/unclaimGateways.js';
 import { createFieldProblem, Problem } from '../http/problems.js';
 import { hasOtherAdmin, lockOrganisationAsAdmin } from '../members/adminGuards.js';
@@ -23,7 +24,7 @@ export async function eraseOrganisation(transaction, orgId) {
         transaction,
         gateways.map((gateway) => gateway.id),
     );
-    await transaction.query(sql`DELETE FROM organisations WHERE id = ${orgId}`);
+    await transaction.query(sql`DELETE FROM organisations WHERE id = ${orgId}`, CASCADE_QUERY_OPTIONS);
     transaction.publish({ topic: 'members', org_id: orgId });
 }
 

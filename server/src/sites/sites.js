@@ -2,6 +2,7 @@ import { pick } from 'lodash-es';
 import { IANAZone } from 'luxon';
 import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
+import { CASCADE_QUERY_OPTIONS } from '../database/database.js';
 import { createFieldProblem, Problem, requireFound } from '../http/problems.js';
 import { resetSchedules } from '../policies/runSchedules.js';
 import { SITE_COLUMNS } from './siteQueries.js';
@@ -60,7 +61,7 @@ export function deleteSite(context, siteId) {
         });
         await transaction.query(sql`
             UPDATE members SET site_ids = array_remove(site_ids, ${siteId}) WHERE org_id = ${site.org_id}`);
-        await transaction.query(sql`DELETE FROM sites WHERE id = ${siteId}`);
+        await transaction.query(sql`DELETE FROM sites WHERE id = ${siteId}`, CASCADE_QUERY_OPTIONS);
         transaction.publish({ topic: 'members', org_id: site.org_id });
     });
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { enqueueCommands } from '../../src/commands/enqueueCommands.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { listAlerts } from '../support/alerts.js';
 import { connectFakeBridge } from '../support/fakeBridge.js';
@@ -50,6 +51,21 @@ test("keeps a unit's history", async () => {
     await reportForMinutes(server, await connectWithUnits(server, await replaceGateway(fixture)), 2);
 
     expect(await listSamples(fixture.admin, fixture.unit)).toMatchObject([{ on_minutes: 6 }]);
+});
+
+test('fails a command that was queued on the old gateway during the replacement', async () => {
+    const fixture = await createSiteFixture(server);
+    await replaceGateway(fixture);
+    const oldBridge = await connectFakeBridge(server, fixture.gateway);
+    // The unit's row was read before the replacement.
+    const request = { unit: fixture.unit, kind: 'power', value: 'off', is_bulk: true, policy_name: 'Nights' };
+
+    await server.database.runTransaction((transaction) => enqueueCommands(transaction, server, [request]));
+
+    await expect
+        .poll(() => listAuditEntries(fixture.admin, 'command.power'))
+        .toMatchObject([{ result: 'failed', reason: 'the gateway was replaced' }]);
+    expect(oldBridge.listCommands()).toEqual([]);
 });
 
 test("keeps the gateway's name", async () => {

@@ -5,10 +5,16 @@ import { onTestFinished, vi } from 'vitest';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-/** Runs a command in server/ until it exits or the test ends. `exit` resolves to its exit code and output. */
+/** Runs a command in server/ until it exits or the test ends. */
 export function startProcess(command, args, environment) {
+    const childProcess = spawnProcess(command, args, environment);
+    onTestFinished(childProcess.kill);
+    return childProcess;
+}
+
+/** Runs a command in server/ until it exits or `kill` is called. `exit` resolves to its exit code and output. */
+export function spawnProcess(command, args, environment) {
     const child = spawn(command, args, { cwd: SERVER_DIRECTORY, env: { ...process.env, ...environment } });
-    onTestFinished(() => void child.kill('SIGKILL'));
     const output = { stdout: '', stderr: '' };
     for (const name of ['stdout', 'stderr']) {
         child[name].setEncoding('utf8').on('data', (text) => (output[name] += text));
@@ -29,5 +35,10 @@ export function startProcess(command, args, environment) {
         );
     }
 
-    return { child, exit, waitForOutput };
+    async function kill() {
+        child.kill('SIGKILL');
+        await exit;
+    }
+
+    return { child, exit, kill, waitForOutput };
 }
