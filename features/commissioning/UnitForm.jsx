@@ -1,5 +1,5 @@
 import AirVent from 'lucide-react-native/icons/air-vent';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { BackHeader, navigateBack } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
@@ -34,6 +34,7 @@ export function UnitForm({ site, units, previousChange, onContinue }) {
     const [unit] = units;
     const gateway = site.gateways.find(({ id }) => id === unit.gateway_id);
     const form = useForm({ defaultValues: suggestValues(unit, previousChange) });
+    const seriesLength = Number(useWatch({ control: form.control, name: 'count' })) || 1;
     const discardGuard = useDiscardGuard(form.formState.isDirty);
 
     const save = useMutation((api, { changes }) => patchUnits(api, site.id, changes), {
@@ -95,7 +96,7 @@ export function UnitForm({ site, units, previousChange, onContinue }) {
                 maxLength={MAX_LABEL_LENGTH}
                 selectTextOnFocus
             />
-            <ZoneField control={form.control} site={site} />
+            <ZoneField control={form.control} site={site} units={units.slice(0, seriesLength)} />
             {units.length > 1 && <NameSeriesField control={form.control} units={units} />}
             <ConfirmationSheet {...discardGuard.sheetProps} />
         </Screen>

@@ -8,18 +8,15 @@ import { spacing } from '../../constants/theme';
 import { matchesSearch } from '../../utils/search';
 import { listZones } from '../sites/groupUnitsByZone';
 import { MAX_LABEL_LENGTH } from './unitNames';
+import { ZoneChangeNotice } from './ZoneChangeNotice';
+import { normaliseZone } from './zoneChanges';
 
-function normaliseZone(text) {
-    return text.trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
-/** The `zone` field of a form, with a chip for each zone of `site` that matches what has been typed. */
-export function ZoneField({ control, site }) {
+/** The `zone` field for `units`, with a chip for each zone of `site` that matches what has been typed. */
+export function ZoneField({ control, site, units }) {
     const { field } = useController({ control, name: 'zone' });
     const zones = listZones(site.units);
     const chosenZone = zones.find((zone) => normaliseZone(zone) === normaliseZone(field.value));
     const offeredZones = chosenZone ? zones : zones.filter((zone) => matchesSearch(field.value, zone));
-    const isNewZone = !chosenZone && field.value.trim() !== '';
 
     return (
         <View style={{ gap: spacing.md }}>
@@ -28,7 +25,7 @@ export function ZoneField({ control, site }) {
                 name="zone"
                 label="Zone"
                 placeholder="Floor, wing or tenant"
-                hint={isNewZone ? 'This makes a new zone.' : 'A zone’s policies apply to all its units.'}
+                hint="A zone’s policies apply to all its units."
                 icon={LayoutGrid}
                 autoCapitalize="sentences"
                 autoCorrect={false}
@@ -46,6 +43,7 @@ export function ZoneField({ control, site }) {
                     ))}
                 </ChipRow>
             )}
+            <ZoneChangeNotice site={site} units={units} text={field.value} />
         </View>
     );
 }

@@ -46,7 +46,7 @@ export function ZoneSheet({ site, units, onSaved, ...sheetProps }) {
                 </>
             }
         >
-            <ZoneField control={form.control} site={site} />
+            <ZoneField control={form.control} site={site} units={units} />
             {save.errorMessage && <Notice tone="critical" message={save.errorMessage} />}
         </BottomSheet>
     );
