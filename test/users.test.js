@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createMembership } from '../dev/fakeApi/factories';
+import { createSite, createMembership } from '../dev/fakeApi/factories';
 import { createFieldProblem } from '../dev/fakeApi/replies';
 import { createInvite } from '../dev/fakeApi/routes/members';
 import { renderApp } from './support/renderApp';
@@ -61,8 +61,19 @@ test('disables inviting while offline', async () => {
     expect(screen.getByRole('button', { name: 'Invite someone' })).toBeDisabled();
 });
 
+test("starts an invite with the organisation's only site", async () => {
+    await renderApp({ route: '/users' });
+
+    await pressButton('Invite someone');
+
+    expect(screen.getByRole('button', { name: 'Sites: Harbour Hotel' })).toBeOnTheScreen();
+});
+
 test('invites with the chosen role and sites, and lists the invite', async () => {
-    const { fakeApi, site } = await renderApp({ route: '/users' });
+    const { fakeApi, site } = await renderApp({
+        route: '/users',
+        arrange: (app) => app.fakeApi.state.sites.push(createSite(app.site.org_id, { name: 'Depot' })),
+    });
     await pressButton('Invite someone');
     await fillField('E-mail', ' new@example.com ');
     await pressButton(/^Technician/, 'radio');

@@ -10,6 +10,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useToast } from '../../hooks/useToast';
 import { EMAIL_RULES } from '../auth/credentialRules';
 import { EmailField } from '../auth/EmailField';
+import { useSites } from '../sites/useSites';
 import { RoleField } from './RoleField';
 import { SiteAccessField } from './SiteAccessField';
 
@@ -19,7 +20,9 @@ export function InviteScreen() {
     const membership = useMembership();
     const canInvite = usePermission('member.write');
     const { showToast } = useToast();
-    const form = useForm({ defaultValues: { email: '', role: 'viewer', site_ids: [] } });
+    const sites = useSites().data?.items;
+    const defaultSiteIds = sites?.length === 1 ? [sites[0].id] : [];
+    const form = useForm({ defaultValues: { email: '', role: 'viewer', site_ids: defaultSiteIds } });
     const discardGuard = useDiscardGuard(form.formState.isDirty && canInvite);
     const invite = useMutation(
         (api, values) => api.POST('/users', { body: { ...values, email: values.email.trim() } }),
