@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createSite, createUnit } from '../dev/fakeApi/factories';
 import { getDeviceTimeZone } from '../utils/time';
@@ -36,6 +37,16 @@ describe('Sites', () => {
         });
 
         expect(screen.getByText('1 of 2 units online')).toBeOnTheScreen();
+    });
+
+    test('reloads on a pull to refresh', async () => {
+        const { site } = await renderApp();
+        site.name = 'Harbour Inn';
+
+        fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+        await advanceTime(1_000);
+
+        expect(screen.getByText('Harbour Inn')).toBeOnTheScreen();
     });
 
     test('offers an admin without sites to add one', async () => {
@@ -97,6 +108,16 @@ describe('Add site', () => {
             name: 'Warehouse',
             timezone: getDeviceTimeZone(),
         });
+    });
+
+    test('saves the notes', async () => {
+        const { fakeApi } = await renderApp({ route: '/sites/new' });
+
+        await fillField('Name', 'Warehouse');
+        await fillField('Notes (optional)', 'Key at reception');
+        await pressButton('Save site');
+
+        expect(fakeApi.state.sites.at(-1).notes).toBe('Key at reception');
     });
 
     test('opens the new site', async () => {

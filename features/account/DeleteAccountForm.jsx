@@ -57,7 +57,7 @@ export function DeleteAccountForm({ header, organisations }) {
                 <ListRow
                     icon={History}
                     title="Your past actions"
-                    subtitle="Stay in the audit trail as “Deleted user”."
+                    subtitle="Stay in the audit trail as “deleted user”."
                 />
             </ListGroup>
             <ConfirmationSheet
