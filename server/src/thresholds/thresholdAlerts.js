@@ -12,10 +12,10 @@ const SWEEP = { name: 'updateThresholdAlerts', periodMs: MINUTE_MS };
 const HYSTERESIS_KELVIN = 1;
 
 const MATCH_MONITORED_UNITS = sql`thresholds.enabled AND ${matchTargetedUnits(sql`thresholds`)}`;
-// Positive while the room is past the threshold. Rounded, because the difference of two decimals is inexact.
-const EXCESS = sql`round(
-    (CASE direction WHEN 'above' THEN room_temp - temperature ELSE temperature - room_temp END)::numeric, 2
-)`;
+// Positive while the room is past the threshold.
+const EXCESS = sql`CASE direction WHEN 'above' THEN room_temp - temperature ELSE temperature - room_temp END`;
+// Rounded, because the difference of two decimals is inexact.
+const IS_RECOVERED = sql`round((${EXCESS})::numeric, 2) <= ${-HYSTERESIS_KELVIN}`;
 
 export function updateThresholdAlerts(runtime) {
     return runExclusiveSweep(runtime, SWEEP, async (transaction, currentTime) => {
@@ -53,7 +53,7 @@ function listEndedConditions(transaction, currentTime) {
         JOIN unit_states ON unit_states.unit_id = units.id
         LEFT JOIN thresholds ON thresholds.id::text = code AND ${MATCH_MONITORED_UNITS}
         WHERE kind = ${KIND} AND cleared_at IS NULL
-            AND (thresholds.id IS NULL OR (${matchFreshStates(currentTime)} AND ${EXCESS} <= ${-HYSTERESIS_KELVIN}))`);
+            AND (thresholds.id IS NULL OR (${matchFreshStates(currentTime)} AND ${IS_RECOVERED}))`);
 }
 
 async function listDueConditions(transaction, currentTime) {
