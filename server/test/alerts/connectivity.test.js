@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
-import { listAlerts, reportForMinutes } from '../support/alerts.js';
+import { listAlerts, reportMinutesThenSweep } from '../support/alerts.js';
 import { createSiteFixture } from '../support/fixtures.js';
 import { setUpTestServer, startTestServer } from '../support/testServer.js';
 
@@ -48,7 +48,7 @@ test('clears the alert when the gateway reports again', async () => {
     const { viewer, bridge } = await createSiteFixture(server);
     await server.advanceTime(5 * MINUTE_MS);
 
-    await reportForMinutes(server, bridge, 1, [{}]);
+    await reportMinutesThenSweep(server, bridge, 1, [{}]);
 
     expect(await listAlerts(viewer)).toMatchObject([{ state: 'cleared' }]);
 });
@@ -77,16 +77,16 @@ test.each([
 ])('warns of an unreachable unit from 10 min on: after %i min', async (minuteCount, expectedAlerts) => {
     const { viewer, bridge } = await createSiteFixture(server);
 
-    await reportForMinutes(server, bridge, minuteCount, UNREACHABLE);
+    await reportMinutesThenSweep(server, bridge, minuteCount, UNREACHABLE);
 
     expect(await listAlerts(viewer)).toMatchObject(expectedAlerts);
 });
 
 test('clears the warning when the unit answers', async () => {
     const { viewer, bridge } = await createSiteFixture(server);
-    await reportForMinutes(server, bridge, 10, UNREACHABLE);
+    await reportMinutesThenSweep(server, bridge, 10, UNREACHABLE);
 
-    await reportForMinutes(server, bridge, 1, [{}]);
+    await reportMinutesThenSweep(server, bridge, 1, [{}]);
 
     expect(await listAlerts(viewer)).toMatchObject([{ state: 'cleared' }]);
 });
@@ -95,7 +95,7 @@ test("does not count a gateway's outage as its unit's silence", async () => {
     const { viewer, unit, bridge } = await createSiteFixture(server);
     await server.advanceTime(HOUR_MS);
 
-    await reportForMinutes(server, bridge, 1, UNREACHABLE);
+    await reportMinutesThenSweep(server, bridge, 1, UNREACHABLE);
 
     expect(await listAlerts(viewer, { unit_id: unit.id })).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { expect, onTestFinished, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../src/time.js';
-import { listAlerts, reportForMinutes } from '../support/alerts.js';
+import { listAlerts, reportMinutesThenSweep } from '../support/alerts.js';
 import { createApiClient } from '../support/apiClient.js';
 import { connectFakeBridge } from '../support/fakeBridge.js';
 import { createSiteFixture } from '../support/fixtures.js';
@@ -50,7 +50,7 @@ test('does not blame a unit for the time in which no server ran', async () => {
     const { server, viewer, gateway } = await createRestartFixture();
     const bridge = await connectFakeBridge(server, gateway);
 
-    await reportForMinutes(server, bridge, 1, [{ reachable: false }]);
+    await reportMinutesThenSweep(server, bridge, 1, [{ reachable: false }]);
 
     expect(await listAlerts(viewer)).toEqual([]);
 });

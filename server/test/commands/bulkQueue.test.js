@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { enqueueCommands } from '../../src/commands/enqueueCommands.js';
 import { expireCommands } from '../../src/commands/expireCommands.js';
 import { MINUTE_MS, SECOND_MS } from '../../src/time.js';
-import { createCommandGroup } from '../support/commandGroups.js';
+import { createCommandGroup, getCommand, postCommand } from '../support/commands.js';
 import { connectFakeBridge } from '../support/fakeBridge.js';
 import { createSiteFixture, listAuditEntries } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -31,11 +31,6 @@ function enqueueAsSystem({ site }, units, kind, value) {
 async function takeInFlightCommands(bridge) {
     await expect.poll(() => bridge.listCommands()).toHaveLength(BULK_IN_FLIGHT_COUNT);
     return Promise.all(bridge.listCommands().map(() => bridge.takeCommand()));
-}
-
-async function getCommand(member, command) {
-    const response = await member.get(`/commands/${command.id}`).expect(200);
-    return response.body;
 }
 
 async function disconnectBridge(bridge) {
@@ -80,7 +75,7 @@ describe.each([
         await enqueue(fixture, units.slice(0, 9), 'power', 'off');
         await takeInFlightCommands(bridge);
 
-        await manager.post(`/units/${units[9].id}/commands`, { kind: 'fan', value: 'low' });
+        await postCommand(manager, units[9], 'fan', 'low');
 
         expect(await bridge.takeCommand()).toMatchObject({ address: units[9].address, value: 'low' });
     });
@@ -91,7 +86,7 @@ describe.each([
         await enqueue(fixture, units, 'mode', 'heat');
         await takeInFlightCommands(bridge);
 
-        await manager.post(`/units/${units[9].id}/commands`, { kind: 'setpoint', value: '21' });
+        await postCommand(manager, units[9], 'setpoint', '21');
 
         const firstCommand = await bridge.takeCommand();
         await bridge.sendResult(firstCommand);
@@ -107,7 +102,7 @@ describe.each([
         const commands = await enqueue(fixture, units, 'power', 'off');
         await takeInFlightCommands(bridge);
 
-        await manager.post(`/units/${units[4].id}/commands`, { kind: 'power', value: 'on' });
+        await postCommand(manager, units[4], 'power', 'on');
 
         expect(await bridge.takeCommand()).toMatchObject({ value: 'on' });
         expect(await getCommand(manager, commands[4])).toMatchObject({

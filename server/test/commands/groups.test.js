@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { times } from 'lodash-es';
 import { expect, test } from 'vitest';
 import { DAY_MS, MINUTE_MS } from '../../src/time.js';
-import { createCommandGroup, listGroupCommands, postCommandGroup } from '../support/commandGroups.js';
+import { createCommandGroup, listGroupCommands, postCommandGroup } from '../support/commands.js';
 import {
     createAdmin,
     createClaimedGateway,

@@ -1,17 +1,13 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '../../src/time.js';
+import { getCommand, postCommand } from '../support/commands.js';
 import { createSiteFixture, getUnit, listAuditEntries } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
 async function sendSetpoint(member, unit, value) {
-    const response = await member.post(`/units/${unit.id}/commands`, { kind: 'setpoint', value }).expect(201);
-    return response.body;
-}
-
-async function getCommand(member, command) {
-    const response = await member.get(`/commands/${command.id}`);
+    const response = await postCommand(member, unit, 'setpoint', value).expect(201);
     return response.body;
 }
 
@@ -152,7 +148,7 @@ test('refuses a command while the gateway is offline', async () => {
     const { manager, unit } = await createSiteFixture(server);
     await server.advanceTime(3 * MINUTE_MS);
 
-    const response = await manager.post(`/units/${unit.id}/commands`, { kind: 'power', value: 'off' });
+    const response = await postCommand(manager, unit, 'power', 'off');
 
     expect(response.body).toMatchObject({ status: 409, code: 'gateway_offline' });
 });
@@ -161,7 +157,7 @@ test('refuses a command to a unit that does not answer', async () => {
     const { manager, unit, bridge } = await createSiteFixture(server);
     await bridge.sendReport([{ reachable: false }]);
 
-    const response = await manager.post(`/units/${unit.id}/commands`, { kind: 'power', value: 'off' });
+    const response = await postCommand(manager, unit, 'power', 'off');
 
     expect(response.body).toMatchObject({ status: 409, code: 'unit_unreachable' });
 });

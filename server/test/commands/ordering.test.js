@@ -2,21 +2,18 @@ import { times } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { SECOND_MS } from '../../src/time.js';
+import { postCommand } from '../support/commands.js';
 import { connectFakeBridge } from '../support/fakeBridge.js';
 import { createSiteFixture, listAuditEntries } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
-function sendCommand(member, unit, kind, value) {
-    return member.post(`/units/${unit.id}/commands`, { kind, value });
-}
-
 test('runs the commands of one unit in order', async () => {
     const { manager, unit, bridge } = await createSiteFixture(server);
-    await sendCommand(manager, unit, 'power', 'on');
-    await sendCommand(manager, unit, 'mode', 'cool');
-    await sendCommand(manager, unit, 'setpoint', '23');
+    await postCommand(manager, unit, 'power', 'on');
+    await postCommand(manager, unit, 'mode', 'cool');
+    await postCommand(manager, unit, 'setpoint', '23');
 
     const values = [];
     while (values.length < 3) {
@@ -30,11 +27,11 @@ test('runs the commands of one unit in order', async () => {
 
 test("holds back a busy unit's next command without delaying another unit's", async () => {
     const { manager, units, bridge } = await createSiteFixture(server, { unitCount: 2 });
-    await sendCommand(manager, units[0], 'power', 'on');
+    await postCommand(manager, units[0], 'power', 'on');
     await bridge.takeCommand();
 
-    await sendCommand(manager, units[0], 'mode', 'heat');
-    await sendCommand(manager, units[1], 'fan', 'low');
+    await postCommand(manager, units[0], 'mode', 'heat');
+    await postCommand(manager, units[1], 'fan', 'low');
 
     expect(await bridge.takeCommand()).toMatchObject({ address: units[1].address });
     expect(bridge.listCommands()).toEqual([]);
@@ -44,7 +41,7 @@ test('sends a waiting command when the gateway reconnects', async () => {
     const { manager, unit, gateway, bridge } = await createSiteFixture(server);
     bridge.socket.close();
     await bridge.closed;
-    await sendCommand(manager, unit, 'power', 'off');
+    await postCommand(manager, unit, 'power', 'off');
 
     const reconnectedBridge = await connectFakeBridge(server, gateway);
 
@@ -55,20 +52,20 @@ test('never sends a command that expired while the gateway was disconnected', as
     const { manager, unit, gateway, bridge } = await createSiteFixture(server);
     bridge.socket.close();
     await bridge.closed;
-    await sendCommand(manager, unit, 'power', 'off');
+    await postCommand(manager, unit, 'power', 'off');
     server.clock.advance(31 * SECOND_MS);
     const reconnectedBridge = await connectFakeBridge(server, gateway);
 
-    await sendCommand(manager, unit, 'fan', 'low');
+    await postCommand(manager, unit, 'fan', 'low');
 
     expect(await reconnectedBridge.takeCommand()).toMatchObject({ value: 'low' });
 });
 
 test('denies a waiting command whose user has lost the site', async () => {
     const { admin, manager, unit, bridge } = await createSiteFixture(server);
-    await sendCommand(admin, unit, 'power', 'on');
+    await postCommand(admin, unit, 'power', 'on');
     const blockingCommand = await bridge.takeCommand();
-    await sendCommand(manager, unit, 'mode', 'heat');
+    await postCommand(manager, unit, 'mode', 'heat');
     await server.database.query(sql`UPDATE members SET site_ids = '{}' WHERE id = ${manager.memberId}`);
 
     await bridge.sendResult(blockingCommand);
@@ -82,7 +79,7 @@ test('makes one command of concurrent requests with the same Idempotency-Key', a
 
     const responses = await Promise.all(
         times(5, () =>
-            sendCommand(manager, unit, 'power', 'off').set('Idempotency-Key', 'retry').expect(201),
+            postCommand(manager, unit, 'power', 'off').set('Idempotency-Key', 'retry').expect(201),
         ),
     );
 
@@ -91,9 +88,9 @@ test('makes one command of concurrent requests with the same Idempotency-Key', a
 
 test('refuses an Idempotency-Key that was used for another value', async () => {
     const { manager, unit } = await createSiteFixture(server);
-    await sendCommand(manager, unit, 'power', 'off').set('Idempotency-Key', 'reused');
+    await postCommand(manager, unit, 'power', 'off').set('Idempotency-Key', 'reused');
 
-    const response = await sendCommand(manager, unit, 'power', 'on').set('Idempotency-Key', 'reused');
+    const response = await postCommand(manager, unit, 'power', 'on').set('Idempotency-Key', 'reused');
 
     expect(response.body.code).toBe('idempotency_conflict');
 });

@@ -10,7 +10,7 @@ import { reportThenSweep } from './fixtures.js';
 const server = setUpTestServer();
 const WARM_ROOM = { setpoint: 22, room_temp: 25 };
 
-async function createFixture() {
+async function createSetpointFixture() {
     const fixture = await createSiteFixture(server);
     const source = { server, bridge: fixture.bridge, sweep: updateSetpointAlerts };
     return {
@@ -24,7 +24,7 @@ test.each([
     ['cooling', WARM_ROOM],
     ['heating', { mode: 'heat', setpoint: 22, room_temp: 19 }],
 ])('warns of a %s unit that stays 3 °C off for over an hour', async (_, reading) => {
-    const { report, listOpenAlerts } = await createFixture();
+    const { report, listOpenAlerts } = await createSetpointFixture();
 
     await report(80, reading);
 
@@ -32,7 +32,7 @@ test.each([
 });
 
 test('keeps the temperatures before the alert as its evidence', async () => {
-    const { report, listOpenAlerts, viewer } = await createFixture();
+    const { report, listOpenAlerts, viewer } = await createSetpointFixture();
     await report(80, WARM_ROOM);
     const [alert] = await listOpenAlerts();
 
@@ -48,7 +48,7 @@ test.each([
     ['a unit that is off', { ...WARM_ROOM, power: false }],
     ['a slow pull-down from 30 °C', (minute) => ({ setpoint: 22, room_temp: 30 - minute / 60 })],
 ])('raises nothing for %s', async (_, reading) => {
-    const { report, listOpenAlerts } = await createFixture();
+    const { report, listOpenAlerts } = await createSetpointFixture();
 
     await report(130, reading);
 
@@ -56,7 +56,7 @@ test.each([
 });
 
 test('waits 18 min for each °C of gap after a setpoint change', async () => {
-    const { report, listOpenAlerts } = await createFixture();
+    const { report, listOpenAlerts } = await createSetpointFixture();
 
     await report(100, { setpoint: 19, room_temp: 25 });
     const alertsDuringSuppression = await listOpenAlerts();
@@ -67,7 +67,7 @@ test('waits 18 min for each °C of gap after a setpoint change', async () => {
 });
 
 test('raises nothing in maintenance mode', async () => {
-    const { report, listOpenAlerts, technician, unit } = await createFixture();
+    const { report, listOpenAlerts, technician, unit } = await createSetpointFixture();
     await technician.put(`/units/${unit.id}/maintenance`, { minutes: 240 }).expect(200);
 
     await report(80, WARM_ROOM);
@@ -76,7 +76,7 @@ test('raises nothing in maintenance mode', async () => {
 });
 
 test('raises nothing on a stale reading', async () => {
-    const { bridge, viewer } = await createFixture();
+    const { bridge, viewer } = await createSetpointFixture();
     await reportForMinutes(server, bridge, 80, [WARM_ROOM]);
 
     server.clock.advance(5 * MINUTE_MS);
@@ -88,7 +88,7 @@ test('raises nothing on a stale reading', async () => {
 });
 
 test('stays open when the setpoint is raised to the room temperature', async () => {
-    const { report, listOpenAlerts } = await createFixture();
+    const { report, listOpenAlerts } = await createSetpointFixture();
     await report(80, WARM_ROOM);
 
     await report(30, { setpoint: 25, room_temp: 25 });
@@ -97,7 +97,7 @@ test('stays open when the setpoint is raised to the room temperature', async () 
 });
 
 test('clears once the unit pulls the room down to the setpoint', async () => {
-    const { report, listOpenAlerts } = await createFixture();
+    const { report, listOpenAlerts } = await createSetpointFixture();
     await report(80, WARM_ROOM);
 
     await report(30, (minute) => ({ setpoint: 22, room_temp: 25 - minute / 10 }));

@@ -7,7 +7,7 @@ import { createThreshold, reportThenSweep, SERVER_ROOM_THRESHOLD } from './fixtu
 
 const server = setUpTestServer();
 
-async function createFixture(overrides) {
+async function createThresholdFixture(overrides) {
     const fixture = await createSiteFixture(server);
     const source = { server, bridge: fixture.bridge, sweep: updateThresholdAlerts };
 
@@ -26,7 +26,7 @@ async function createFixture(overrides) {
 }
 
 test('raises the chosen severity after the delay, even while the unit is off', async () => {
-    const { holdReading, listOpenAlerts } = await createFixture();
+    const { holdReading, listOpenAlerts } = await createThresholdFixture();
 
     await holdReading(10, { power: false, room_temp: 28.5 });
 
@@ -34,7 +34,10 @@ test('raises the chosen severity after the delay, even while the unit is off', a
 });
 
 test('raises an alert below a lower threshold', async () => {
-    const { holdReading, listOpenAlerts } = await createFixture({ direction: 'below', temperature: 8 });
+    const { holdReading, listOpenAlerts } = await createThresholdFixture({
+        direction: 'below',
+        temperature: 8,
+    });
 
     await holdReading(10, { room_temp: 7 });
 
@@ -42,7 +45,7 @@ test('raises an alert below a lower threshold', async () => {
 });
 
 test('restarts the delay when the room comes back in between', async () => {
-    const { holdReading, listOpenAlerts } = await createFixture();
+    const { holdReading, listOpenAlerts } = await createThresholdFixture();
 
     await holdReading(8, { room_temp: 29 });
     await holdReading(0, { room_temp: 28 });
@@ -55,7 +58,7 @@ test.each([
     [27.1, 1],
     [27, 0],
 ])('at %d °C leaves %d alerts of a 28 °C threshold open', async (roomTemperature, expectedCount) => {
-    const { holdReading, listOpenAlerts } = await createFixture();
+    const { holdReading, listOpenAlerts } = await createThresholdFixture();
     await holdReading(10, { room_temp: 29 });
 
     await holdReading(0, { room_temp: roomTemperature });
@@ -64,7 +67,7 @@ test.each([
 });
 
 test('keeps the alert open while the unit does not answer', async () => {
-    const { holdReading, listOpenAlerts } = await createFixture();
+    const { holdReading, listOpenAlerts } = await createThresholdFixture();
     await holdReading(10, { room_temp: 29 });
 
     await holdReading(4, { reachable: false });
@@ -73,7 +76,10 @@ test('keeps the alert open while the unit does not answer', async () => {
 });
 
 test('ignores units outside its zones', async () => {
-    const { holdReading, listOpenAlerts } = await createFixture({ scope: 'zones', zones: ['Basement'] });
+    const { holdReading, listOpenAlerts } = await createThresholdFixture({
+        scope: 'zones',
+        zones: ['Basement'],
+    });
 
     await holdReading(10, { room_temp: 29 });
 
@@ -81,7 +87,7 @@ test('ignores units outside its zones', async () => {
 });
 
 test('clears the alert of a deleted threshold', async () => {
-    const { holdReading, listOpenAlerts, manager, threshold } = await createFixture();
+    const { holdReading, listOpenAlerts, manager, threshold } = await createThresholdFixture();
     await holdReading(10, { room_temp: 29 });
 
     await manager.delete(`/thresholds/${threshold.id}`).expect(204);
@@ -91,7 +97,7 @@ test('clears the alert of a deleted threshold', async () => {
 });
 
 test('audits an edit with the values before and after', async () => {
-    const { manager, threshold, unit } = await createFixture();
+    const { manager, threshold, unit } = await createThresholdFixture();
     const changes = { temperature: 30, scope: 'units', unit_ids: [unit.id] };
 
     await manager.put(`/thresholds/${threshold.id}`, { ...SERVER_ROOM_THRESHOLD, ...changes }).expect(200);
@@ -104,7 +110,7 @@ test('audits an edit with the values before and after', async () => {
 });
 
 test('lists only the thresholds that apply to a unit', async () => {
-    const { manager, site, threshold, unit } = await createFixture();
+    const { manager, site, threshold, unit } = await createThresholdFixture();
     await createThreshold(manager, site, { scope: 'zones', zones: ['Basement'] });
 
     const response = await manager.get(`/sites/${site.id}/thresholds`, { unit_id: unit.id });

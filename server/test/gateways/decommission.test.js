@@ -8,7 +8,7 @@ import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 
-function createFixture() {
+function createDecommissioningFixture() {
     return createSiteFixture(server, { unitCount: 2 });
 }
 
@@ -23,7 +23,7 @@ async function decommissionFirstUnit(fixture) {
 }
 
 test('removes only that unit from the site', async () => {
-    const fixture = await createFixture();
+    const fixture = await createDecommissioningFixture();
 
     await decommissionFirstUnit(fixture);
 
@@ -31,13 +31,13 @@ test('removes only that unit from the site', async () => {
 });
 
 test('refuses a unit that answers', async () => {
-    const response = await postDecommissioning(await createFixture());
+    const response = await postDecommissioning(await createDecommissioningFixture());
 
     expect(response.body.code).toBe('unit_online');
 });
 
 test("corrects the site's count while the gateway is offline", async () => {
-    const fixture = await createFixture();
+    const fixture = await createDecommissioningFixture();
     await server.advanceTime(3 * MINUTE_MS);
 
     await postDecommissioning(fixture).expect(204);
@@ -46,7 +46,7 @@ test("corrects the site's count while the gateway is offline", async () => {
 });
 
 test('takes the unit out of policies', async () => {
-    const fixture = await createFixture();
+    const fixture = await createDecommissioningFixture();
     const { admin, site, units } = fixture;
     const policy = await createPolicy(admin, site, { unit_ids: units.map((unit) => unit.id) });
 
@@ -56,7 +56,7 @@ test('takes the unit out of policies', async () => {
 });
 
 test("clears the unit's alerts", async () => {
-    const fixture = await createFixture();
+    const fixture = await createDecommissioningFixture();
     await fixture.bridge.sendReport([{ error_code: 'E5' }]);
 
     await decommissionFirstUnit(fixture);
@@ -65,7 +65,7 @@ test("clears the unit's alerts", async () => {
 });
 
 test("fails the unit's open commands and no other unit's", async () => {
-    const fixture = await createFixture();
+    const fixture = await createDecommissioningFixture();
     const getCommand = await openCommand(fixture.admin, fixture.units[0]);
     const getOtherCommand = await openCommand(fixture.admin, fixture.units[1]);
 
@@ -76,7 +76,7 @@ test("fails the unit's open commands and no other unit's", async () => {
 });
 
 test('adds a new unit when the address answers again', async () => {
-    const fixture = await createFixture();
+    const fixture = await createDecommissioningFixture();
     await decommissionFirstUnit(fixture);
 
     await connectWithUnits(server, fixture.gateway);
@@ -87,7 +87,7 @@ test('adds a new unit when the address answers again', async () => {
 });
 
 test('audits the unit that was removed', async () => {
-    const fixture = await createFixture();
+    const fixture = await createDecommissioningFixture();
 
     await decommissionFirstUnit(fixture);
 

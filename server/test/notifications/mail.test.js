@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { createSiteFixture, createUser } from '../support/fixtures.js';
 import { takeMail } from '../support/mail.js';
-import { deliverNotifications } from '../support/notifications.js';
+import { reportAndDeliver } from '../support/notifications.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 // This server has no push relay.
@@ -12,15 +12,10 @@ function listSubjects({ user }) {
     return server.mailServer.messages.filter(({ to }) => to === user.email).map(({ subject }) => subject);
 }
 
-async function reportAndDeliver(bridge, readings) {
-    await bridge.sendReport(readings);
-    await deliverNotifications(server);
-}
-
 test('mails a critical alert by default', async () => {
     const { viewer, bridge } = await createSiteFixture(server);
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect(listSubjects(viewer)).toEqual(['Critical: Fault U4 – L1.100, Library']);
 });
@@ -28,7 +23,7 @@ test('mails a critical alert by default', async () => {
 test("gives the time in the site's zone", async () => {
     const { viewer, bridge } = await createSiteFixture(server, { timezone: 'Asia/Kolkata' });
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect((await takeMail(server, viewer.user.email)).text).toMatch(/Raised: 2 Mar 2026, 14:\d\d site time/);
 });
@@ -37,7 +32,7 @@ test('mails an info alert only to those who chose it', async () => {
     const { viewer, manager, bridge } = await createSiteFixture(server);
     await manager.put('/me/notifications', { email_min_severity: 'info' }).expect(200);
 
-    await reportAndDeliver(bridge, [{ filter_dirty: true }]);
+    await reportAndDeliver(server, bridge, [{ filter_dirty: true }]);
 
     expect(listSubjects(manager)).toHaveLength(1);
     expect(listSubjects(viewer)).toEqual([]);
@@ -47,6 +42,7 @@ test('sends one mail for many alerts at one site', async () => {
     const { viewer, units, bridge } = await createSiteFixture(server, { unitCount: 25 });
 
     await reportAndDeliver(
+        server,
         bridge,
         units.map(({ address }) => ({ address, error_code: 'U4' })),
     );
@@ -58,7 +54,7 @@ test('mails nothing to an unconfirmed address', async () => {
     const { viewer, bridge } = await createSiteFixture(server);
     await server.database.query(sql`UPDATE users SET email_confirmed = false WHERE id = ${viewer.user.id}`);
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect(listSubjects(viewer)).toEqual([]);
 });
@@ -67,7 +63,7 @@ test('mails nothing for a fault that cleared while alerts were being collected',
     const { viewer, bridge } = await createSiteFixture(server);
     await bridge.sendReport([{ error_code: 'U4' }]);
 
-    await reportAndDeliver(bridge, [{}]);
+    await reportAndDeliver(server, bridge, [{}]);
 
     expect(listSubjects(viewer)).toEqual([]);
 });

@@ -1,10 +1,16 @@
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
-import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { listAlerts } from '../support/alerts.js';
 import { createClaimedGateway, createMember, createSiteFixture } from '../support/fixtures.js';
 import { runPendingJobs, waitForJobs } from '../support/mail.js';
-import { deliverNotifications, registerDevice, setUpPushServer } from '../support/notifications.js';
+import {
+    deliverNotifications,
+    registerDevice,
+    reportAndDeliver,
+    setUpPushServer,
+} from '../support/notifications.js';
+import { startMaintenance } from '../support/policyFixtures.js';
 
 const { server, relay } = await setUpPushServer();
 
@@ -12,16 +18,6 @@ const { server, relay } = await setUpPushServer();
 async function createPushFixture({ device, ...options } = {}) {
     const fixture = await createSiteFixture(server, options);
     return { ...fixture, token: await registerDevice(fixture.manager, device) };
-}
-
-async function reportAndDeliver(bridge, readings) {
-    await bridge.sendReport(readings);
-    await deliverNotifications(server);
-}
-
-async function startMaintenance(unit, durationMs) {
-    const endTime = addMilliseconds(server.clock.getCurrentTime(), durationMs);
-    await server.database.query(sql`UPDATE units SET maintenance_until = ${endTime} WHERE id = ${unit.id}`);
 }
 
 test('pushes a critical alert after 5 s, with the ids that open it', async () => {
@@ -60,10 +56,10 @@ test('sends one push for a fault reported 100 times and acknowledged midway', as
 
 test('sends no new push for a reopened alert', async () => {
     const { bridge, token } = await createPushFixture();
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
     await bridge.sendReport([{}]);
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect(relay.takeNotifications(token)).toHaveLength(1);
 });
@@ -72,6 +68,7 @@ test('sends one push for many alerts at one site', async () => {
     const { units, bridge, token } = await createPushFixture({ unitCount: 40 });
 
     await reportAndDeliver(
+        server,
         bridge,
         units.map(({ address }) => ({ address, error_code: 'U4' })),
     );
@@ -101,7 +98,7 @@ test.each([
 ])('pushes only what reaches a min_severity of %s', async (min_severity, expectedTitles) => {
     const { bridge, token } = await createPushFixture({ device: { min_severity } });
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4', filter_dirty: true }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4', filter_dirty: true }]);
 
     expect(relay.takeNotifications(token).map(({ title }) => title)).toEqual(expectedTitles);
 });
@@ -110,24 +107,24 @@ test('pushes nothing to a member of other sites', async () => {
     const { site, bridge } = await createSiteFixture(server);
     const token = await registerDevice(await createMember(server, site.org_id, 'manager', []));
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect(relay.takeNotifications(token)).toEqual([]);
 });
 
 test('pushes nothing for a unit in maintenance', async () => {
     const { unit, bridge, token } = await createPushFixture();
-    await startMaintenance(unit, HOUR_MS);
+    await startMaintenance(server, unit, HOUR_MS);
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect(relay.takeNotifications(token)).toEqual([]);
 });
 
 test('pushes an alert that is still open when maintenance ends', async () => {
     const { unit, bridge, token } = await createPushFixture();
-    await startMaintenance(unit, 2 * MINUTE_MS);
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await startMaintenance(server, unit, 2 * MINUTE_MS);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     await deliverNotifications(server);
 
@@ -137,7 +134,7 @@ test('pushes an alert that is still open when maintenance ends', async () => {
 test('retries a push that failed', async () => {
     const { bridge, token } = await createPushFixture();
     relay.setTokenError(token, 'ServiceUnavailable');
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
     relay.setTokenError(token, undefined);
 
     await runPendingJobs(server);
@@ -148,7 +145,7 @@ test('retries a push that failed', async () => {
 test('drops a retry once the member has lost the site', async () => {
     const { manager, bridge, token } = await createPushFixture();
     relay.setTokenError(token, 'ServiceUnavailable');
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
     await server.database.query(sql`UPDATE members SET site_ids = '{}' WHERE id = ${manager.memberId}`);
     relay.setTokenError(token, undefined);
 
@@ -160,10 +157,10 @@ test('drops a retry once the member has lost the site', async () => {
 test('forgets a token that the relay reports dead', async () => {
     const { bridge, token } = await createPushFixture();
     relay.setTokenError(token, 'Unregistered');
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
     relay.setTokenError(token, undefined);
 
-    await reportAndDeliver(bridge, [{ error_code: 'E5' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'E5' }]);
 
     expect(relay.takeNotifications(token)).toEqual([]);
 });
@@ -172,7 +169,7 @@ test('removes the token on sign-out', async () => {
     const { manager, bridge, token } = await createPushFixture();
     await manager.post('/auth/signout').expect(204);
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect(relay.takeNotifications(token)).toEqual([]);
 });
@@ -181,7 +178,7 @@ test('moves a token to the user who registered it last', async () => {
     const { site, bridge, token } = await createPushFixture();
     await registerDevice(await createMember(server, site.org_id, 'viewer', []), { token });
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect(relay.takeNotifications(token)).toEqual([]);
 });
@@ -190,7 +187,7 @@ test("replaces a session's previous token", async () => {
     const { manager, bridge, token } = await createPushFixture();
     await registerDevice(manager);
 
-    await reportAndDeliver(bridge, [{ error_code: 'U4' }]);
+    await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);
 
     expect(relay.takeNotifications(token)).toEqual([]);
 });

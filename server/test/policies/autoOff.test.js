@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { listAlerts, reportForMinutes } from '../support/alerts.js';
+import { listAlerts, reportMinutesThenSweep } from '../support/alerts.js';
 import { createSiteFixture, getUnit, listAuditEntries } from '../support/fixtures.js';
 import { createPolicy, listSystemCommands, reportAt, startSecondServer } from '../support/policyFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -78,7 +78,7 @@ test('switches off after every switch-on, whatever the write limits', async () =
     const { unit, bridge } = await createAutoOffFixture(2);
 
     for (let switchOn = 0; switchOn < 5; switchOn += 1) {
-        await reportForMinutes(server, bridge, 3, [{ power: true }]);
+        await reportMinutesThenSweep(server, bridge, 3, [{ power: true }]);
         await bridge.sendResult(await bridge.takeCommand());
     }
 
@@ -89,10 +89,10 @@ test('raises a warning when the unit refuses the power-off and three repeats', a
     const { manager, bridge } = await createAutoOffFixture(1);
 
     for (let attempt = 0; attempt < 4; attempt += 1) {
-        await reportForMinutes(server, bridge, 1, [{}]);
+        await reportMinutesThenSweep(server, bridge, 1, [{}]);
         await bridge.sendResult(await bridge.takeCommand(), { outcome: 'failed', reading: {} });
     }
-    await reportForMinutes(server, bridge, 1, [{}]);
+    await reportMinutesThenSweep(server, bridge, 1, [{}]);
 
     expect(await listAlerts(manager)).toMatchObject([{ kind: 'policy_unenforced' }]);
 });

@@ -1,15 +1,12 @@
 import sql from 'sql-template-tag';
 import { expect, test, vi } from 'vitest';
+import { postCommand } from '../support/commands.js';
 import { createSiteFixture, getUnit, listAuditEntries } from '../support/fixtures.js';
 import { createPolicy } from '../support/policyFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
 const COOL_ONLY = { name: 'Summer', type: 'mode_lock', config: { modes: ['cool', 'fan'] } };
-
-function postCommand(member, unit, kind, value) {
-    return member.post(`/units/${unit.id}/commands`, { kind, value });
-}
 
 test('rejects a setpoint above the maximum with the name of the policy', async () => {
     const { manager, site, unit } = await createSiteFixture(server);

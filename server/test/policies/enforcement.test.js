@@ -1,6 +1,7 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
-import { listAlerts, reportForMinutes } from '../support/alerts.js';
+import { listAlerts, reportMinutesThenSweep } from '../support/alerts.js';
+import { postCommand } from '../support/commands.js';
 import { createSiteFixture, listAuditEntries } from '../support/fixtures.js';
 import {
     createPolicy,
@@ -24,7 +25,7 @@ async function createPolicyFixture(policyOverrides, options) {
 /** Someone sets `reading` at the wall controller, and a minute passes. */
 async function holdReading(bridge, reading) {
     await bridge.sendReport([reading]);
-    await reportForMinutes(server, bridge, 1, [reading]);
+    await reportMinutesThenSweep(server, bridge, 1, [reading]);
 }
 
 describe('limits of 20–26', () => {
@@ -112,7 +113,7 @@ describe('limits of 20–26', () => {
         const { manager, unit } = await createPolicyFixture();
         await startMaintenance(server, unit, HOUR_MS);
 
-        await manager.post(`/units/${unit.id}/commands`, { kind: 'setpoint', value: '28' }).expect(422);
+        await postCommand(manager, unit, 'setpoint', '28').expect(422);
     });
 
     test("let a guest's 24 hold until the next entry of a schedule at 21", async () => {

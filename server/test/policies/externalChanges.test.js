@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '../../src/time.js';
+import { postCommand } from '../support/commands.js';
 import { createSiteFixture, listAuditEntries } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -10,7 +11,7 @@ function listExternalChanges(member) {
 }
 
 async function sendCommand({ manager, unit, bridge }, kind, value) {
-    await manager.post(`/units/${unit.id}/commands`, { kind, value }).expect(201);
+    await postCommand(manager, unit, kind, value).expect(201);
     return bridge.takeCommand();
 }
 

@@ -1,6 +1,7 @@
 import { beforeEach, expect, test } from 'vitest';
-import { createSiteFixture, listAuditEntries } from '../support/fixtures.js';
-import { createSchedule, listSystemCommands, reportAt } from '../support/policyFixtures.js';
+import { postCommand } from '../support/commands.js';
+import { listAuditEntries } from '../support/fixtures.js';
+import { createScheduleFixture, listSystemCommands, reportAt } from '../support/policyFixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -10,11 +11,6 @@ const getSiteTime = (time) => `2026-03-02T${time}+01:00`;
 beforeEach(() => server.clock.setTime(getSiteTime('10:00')));
 
 /** The gateway reports at 10:00, and then only when a test makes it. */
-async function createScheduleFixture(entries) {
-    const fixture = await createSiteFixture(server);
-    return { ...fixture, policy: await createSchedule(fixture.manager, fixture.site, entries) };
-}
-
 function sweepAt(time) {
     server.clock.setTime(getSiteTime(time));
     return server.runSweeps();
@@ -25,7 +21,7 @@ async function listSkipReasons(member) {
 }
 
 test('queues nothing while the gateway is offline', async () => {
-    const { unit } = await createScheduleFixture([OFF_AT_NOON]);
+    const { unit } = await createScheduleFixture(server, [OFF_AT_NOON]);
 
     await sweepAt('12:00');
 
@@ -33,7 +29,7 @@ test('queues nothing while the gateway is offline', async () => {
 });
 
 test('runs a missed entry when the gateway is back within the hour', async () => {
-    const { unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await sweepAt('12:00');
 
     await reportAt(server, bridge, getSiteTime('12:59'));
@@ -42,7 +38,7 @@ test('runs a missed entry when the gateway is back within the hour', async () =>
 });
 
 test('skips a missed entry after an hour', async () => {
-    const { manager, unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { manager, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await sweepAt('12:00');
 
     await reportAt(server, bridge, getSiteTime('13:00'));
@@ -52,7 +48,7 @@ test('skips a missed entry after an hour', async () => {
 });
 
 test('runs only the latest of two missed entries', async () => {
-    const { manager, unit, bridge } = await createScheduleFixture([
+    const { manager, unit, bridge } = await createScheduleFixture(server, [
         OFF_AT_NOON,
         { time: '12:10', action: { setpoint: 21 } },
     ]);
@@ -66,7 +62,7 @@ test('runs only the latest of two missed entries', async () => {
 });
 
 test('skips a missed entry when the unit was changed at the wall', async () => {
-    const { manager, unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { manager, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await sweepAt('12:00');
 
     await reportAt(server, bridge, getSiteTime('12:20'), { setpoint: 22 });
@@ -76,7 +72,7 @@ test('skips a missed entry when the unit was changed at the wall', async () => {
 });
 
 test('runs an entry again whose command expired as the gateway went offline', async () => {
-    const { unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await reportAt(server, bridge, getSiteTime('11:59:30'));
     await sweepAt('12:00');
     await sweepAt('12:05');
@@ -87,19 +83,19 @@ test('runs an entry again whose command expired as the gateway went offline', as
 });
 
 test('skips a missed entry when a user has commanded the unit since', async () => {
-    const { manager, unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { manager, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await reportAt(server, bridge, getSiteTime('12:00'));
     await bridge.takeCommand();
     await sweepAt('12:01');
 
-    await manager.post(`/units/${unit.id}/commands`, { kind: 'fan', value: 'low' }).expect(201);
+    await postCommand(manager, unit, 'fan', 'low').expect(201);
     await reportAt(server, bridge, getSiteTime('12:01:10'));
 
     expect(await listSkipReasons(manager)).toEqual(['it was missed, and someone has changed the unit since']);
 });
 
 test('does not repeat an entry that the equipment refused', async () => {
-    const { unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await reportAt(server, bridge, getSiteTime('12:00'));
     await bridge.sendResult(await bridge.takeCommand(), { outcome: 'failed', reading: {} });
 
@@ -109,7 +105,7 @@ test('does not repeat an entry that the equipment refused', async () => {
 });
 
 test('drops a missed entry when its schedule is disabled', async () => {
-    const { manager, policy, unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { manager, policy, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await sweepAt('12:00');
     await manager.put(`/policies/${policy.id}`, { ...policy, enabled: false }).expect(200);
 
@@ -119,7 +115,7 @@ test('drops a missed entry when its schedule is disabled', async () => {
 });
 
 test("runs only the latest entry after the server's own downtime", async () => {
-    const { manager, unit, bridge } = await createScheduleFixture([
+    const { manager, unit, bridge } = await createScheduleFixture(server, [
         { time: '11:00', action: { setpoint: 21 } },
         OFF_AT_NOON,
     ]);

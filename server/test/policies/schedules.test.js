@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { HOUR_MS } from '../../src/time.js';
-import { createSiteFixture, getUnit, listAuditEntries } from '../support/fixtures.js';
+import { getUnit, listAuditEntries } from '../support/fixtures.js';
 import {
     createPolicy,
     createSchedule,
+    createScheduleFixture,
     listSystemCommands,
     reportAt,
     startMaintenance,
@@ -19,13 +20,10 @@ const ON_AT_NOON = { time: '12:00', action: { power: true } };
 const NOON = '2026-03-02T12:00:00+01:00';
 beforeEach(() => server.clock.setTime('2026-03-02T10:00:00+01:00'));
 
-async function createScheduleFixture(entries, options) {
-    const fixture = await createSiteFixture(server, options);
-    return { ...fixture, policy: await createSchedule(fixture.manager, fixture.site, entries) };
-}
-
 test("runs an entry at the site's local time", async () => {
-    const { unit, bridge } = await createScheduleFixture([OFF_AT_NOON], { timezone: 'America/New_York' });
+    const { unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON], {
+        timezone: 'America/New_York',
+    });
 
     await reportAt(server, bridge, '2026-03-02T11:59:59-05:00');
     expect(await listSystemCommands(server, unit)).toEqual([]);
@@ -35,7 +33,7 @@ test("runs an entry at the site's local time", async () => {
 });
 
 test('runs no entry on other weekdays', async () => {
-    const { unit, bridge } = await createScheduleFixture([{ ...OFF_AT_NOON, weekdays: [2, 7] }]);
+    const { unit, bridge } = await createScheduleFixture(server, [{ ...OFF_AT_NOON, weekdays: [2, 7] }]);
 
     await reportAt(server, bridge, NOON);
 
@@ -43,7 +41,7 @@ test('runs no entry on other weekdays', async () => {
 });
 
 test('runs no entry whose time had passed when the schedule was saved', async () => {
-    const { unit, bridge } = await createScheduleFixture([{ ...OFF_AT_NOON, time: '09:59' }]);
+    const { unit, bridge } = await createScheduleFixture(server, [{ ...OFF_AT_NOON, time: '09:59' }]);
 
     await reportAt(server, bridge, '2026-03-02T10:00:01+01:00');
 
@@ -51,7 +49,7 @@ test('runs no entry whose time had passed when the schedule was saved', async ()
 });
 
 test('runs no entry of a disabled schedule', async () => {
-    const { manager, policy, unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { manager, policy, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await manager.put(`/policies/${policy.id}`, { ...policy, enabled: false }).expect(200);
 
     await reportAt(server, bridge, NOON);
@@ -60,7 +58,7 @@ test('runs no entry of a disabled schedule', async () => {
 });
 
 test('audits a scheduled command as made by the system for its policy', async () => {
-    const { manager, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { manager, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
 
     await reportAt(server, bridge, NOON);
     await bridge.sendResult(await bridge.takeCommand());
@@ -72,7 +70,7 @@ test('audits a scheduled command as made by the system for its policy', async ()
 
 test('sends only the values that the unit does not show yet', async () => {
     const action = { power: true, mode: 'cool', setpoint: 21, fan: 'low' };
-    const { unit, bridge } = await createScheduleFixture([{ time: '12:00', action }]);
+    const { unit, bridge } = await createScheduleFixture(server, [{ time: '12:00', action }]);
 
     await reportAt(server, bridge, NOON, { power: true, mode: 'cool' });
 
@@ -81,6 +79,7 @@ test('sends only the values that the unit does not show yet', async () => {
 
 test('picks values that the unit can take', async () => {
     const { unit, bridge } = await createScheduleFixture(
+        server,
         [{ time: '12:00', action: { mode: 'dry', setpoint: 21.5 } }],
         {
             definition: { modes: ['cool', 'heat'], setpoint_step: 1 },
@@ -93,7 +92,7 @@ test('picks values that the unit can take', async () => {
 });
 
 test('lets limits outrank a scheduled setpoint', async () => {
-    const { manager, site, unit, bridge } = await createScheduleFixture([
+    const { manager, site, unit, bridge } = await createScheduleFixture(server, [
         { time: '12:00', action: { setpoint: 18 } },
     ]);
     await createPolicy(manager, site);
@@ -104,7 +103,7 @@ test('lets limits outrank a scheduled setpoint', async () => {
 });
 
 test('lets a lock outrank a scheduled mode', async () => {
-    const { manager, site, unit, bridge } = await createScheduleFixture([
+    const { manager, site, unit, bridge } = await createScheduleFixture(server, [
         { time: '12:00', action: { mode: 'heat', fan: 'low' } },
     ]);
     await createPolicy(manager, site, { type: 'mode_lock', config: { modes: ['cool'] } });
@@ -115,7 +114,7 @@ test('lets a lock outrank a scheduled mode', async () => {
 });
 
 test('lets the newer of two simultaneous schedules decide a field', async () => {
-    const { manager, site, unit, bridge } = await createScheduleFixture([
+    const { manager, site, unit, bridge } = await createScheduleFixture(server, [
         { time: '12:00', action: { setpoint: 21, fan: 'low' } },
     ]);
     await createSchedule(manager, site, [{ time: '12:00', action: { setpoint: 22 } }]);
@@ -126,7 +125,7 @@ test('lets the newer of two simultaneous schedules decide a field', async () => 
 });
 
 test('skips a unit in maintenance mode', async () => {
-    const { manager, unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { manager, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await startMaintenance(server, unit, 4 * HOUR_MS);
 
     await reportAt(server, bridge, NOON);
@@ -138,7 +137,7 @@ test('skips a unit in maintenance mode', async () => {
 });
 
 test("follows a change of the site's time zone", async () => {
-    const { admin, site, unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { admin, site, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await server.runSweeps();
     await admin.put(`/sites/${site.id}`, { name: site.name, timezone: 'Europe/Helsinki' }).expect(200);
 
@@ -148,7 +147,7 @@ test("follows a change of the site's time zone", async () => {
 });
 
 test("shows a unit's next action as limits will change it", async () => {
-    const { manager, site, unit } = await createScheduleFixture([
+    const { manager, site, unit } = await createScheduleFixture(server, [
         { time: '12:00', action: { setpoint: 18 } },
     ]);
     await createPolicy(manager, site);
@@ -168,7 +167,7 @@ describe('Sunday 02:30 in Europe/Berlin, with two servers', () => {
         { day: '2026-10-25', earlierTime: '00:29:59', dueTime: '00:30:00' },
     ])('runs once on $day, at $dueTime UTC', async ({ day, earlierTime, dueTime }) => {
         server.clock.setTime(`${day}T00:00:00Z`);
-        const { unit, bridge } = await createScheduleFixture([
+        const { unit, bridge } = await createScheduleFixture(server, [
             { ...OFF_AT_NOON, weekdays: [7], time: '02:30' },
         ]);
         const secondServer = await startSecondServer(server);
@@ -188,7 +187,7 @@ describe('Sunday 02:30 in Europe/Berlin, with two servers', () => {
 });
 
 test('does not repeat an entry on a server that starts afterwards', async () => {
-    const { unit, bridge } = await createScheduleFixture([OFF_AT_NOON]);
+    const { unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await reportAt(server, bridge, NOON);
 
     await (await startSecondServer(server)).runSweeps();
@@ -198,7 +197,7 @@ test('does not repeat an entry on a server that starts afterwards', async () => 
 
 describe('on a holiday', () => {
     async function createHolidayFixture(entries) {
-        const fixture = await createScheduleFixture(entries);
+        const fixture = await createScheduleFixture(server, entries);
         const holiday = { name: 'Spring break', start_date: '2026-03-02', end_date: '2026-03-04' };
         await fixture.manager.post(`/sites/${fixture.site.id}/schedule-exceptions`, holiday).expect(201);
         return fixture;

@@ -7,7 +7,7 @@ export async function listAlerts(member, filters) {
 }
 
 /** Advances the clock minute by minute while the bridge keeps sending the same readings. */
-export async function reportForMinutes(server, bridge, minuteCount, readings) {
+export async function reportMinutesThenSweep(server, bridge, minuteCount, readings) {
     for (let minute = 0; minute < minuteCount; minute += 1) {
         server.clock.advance(MINUTE_MS);
         await bridge.sendReport(readings);

@@ -1,3 +1,4 @@
+import { getCommand, postCommand } from './commands.js';
 import { connectFakeBridge } from './fakeBridge.js';
 
 /** Connects a claimed gateway, whose units then send `readings`. Resolves to the bridge. */
@@ -21,8 +22,6 @@ export async function getSiteSummary(member, site) {
 
 /** Sends a command that stays open, and resolves to a function that loads its current row. */
 export async function openCommand(member, unit) {
-    const { body } = await member
-        .post(`/units/${unit.id}/commands`, { kind: 'power', value: 'off' })
-        .expect(201);
-    return async () => (await member.get(`/commands/${body.id}`).expect(200)).body;
+    const { body: command } = await postCommand(member, unit, 'power', 'off').expect(201);
+    return () => getCommand(member, command);
 }

@@ -26,3 +26,8 @@ export async function deliverNotifications(server) {
     await server.advanceTime(MINUTE_MS);
     await waitForJobs(server);
 }
+
+export async function reportAndDeliver(server, bridge, readings) {
+    await bridge.sendReport(readings);
+    await deliverNotifications(server);
+}

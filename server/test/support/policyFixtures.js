@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import { onTestFinished } from 'vitest';
 import { addMilliseconds } from '../../src/time.js';
+import { createSiteFixture } from './fixtures.js';
 import { startTestServer } from './testServer.js';
 
 export const LIMITS = { name: 'Offices', type: 'setpoint_limits', config: { min: 20, max: 26 } };
@@ -31,6 +32,12 @@ export function createSchedule(member, site, entries, overrides) {
         config: { entries: entries.map((entry) => ({ weekdays: EVERY_DAY, ...entry })) },
         ...overrides,
     });
+}
+
+/** A site fixture with the `policy` of `createSchedule`. */
+export async function createScheduleFixture(server, entries, options) {
+    const fixture = await createSiteFixture(server, options);
+    return { ...fixture, policy: await createSchedule(fixture.manager, fixture.site, entries) };
 }
 
 /** Lists what automation has asked of a unit, oldest first, as texts such as `setpoint 26`. */

@@ -1,3 +1,12 @@
+export function postCommand(member, unit, kind, value) {
+    return member.post(`/units/${unit.id}/commands`, { kind, value });
+}
+
+export async function getCommand(member, command) {
+    const response = await member.get(`/commands/${command.id}`).expect(200);
+    return response.body;
+}
+
 export function postCommandGroup(member, units, kind, value) {
     return member.post(`/sites/${units[0].site_id}/command-groups`, {
         unit_ids: units.map((unit) => unit.id),
