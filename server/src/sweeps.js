@@ -1,4 +1,5 @@
 import { deleteExpiredCodes } from './accounts/mailedCodes.js';
+import { deleteExpiredSessions } from './accounts/sessions.js';
 import { deleteOldAlerts } from './alerts/alerts.js';
 import { updateGatewayAlerts, updateUnreachableUnitAlerts } from './alerts/connectivityAlerts.js';
 import { deleteOldCommandGroups } from './commands/commandGroups.js';
@@ -42,6 +43,7 @@ const SWEEPS = [
     { sweep: deleteOldCommands, intervalMs: HOUR_MS },
     { sweep: deleteExpiredRateLimits, intervalMs: HOUR_MS },
     { sweep: deleteExpiredCodes, intervalMs: HOUR_MS },
+    { sweep: deleteExpiredSessions, intervalMs: HOUR_MS },
     { sweep: unlockAbandonedJobs, intervalMs: 30 * SECOND_MS },
     { sweep: deleteFailedJobs, intervalMs: HOUR_MS },
 ];

@@ -36,6 +36,18 @@ export async function deleteSession({ database, sessionId }) {
     await database.query(sql`DELETE FROM sessions WHERE id = ${sessionId}`);
 }
 
+/** A session with a push token stays, so that a phone whose app is not opened for a month still gets alerts. */
+export async function deleteExpiredSessions({ database, clock }) {
+    await database.query(sql`
+        DELETE FROM sessions
+        WHERE NOT EXISTS (SELECT FROM push_tokens WHERE session_id = sessions.id)
+            AND NOT EXISTS (
+                SELECT FROM session_tokens
+                WHERE session_id = sessions.id
+                    AND greatest(access_expires_at, refresh_expires_at) > ${clock.getCurrentTime()}
+            )`);
+}
+
 /** Finds the sessions of unexpired access tokens, each with its user and the user's active memberships. */
 export function findSessions({ database, clock }, accessTokenHashes) {
     return database.query(sql`

@@ -67,7 +67,8 @@ export function takeDispatchableCommands(runtime, session) {
 /** Lists nothing once the session has ended, so that only one process dispatches. */
 function listOpenCommands(transaction, { gateway, connectionId }, currentTime) {
     return transaction.query(sql`
-        SELECT id, gateway_id, unit_id, actor_type, user_id, is_bulk, kind, param_code, value, previous_values, state
+        SELECT id, site_id, gateway_id, unit_id, actor_type, user_id, is_bulk, kind, param_code, value,
+            previous_values, state
         FROM commands
         WHERE gateway_id = ${gateway.id}
             AND (state = 'sent' OR state = 'pending' AND expires_at > ${currentTime})
@@ -108,9 +109,12 @@ function findRefusal(command, unit, member, violatedPolicy) {
     if (command.actor_type === 'system' && unit.maintenance_until) {
         return { reason: 'the unit is in maintenance mode' };
     }
-    // A request that read the unit before a replacement committed queues its command on the old gateway.
+    // A request that read the unit before a replacement or a move committed queues its command afterwards.
     if (unit.gateway_id !== command.gateway_id) {
         return { reason: 'the gateway was replaced' };
+    }
+    if (unit.site_id !== command.site_id) {
+        return { reason: 'the gateway was moved' };
     }
     const isAuthorised =
         command.actor_type === 'system' ||

@@ -7,6 +7,8 @@ const IDLE_TIMEOUT_MS = 300_000;
 const MAX_CONNECT_TIMEOUT_MS = 10_000;
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
+const DEADLOCK_SQL_STATE = '40P01';
+const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
 
 // By default pg returns these numbers as strings, and shifts a date into the process's time zone.
 const types = new pg.TypeOverrides();
@@ -48,7 +50,24 @@ export function createDatabase({ databaseUrl, timeoutMs, logger, maxConnections,
     const logConnectionError = (error) => logger.warn({ reason: error.message }, 'database connection lost');
     pool.on('error', logConnectionError);
 
+    /** A deadlock's victim runs again, so `callback` must have no effect outside the transaction. */
     async function runTransaction(callback) {
+        for (let attemptCount = 1; ; attemptCount += 1) {
+            try {
+                return await attemptTransaction(callback);
+            } catch (error) {
+                if (error.code !== DEADLOCK_SQL_STATE || attemptCount === MAX_TRANSACTION_ATTEMPT_COUNT) {
+                    throw error;
+                }
+                logger.warn(
+                    { attemptCount, detail: error.detail },
+                    'retrying a transaction after a deadlock',
+                );
+            }
+        }
+    }
+
+    async function attemptTransaction(callback) {
         const client = await pool.connect();
         // The pool listens only to idle clients, and an unhandled error event ends the process.
         client.on('error', logConnectionError);

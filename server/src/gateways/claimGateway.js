@@ -2,6 +2,7 @@ import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { Problem } from '../http/problems.js';
 import { limitFailedAttempts } from '../http/rateLimits.js';
+import { lockOrganisationAsAdmin } from '../members/adminGuards.js';
 import { verifySecret } from '../secrets.js';
 import { normaliseLabelText } from './credentials.js';
 import { publishSiteEquipment } from './gatewayChanges.js';
@@ -12,6 +13,8 @@ export async function claimGateway(context, site, input) {
     const gatewayId = await verifyClaimCode(context, input);
 
     return context.database.runTransaction(async (transaction) => {
+        // A concurrent deletion of the organisation must see this gateway in order to unclaim it.
+        await lockOrganisationAsAdmin(transaction, context.member);
         const { serial } = await lockClaimableGateway(transaction, gatewayId);
         const gateway = await assignGateway(
             transaction,

@@ -3,6 +3,7 @@ import sql from 'sql-template-tag';
 import { clearSourceAlerts } from '../alerts/alerts.js';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { createFieldProblem, requireFound } from '../http/problems.js';
+import { lockOrganisationAsAdmin } from '../members/adminGuards.js';
 import { getOrganisationSite } from '../sites/siteQueries.js';
 import { assignGateway, lockClaimableGateway, verifyClaimCode } from './claimGateway.js';
 import {
@@ -83,6 +84,7 @@ export async function replaceGateway(context, oldGatewayId, input) {
 
     return context.database.runTransaction(async (transaction) => {
         const currentTime = context.clock.getCurrentTime();
+        await lockOrganisationAsAdmin(transaction, context.member);
         const { gateway, unitIds } = await lockGatewayForChange(transaction, context, oldGatewayId);
         const { serial } = await lockClaimableGateway(transaction, newGatewayId);
         await failOpenCommands(

@@ -14,6 +14,10 @@ const CODES_BY_STATUS = {
 
 // PostgreSQL's answers to a NUL character in text and in JSON.
 const INVALID_TEXT_SQL_STATES = ['22021', '22P05'];
+// A foreign key violation: another request has deleted the row that this one had loaded.
+const MISSING_REFERENCE_SQL_STATE = '23503';
+
+const MAX_FIELD_ERROR_COUNT = 100;
 
 const MESSAGES_BY_KEYWORD = {
     required: () => 'This is required.',
@@ -51,9 +55,12 @@ function convertToProblem(error) {
             title: 'The text contains a character that cannot be stored.',
         });
     }
+    if (error.code === MISSING_REFERENCE_SQL_STATE) {
+        return new Problem('not_found');
+    }
     if (error.status === 400 && error.errors) {
         return new Problem('invalid_request', {
-            errors: uniqBy(error.errors.map(createFieldError), 'field'),
+            errors: uniqBy(error.errors.slice(0, MAX_FIELD_ERROR_COUNT).map(createFieldError), 'field'),
         });
     }
     if (error.status in CODES_BY_STATUS) {

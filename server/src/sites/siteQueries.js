@@ -20,6 +20,13 @@ export function getAccessibleSite(context, siteId) {
     return getOrganisationSite(context, siteId);
 }
 
+/** Serialises the changes to a site and to its zones, policies and thresholds, and resolves to the site. */
+export async function lockSite(transaction, siteId, lockClause = sql`FOR NO KEY UPDATE`) {
+    return requireFound(
+        await transaction.queryOne(sql`SELECT ${SITE_COLUMNS} FROM sites WHERE id = ${siteId} ${lockClause}`),
+    );
+}
+
 export async function listSiteSummaries({ database, member }) {
     const sites = await database.query(sql`
         SELECT ${SITE_COLUMNS}, open_alert_count, worst_alert_severity,

@@ -1,11 +1,12 @@
 import { pick } from 'lodash-es';
-import { IANAZone } from 'luxon';
 import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { CASCADE_QUERY_OPTIONS } from '../database/database.js';
-import { createFieldProblem, Problem, requireFound } from '../http/problems.js';
+import { Problem } from '../http/problems.js';
 import { resetSchedules } from '../policies/runSchedules.js';
-import { SITE_COLUMNS } from './siteQueries.js';
+import { detachSiteUsage } from '../statistics/detachSiteUsage.js';
+import { lockSite, SITE_COLUMNS } from './siteQueries.js';
+import { resolveTimeZone } from './timeZones.js';
 
 export function pickSiteFields(site) {
     return pick(site, ['name', 'timezone', 'notes']);
@@ -51,7 +52,8 @@ export async function updateSite(context, siteId, { name, timezone, notes }) {
 
 export function deleteSite(context, siteId) {
     return context.database.runTransaction(async (transaction) => {
-        const site = await lockSite(transaction, siteId);
+        // This lock also keeps out the rows that would refer to the site, such as a newly claimed gateway.
+        const site = await lockSite(transaction, siteId, sql`FOR UPDATE`);
         if (await transaction.queryOne(sql`SELECT FROM gateways WHERE site_id = ${siteId} LIMIT 1`)) {
             throw new Problem('site_has_gateways');
         }
@@ -60,30 +62,16 @@ export function deleteSite(context, siteId) {
             before: pickSiteFields(site),
         });
         await transaction.query(sql`
-            UPDATE members SET site_ids = array_remove(site_ids, ${siteId}) WHERE org_id = ${site.org_id}`);
+            UPDATE members SET site_ids = array_remove(site_ids, ${siteId})
+            WHERE org_id = ${site.org_id} AND ${siteId} = ANY(site_ids)`);
+        await detachSiteUsage(transaction, siteId);
         await transaction.query(sql`DELETE FROM sites WHERE id = ${siteId}`, CASCADE_QUERY_OPTIONS);
         transaction.publish({ topic: 'members', org_id: site.org_id });
     });
-}
-
-async function lockSite(transaction, siteId) {
-    return requireFound(
-        await transaction.queryOne(sql`SELECT ${SITE_COLUMNS} FROM sites WHERE id = ${siteId} FOR UPDATE`),
-    );
 }
 
 async function recordSiteChange(transaction, context, site, auditEntry) {
     await writeAuditEntry(transaction, context, { site_id: site.id, ...auditEntry });
     transaction.publish({ topic: 'sites', org_id: site.org_id, site_id: site.id });
     transaction.publish({ topic: 'site_summaries', org_id: site.org_id, site_id: site.id });
-}
-
-/** Returns the zone's name in its proper case. JavaScript and PostgreSQL both compute with it, so both must know it. */
-async function resolveTimeZone(database, text) {
-    const zone = await database.queryOne(sql`
-        SELECT name FROM pg_timezone_names WHERE lower(name) = lower(${text.replaceAll(' ', '_')})`);
-    if (!zone || !IANAZone.isValidZone(zone.name)) {
-        throw createFieldProblem('timezone', 'Choose a time zone such as Europe/Berlin.');
-    }
-    return zone.name;
 }

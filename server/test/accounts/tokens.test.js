@@ -83,3 +83,14 @@ test('does not accept a refresh token as an access token', async () => {
 
     expect((await createClient({ access_token: tokens.refresh_token }).get('/me')).status).toBe(401);
 });
+
+test('deletes a session once its refresh token has expired', async () => {
+    const tokens = await createTokens();
+    const { body: user } = await createClient(tokens).get('/me').expect(200);
+    const listSessions = () => server.database.query(sql`SELECT FROM sessions WHERE user_id = ${user.id}`);
+    const sessionCount = (await listSessions()).length;
+
+    await server.advanceTime(30 * DAY_MS);
+
+    expect(await listSessions()).toHaveLength(sessionCount - 1);
+});

@@ -1,7 +1,9 @@
 import { CLOSE_CODES } from 'plenum-bridge/protocol';
 import { expect, test } from 'vitest';
+import { enqueueCommands } from '../../src/commands/enqueueCommands.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { listAlerts } from '../support/alerts.js';
+import { connectFakeBridge } from '../support/fakeBridge.js';
 import { createAdmin, createSite, createSiteFixture, listAuditEntries } from '../support/fixtures.js';
 import { connectWithUnits, getSiteDetail, getSiteSummary, openCommand } from '../support/gateways.js';
 import { createPolicy } from '../support/policyFixtures.js';
@@ -87,6 +89,20 @@ test('fails open commands', async () => {
     await move();
 
     expect(await getCommand()).toMatchObject({ state: 'failed', reason: 'the gateway was moved' });
+});
+
+test("fails a command that the old site's policy queued during the move", async () => {
+    const { admin, gateway, unit, move } = await createMoveFixture();
+    await move();
+    await connectFakeBridge(server, gateway);
+    // The unit's row was read before the move.
+    const request = { unit, kind: 'power', value: 'off', is_bulk: true, policy_name: 'Nights' };
+
+    await server.database.runTransaction((transaction) => enqueueCommands(transaction, server, [request]));
+
+    await expect
+        .poll(() => listAuditEntries(admin, 'command.power'))
+        .toMatchObject([{ result: 'failed', reason: 'the gateway was moved' }]);
 });
 
 test('counts the units of an offline gateway at the new site', async () => {

@@ -33,3 +33,11 @@ test('refuses text with a NUL character', async () => {
 
     expect((await admin.post('/organisations', { name: 'North\0Campus' })).status).toBe(400);
 });
+
+test('lists at most 100 field errors', async () => {
+    const admin = await createAdmin(server);
+
+    const response = await admin.delete('/me', { organisations: Array(50_000).fill({}) }).expect(400);
+
+    expect(response.body.errors).toHaveLength(100);
+});

@@ -23,6 +23,12 @@ test('accepts a time zone as people type it', async () => {
     expect(site.timezone).toBe('America/New_York');
 });
 
+test('stores CET as a zone for which PostgreSQL observes summer time', async () => {
+    const site = await createSite(await createAdmin(server), { timezone: 'cet' });
+
+    expect(site.timezone).toBe('Europe/Brussels');
+});
+
 test.each([
     [
         { timezone: 'Mars/Olympus' },
