@@ -105,6 +105,7 @@ paths:
               type: object
               properties:
                 note: { type: [string, 'null'], maxLength: 500 }
+                ack_note: { type: [string, 'null'], maxLength: 500, description: The same as `note`. }
       responses:
         '200': { $ref: '#/responses/AlertDetail' }
         default: { $ref: 'common.yaml#/responses/Problem' }

@@ -107,7 +107,7 @@ schemas:
       name: { $ref: 'common.yaml#/schemas/Name' }
       scope: { type: string, enum: [units, zones, site] }
       unit_ids: { type: array, maxItems: 1000, items: { $ref: 'common.yaml#/schemas/Id' } }
-      zones: { type: array, maxItems: 200, items: { $ref: 'common.yaml#/schemas/Name' } }
+      zones: { $ref: 'policies.yaml#/schemas/TargetZones' }
       direction: { type: string, enum: [above, below] }
       temperature: { type: number, minimum: -20, maximum: 60, description: The room temperature in °C. }
       delay_minutes:

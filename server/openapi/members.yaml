@@ -40,14 +40,13 @@ paths:
     put:
       operationId: updateMember
       summary: Change the role and sites of a member or an invite
-      description: Demoting the only active admin gives 409 `last_admin`.
+      description: A field that is left out keeps its value. Demoting the only active admin gives 409 `last_admin`.
       requestBody:
         required: true
         content:
           application/json:
             schema:
               type: object
-              required: [role, site_ids]
               properties:
                 role: { $ref: 'organisations.yaml#/schemas/Role' }
                 site_ids: { $ref: '#/schemas/SiteIds' }

@@ -39,6 +39,24 @@ paths:
       responses:
         '201': { $ref: '#/responses/Policy' }
         default: { $ref: 'common.yaml#/responses/Problem' }
+    put:
+      operationId: updatePolicyById
+      summary: Change the policy whose id is in the body
+      description: The same as `PUT /policies/{policyId}`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              allOf:
+                - $ref: '#/schemas/PolicyEdit'
+                - type: object
+                  required: [id]
+                  properties:
+                    id: { $ref: 'common.yaml#/schemas/Id' }
+      responses:
+        '200': { $ref: '#/responses/Policy' }
+        default: { $ref: 'common.yaml#/responses/Problem' }
 
   policy:
     parameters:
@@ -57,12 +75,7 @@ paths:
         required: true
         content:
           application/json:
-            schema:
-              allOf:
-                - $ref: '#/schemas/PolicyInput'
-                - type: object
-                  properties:
-                    version: { type: integer, description: The version that this edit started from. }
+            schema: { $ref: '#/schemas/PolicyEdit' }
       responses:
         '200': { $ref: '#/responses/Policy' }
         default: { $ref: 'common.yaml#/responses/Problem' }
@@ -162,6 +175,12 @@ schemas:
     description: Whether the policy targets its `unit_ids`, every unit in its `zones`, or every unit of the site.
     type: string
     enum: [units, zones, site]
+  TargetZones:
+    description: Text that differs from one of the site's zones only in case or spacing takes that zone's spelling.
+    type: array
+    maxItems: 100
+    items: { type: string, minLength: 1, maxLength: 60 }
+
   Setpoint: { type: number, minimum: 16, maximum: 32 }
   CalendarDate: { type: string, pattern: '^2\d{3}-\d{2}-\d{2}$', description: "In the site's time zone." }
 
@@ -210,7 +229,7 @@ schemas:
       type: { $ref: '#/schemas/PolicyType' }
       scope: { $ref: '#/schemas/PolicyScope' }
       unit_ids: { type: array, maxItems: 5000, items: { $ref: 'common.yaml#/schemas/Id' } }
-      zones: { type: array, maxItems: 500, items: { type: string, minLength: 1, maxLength: 60 } }
+      zones: { $ref: '#/schemas/TargetZones' }
       config: { $ref: '#/schemas/PolicyConfig' }
       enabled: { type: boolean, description: 'Defaults to true, or on an edit to the current value.' }
 
@@ -221,6 +240,13 @@ schemas:
         required: [name]
         properties:
           name: { $ref: 'common.yaml#/schemas/Name' }
+
+  PolicyEdit:
+    allOf:
+      - $ref: '#/schemas/PolicyInput'
+      - type: object
+        properties:
+          version: { type: integer, description: The version that this edit started from. }
 
   PlannedAction:
     anyOf:

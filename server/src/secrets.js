@@ -1,8 +1,13 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, randomInt } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
+import { times } from 'lodash-es';
 
 export function generateToken() {
     return randomBytes(32).toString('base64url');
+}
+
+export function generateCharacters(alphabet, length) {
+    return times(length, () => alphabet[randomInt(alphabet.length)]).join('');
 }
 
 /** For values with too much entropy to guess. Passwords and short codes use `hashSecret`. */

@@ -1,3 +1,5 @@
+import { DateTime } from 'luxon';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -8,4 +10,9 @@ export const systemClock = { getCurrentTime: () => new Date() };
 
 export function addMilliseconds(time, milliseconds) {
     return new Date(time.getTime() + milliseconds);
+}
+
+/** Returns the `YYYY-MM-DD` date of `instant` in `timezone`. */
+export function getLocalDate(instant, timezone) {
+    return DateTime.fromJSDate(instant, { zone: timezone }).toISODate();
 }

@@ -39,7 +39,7 @@ const WALL_SETTING_PARSERS = {
 };
 
 /** `run` takes the demo and one string per parameter. It may resolve to a line to print. */
-export const CONTROLS = {
+const CONTROLS = {
     fault: {
         parameters: ['UNIT', 'CODE|off'],
         description: 'Set or clear a fault code, such as U4',

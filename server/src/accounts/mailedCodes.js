@@ -1,9 +1,9 @@
-import { createHash, randomInt, randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
-import { times } from 'lodash-es';
 import sql, { empty } from 'sql-template-tag';
 import { createFieldProblem } from '../http/problems.js';
 import { limitFailedAttempts } from '../http/rateLimits.js';
+import { generateCharacters } from '../secrets.js';
 import { MINUTE_MS } from '../time.js';
 
 /** The lifetime of every code except an invite's. */
@@ -30,7 +30,7 @@ export async function issueCode({ database, clock }, codeId) {
     if (!request) {
         return undefined;
     }
-    const code = times(CODE_LENGTH, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+    const code = generateCharacters(ALPHABET, CODE_LENGTH);
     await database.query(sql`
         UPDATE mailed_codes SET code_hash = ${await hashCode(code, request.email)}, attempt_count = 0
         WHERE id = ${codeId}`);

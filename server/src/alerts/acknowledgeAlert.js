@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
-import { Problem } from '../http/problems.js';
+import { Problem, requireFound } from '../http/problems.js';
 
 /** Returns the audit fields of an acknowledgement. */
 export function describeAcknowledgement(alert, note) {
@@ -17,8 +17,10 @@ export function describeAcknowledgement(alert, note) {
 export function acknowledgeAlert(context, alert, note) {
     const { database, clock, user } = context;
     return database.runTransaction(async (transaction) => {
-        const current = await transaction.queryOne(sql`
-            SELECT state, ack_by, ack_note FROM alerts WHERE id = ${alert.id} FOR NO KEY UPDATE`);
+        const current = requireFound(
+            await transaction.queryOne(sql`
+                SELECT state, ack_by, ack_note FROM alerts WHERE id = ${alert.id} FOR NO KEY UPDATE`),
+        );
         if (current.ack_by === user.id && current.ack_note === note) {
             return;
         }

@@ -1,9 +1,7 @@
 import { Router } from 'express';
-import { DateTime } from 'luxon';
 import { requirePermission, requireSiteAccess } from '../access/authorisation.js';
-import { createFieldProblem } from '../http/problems.js';
+import { requireValidDateRange } from '../http/dateRanges.js';
 import { getAccessibleSite } from '../sites/siteQueries.js';
-import { DAY_MS } from '../time.js';
 import { getAccessibleUnit } from '../units/unitQueries.js';
 import { acknowledgeAlert, describeAcknowledgement } from './acknowledgeAlert.js';
 import { countOpenAlerts, getAlertTrend, getOrganisationAlert, listAlerts } from './alertQueries.js';
@@ -26,10 +24,7 @@ export function createAlertRouter() {
     });
 
     router.get('/alerts/trend', async ({ context, query }, response) => {
-        await requireValidFilters(context, query);
-        if (Date.parse(query.to) - Date.parse(query.from) >= MAX_TREND_DAY_COUNT * DAY_MS) {
-            throw createFieldProblem('from', `Choose at most ${MAX_TREND_DAY_COUNT} days.`);
-        }
+        await requireValidFilters(context, query, { maxDayCount: MAX_TREND_DAY_COUNT });
         response.json({ days: await getAlertTrend(context, query) });
     });
 
@@ -41,7 +36,7 @@ export function createAlertRouter() {
 
     router.post('/alerts/:alertId/ack', async ({ context, params, body }, response) => {
         const alert = await getOrganisationAlert(context, params.alertId);
-        const note = body?.note || null;
+        const note = body?.note || body?.ack_note || null;
         await requirePermission(context, 'alert.acknowledge', describeAcknowledgement(alert, note));
         await acknowledgeAlert(context, alert, note);
         response.json(await addDetails(context, await getOrganisationAlert(context, alert.id)));
@@ -54,19 +49,12 @@ async function addDetails(context, alert) {
     return { ...(await addTimeline(context, alert)), snapshot: await findSnapshot(context, alert.id) };
 }
 
-async function requireValidFilters(context, { site_id, unit_id, from, to }) {
+async function requireValidFilters(context, { site_id, unit_id, from, to }, rangeOptions) {
     if (site_id) {
         await getAccessibleSite(context, site_id);
     }
     if (unit_id) {
         await getAccessibleUnit(context, unit_id);
     }
-    for (const [field, date] of Object.entries({ from, to })) {
-        if (date && !DateTime.fromISO(date).isValid) {
-            throw createFieldProblem(field, "This day doesn't exist.");
-        }
-    }
-    if (from > to) {
-        throw createFieldProblem('from', 'The first day must not be after the last.');
-    }
+    requireValidDateRange(from, to, rangeOptions);
 }

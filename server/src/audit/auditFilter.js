@@ -2,6 +2,7 @@ import { DateTime, IANAZone } from 'luxon';
 import sql, { empty } from 'sql-template-tag';
 import { matchAccessibleRows, requireReadPermission } from '../access/authorisation.js';
 import { canAccessAllSites } from '../access/roles.js';
+import { requireValidDateRange } from '../http/dateRanges.js';
 import { createFieldProblem, requireFound } from '../http/problems.js';
 import { getAccessibleSite } from '../sites/siteQueries.js';
 
@@ -58,19 +59,9 @@ function resolveTimeRange({ from, to }, timezone) {
     if (!IANAZone.isValidZone(timezone)) {
         throw createFieldProblem('timezone', `${timezone} is not a time zone.`);
     }
-    if (from > to) {
-        throw createFieldProblem('to', 'The last day is before the first.');
-    }
+    requireValidDateRange(from, to);
     return {
-        startTime: from && parseDay('from', from, timezone).toJSDate(),
-        endTime: to && parseDay('to', to, timezone).endOf('day').toJSDate(),
+        startTime: from && DateTime.fromISO(from, { zone: timezone }).toJSDate(),
+        endTime: to && DateTime.fromISO(to, { zone: timezone }).endOf('day').toJSDate(),
     };
-}
-
-function parseDay(field, date, zone) {
-    const day = DateTime.fromISO(date, { zone });
-    if (!day.isValid) {
-        throw createFieldProblem(field, `${date} is not a date.`);
-    }
-    return day;
 }

@@ -1,6 +1,6 @@
-import { groupBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { requireSiteAccess } from '../access/authorisation.js';
+import { publishRows } from '../database/publishRows.js';
 import { requireFound } from '../http/problems.js';
 
 export const COMMAND_COLUMNS = sql`
@@ -22,15 +22,7 @@ export function listCommandsById({ database }, commandIds) {
 /** Announces users' commands on /live. Nobody follows the system's there. */
 export function publishCommands(transaction, commands) {
     const userCommands = commands.filter((command) => command.user_id !== null);
-    for (const siteCommands of Object.values(groupBy(userCommands, 'site_id'))) {
-        const [{ org_id, site_id }] = siteCommands;
-        transaction.publish({
-            topic: 'commands',
-            org_id,
-            site_id,
-            ids: siteCommands.map((command) => command.id),
-        });
-    }
+    publishRows(transaction, 'commands', userCommands);
 }
 
 /** Tells the processes that hold these commands' gateways to dispatch. */

@@ -1,4 +1,4 @@
-import { createFieldProblem } from '../http/problems.js';
+import { throwFieldProblem } from '../http/problems.js';
 import { parseDecimal } from '../numbers.js';
 import { describeParameter, parseParameterValue } from '../parameters/parameterValues.js';
 import { snapSetpoint } from '../units/setpoints.js';
@@ -11,11 +11,13 @@ const POWER_VALUES = new Map([
 ]);
 
 const VALUE_PARSERS = {
-    power: (unit, text) => POWER_VALUES.get(text) ?? refuseValue('Power is either on or off.'),
+    power: (unit, text) => POWER_VALUES.get(text) ?? throwFieldProblem('value', 'Power is either on or off.'),
     mode: (unit, text) =>
-        unit.modes.includes(text) ? text : refuseValue("This unit doesn't have that mode."),
+        unit.modes.includes(text) ? text : throwFieldProblem('value', "This unit doesn't have that mode."),
     fan: (unit, text) =>
-        unit.fan_speeds.includes(text) ? text : refuseValue("This unit doesn't have that fan speed."),
+        unit.fan_speeds.includes(text)
+            ? text
+            : throwFieldProblem('value', "This unit doesn't have that fan speed."),
     setpoint: parseSetpoint,
 };
 
@@ -64,11 +66,7 @@ export function getCommandPermission({ kind }) {
 function parseSetpoint(unit, text) {
     const setpoint = parseDecimal(text);
     if (setpoint === undefined || setpoint < unit.setpoint_min || setpoint > unit.setpoint_max) {
-        refuseValue(`Choose a setpoint from ${unit.setpoint_min} to ${unit.setpoint_max} °C.`);
+        throwFieldProblem('value', `Choose a setpoint from ${unit.setpoint_min} to ${unit.setpoint_max} °C.`);
     }
     return String(snapSetpoint(unit, setpoint));
-}
-
-function refuseValue(message) {
-    throw createFieldProblem('value', message);
 }

@@ -1,15 +1,9 @@
-import { randomInt } from 'node:crypto';
-import { times } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { Problem } from '../http/problems.js';
-import { generateToken, hashSecret, hashToken } from '../secrets.js';
+import { generateCharacters, generateToken, hashSecret, hashToken } from '../secrets.js';
 
 // Without I, L, O, 0 and 1, which are misread on a label.
 const SERIAL_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
-
-function generateCharacters(alphabet, length) {
-    return times(length, () => alphabet[randomInt(alphabet.length)]).join('');
-}
 
 /** Removes the case, spaces and dashes with which people copy a serial or a code. */
 export function normaliseLabelText(text) {

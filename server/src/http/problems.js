@@ -58,6 +58,11 @@ export function createFieldProblem(field, message, code = 'invalid_request') {
     return new Problem(code, { title: message, errors: [{ field, message }] });
 }
 
+/** Lets a parser refuse a value inside an expression. */
+export function throwFieldProblem(field, message) {
+    throw createFieldProblem(field, message);
+}
+
 /** Returns `row`, or throws not_found when a query found none. */
 export function requireFound(row) {
     if (row === undefined) {

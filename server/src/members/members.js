@@ -7,14 +7,15 @@ export function updateMember(context, memberId, input) {
     return context.database.runTransaction(async (transaction) => {
         const { id: orgId } = await lockOrganisationAsAdmin(transaction, context.member);
         const before = await getMember(transaction, orgId, memberId);
-        if (input.role !== 'admin') {
+        const { role = before.role, site_ids = before.site_ids } = input;
+        if (role !== 'admin') {
             await requireOtherAdmin(transaction, before);
         }
-        const siteIds = await lockAssignedSites(transaction, orgId, input);
+        const siteIds = await lockAssignedSites(transaction, orgId, { role, site_ids });
         await transaction.query(sql`
-            UPDATE members SET role = ${input.role}, site_ids = ${siteIds} WHERE id = ${memberId}`);
+            UPDATE members SET role = ${role}, site_ids = ${siteIds} WHERE id = ${memberId}`);
 
-        const after = { ...before, role: input.role, site_ids: siteIds };
+        const after = { ...before, role, site_ids: siteIds };
         await recordMemberChange(transaction, context, { action: 'member.update', before, after });
         return after;
     });

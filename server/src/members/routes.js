@@ -37,7 +37,7 @@ export function createMemberRouter() {
         await requirePermission(context, 'member.write', {
             action: 'member.update',
             before: { member_id: member.id, role: member.role },
-            after: { member_id: member.id, role: body.role },
+            after: { member_id: member.id, role: body.role ?? member.role },
         });
         response.json(await updateMember(context, member.id, body));
     });

@@ -1,5 +1,5 @@
 import { pick } from 'lodash-es';
-import { createFieldProblem } from '../http/problems.js';
+import { throwFieldProblem } from '../http/problems.js';
 import { parseDecimal } from '../numbers.js';
 
 // Removes binary rounding noise, as in 3 × 0.1.
@@ -16,18 +16,20 @@ const VALUE_PARSERS = {
     number: parseNumber,
     enum: ({ options }, text) =>
         options?.find((option) => option.toLowerCase() === text.toLowerCase()) ??
-        refuseValue('Choose one of the listed options.'),
-    bool: (parameter, text) => BOOLEAN_VALUES.get(text.toLowerCase()) ?? refuseValue('Choose on or off.'),
-    text: (parameter, text) => (/^\P{Cc}+$/u.test(text) ? text : refuseValue('Enter one line of text.')),
+        throwFieldProblem('value', 'Choose one of the listed options.'),
+    bool: (parameter, text) =>
+        BOOLEAN_VALUES.get(text.toLowerCase()) ?? throwFieldProblem('value', 'Choose on or off.'),
+    text: (parameter, text) =>
+        /^\P{Cc}+$/u.test(text) ? text : throwFieldProblem('value', 'Enter one line of text.'),
 };
 
 /** Returns the canonical text of a value that the parameter can take, or throws a field error. */
 export function parseParameterValue(parameter, text) {
     if (!parameter) {
-        throw createFieldProblem('param_code', "This unit doesn't have that parameter.");
+        throwFieldProblem('param_code', "This unit doesn't have that parameter.");
     }
     if (!parameter.writable) {
-        throw createFieldProblem('param_code', 'This parameter is read-only.');
+        throwFieldProblem('param_code', 'This parameter is read-only.');
     }
     return VALUE_PARSERS[parameter.value_type](parameter, text);
 }
@@ -39,21 +41,20 @@ export function describeParameter(parameter) {
 
 function parseNumber({ min, max, step }, text) {
     if (/^[+-]?[1-9]\d{0,2},\d{3}$/.test(text)) {
-        refuseValue(`"${text}" can mean two numbers. Leave out the comma, or use a decimal point.`);
+        throwFieldProblem(
+            'value',
+            `"${text}" can mean two numbers. Leave out the comma, or use a decimal point.`,
+        );
     }
-    const number = parseDecimal(text) ?? refuseValue('Enter a number.');
+    const number = parseDecimal(text) ?? throwFieldProblem('value', 'Enter a number.');
     const roundedNumber = Number(
         (step ? Math.round(number / step) * step : number).toPrecision(SIGNIFICANT_DIGITS),
     );
     if (min !== null && Math.min(number, roundedNumber) < min) {
-        refuseValue(`Enter ${min} or more.`);
+        throwFieldProblem('value', `Enter ${min} or more.`);
     }
     if (max !== null && Math.max(number, roundedNumber) > max) {
-        refuseValue(`Enter ${max} or less.`);
+        throwFieldProblem('value', `Enter ${max} or less.`);
     }
     return String(roundedNumber);
-}
-
-function refuseValue(message) {
-    throw createFieldProblem('value', message);
 }

@@ -1,5 +1,6 @@
-import { groupBy, uniqBy } from 'lodash-es';
+import { uniqBy } from 'lodash-es';
 import sql, { raw } from 'sql-template-tag';
+import { publishRows } from '../database/publishRows.js';
 
 const DEFINITION_COLUMNS = [
     'sort_index',
@@ -70,8 +71,5 @@ export async function storeParameterValues(transaction, messages, currentTime) {
         WHERE parameters.unit_id = batch.unit_id AND batch.values ? code AND value IS DISTINCT FROM batch.values ->> code
         RETURNING id, org_id, site_id`);
 
-    for (const parameters of Object.values(groupBy(changedParameters, 'site_id'))) {
-        const [{ org_id, site_id }] = parameters;
-        transaction.publish({ topic: 'parameters', org_id, site_id, ids: parameters.map(({ id }) => id) });
-    }
+    publishRows(transaction, 'parameters', changedParameters);
 }

@@ -8,18 +8,16 @@ import { filterUnitPolicies, findViolatedPolicy, isSatisfiable, isUnitTargeted }
  */
 export function findConflictingPolicy(policy, otherPolicies, units) {
     const sameTypePolicies = otherPolicies.filter(({ type }) => type === policy.type);
-    for (const overlappingPolicies of listOverlaps(policy, sameTypePolicies, units)) {
-        // Three locks can conflict although no two of them do.
-        const conflictingPolicy =
-            overlappingPolicies.find((other) => !isSatisfiable([policy, other])) ??
-            overlappingPolicies.find(
-                (other, index) => !isSatisfiable([policy, ...overlappingPolicies.slice(0, index + 1)]),
-            );
-        if (conflictingPolicy) {
-            return conflictingPolicy;
-        }
-    }
-    return undefined;
+    const overlappingPolicies = listOverlaps(policy, sameTypePolicies, units).find(
+        (others) => !isSatisfiable([policy, ...others]),
+    );
+    // Three locks can conflict although no two of them do.
+    return (
+        overlappingPolicies?.find((other) => !isSatisfiable([policy, other])) ??
+        overlappingPolicies?.find(
+            (other, index) => !isSatisfiable([policy, ...overlappingPolicies.slice(0, index + 1)]),
+        )
+    );
 }
 
 export function describeConflict({ type, name }) {

@@ -1,6 +1,6 @@
 import { sortBy } from 'lodash-es';
 import { DateTime } from 'luxon';
-import { MINUTE_MS } from '../time.js';
+import { getLocalDate, MINUTE_MS } from '../time.js';
 
 // Schedule exceptions can follow each other for longer, and then the next entry is reported as unknown.
 const MAX_SEARCH_DAYS = 400;
@@ -22,16 +22,11 @@ export function resolveLocalTime(date, time, timezone) {
     return new Date(instantMs);
 }
 
-export function getLocalDate(instant, timezone) {
-    return DateTime.fromJSDate(instant, { zone: timezone }).toISODate();
-}
-
 /**
- * Yields `{ at, action, exception }` for each time that an entry comes due after `startTime`, in order.
+ * Yields `{ date, time, action, exception }` for each entry on each day from that of `startTime`, in order.
  * `exception` is the schedule exception that suppresses the entry, if one does.
- * @param {object} calendar The site's `timezone` and `exceptions`.
  */
-export function* iterateOccurrences(entries, { timezone, exceptions }, startTime) {
+function* iterateDatedEntries(entries, { timezone, exceptions }, startTime) {
     const sortedEntries = sortBy(entries, 'time');
     const firstDay = DateTime.fromISO(getLocalDate(startTime, timezone), { zone: 'utc' });
 
@@ -41,21 +36,29 @@ export function* iterateOccurrences(entries, { timezone, exceptions }, startTime
         const exception = exceptions.find(
             ({ start_date, end_date }) => start_date <= date && date <= end_date,
         );
-        for (const { time, action } of sortedEntries.filter((entry) =>
-            entry.weekdays.includes(day.weekday),
-        )) {
-            const at = resolveLocalTime(date, time, timezone);
-            if (at > startTime) {
-                yield { at, action, exception: action.power === true ? exception : undefined };
-            }
+        const dayEntries = sortedEntries.filter(({ weekdays }) => weekdays.includes(day.weekday));
+        for (const { time, action } of dayEntries) {
+            yield { date, time, action, exception: action.power === true ? exception : undefined };
         }
     }
 }
 
-/** Returns the occurrences after `startTime` and up to `endTime` as `due`, and the one that follows as `next`. */
+function createOccurrence({ date, time, action, exception }, timezone) {
+    return { at: resolveLocalTime(date, time, timezone), action, exception };
+}
+
+/**
+ * Returns the occurrences after `startTime` and up to `endTime` as `due`, and the one that follows as `next`.
+ * An occurrence is `{ at, action, exception }`.
+ * @param {object} calendar The site's `timezone` and `exceptions`.
+ */
 export function listDueOccurrences(entries, calendar, startTime, endTime) {
     const due = [];
-    for (const occurrence of iterateOccurrences(entries, calendar, startTime)) {
+    for (const entry of iterateDatedEntries(entries, calendar, startTime)) {
+        const occurrence = createOccurrence(entry, calendar.timezone);
+        if (occurrence.at <= startTime) {
+            continue;
+        }
         if (occurrence.at > endTime) {
             return { due, next: occurrence };
         }
@@ -66,8 +69,10 @@ export function listDueOccurrences(entries, calendar, startTime, endTime) {
 
 /** Returns the first occurrence after `startTime` that no schedule exception suppresses. */
 export function findNextOccurrence(entries, calendar, startTime) {
-    for (const occurrence of iterateOccurrences(entries, calendar, startTime)) {
-        if (!occurrence.exception) {
+    for (const entry of iterateDatedEntries(entries, calendar, startTime)) {
+        // Resolving a local time is slow, and one exception can suppress thousands of entries.
+        const occurrence = entry.exception ? undefined : createOccurrence(entry, calendar.timezone);
+        if (occurrence?.at > startTime) {
             return occurrence;
         }
     }

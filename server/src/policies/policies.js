@@ -2,6 +2,8 @@ import { difference } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { Problem, requireFound } from '../http/problems.js';
+import { lockSite } from '../sites/siteQueries.js';
+import { resolveTargets } from '../units/targets.js';
 import { renameZones } from '../units/zones.js';
 import { describeConflict, findConflictingPolicy } from './conflicts.js';
 import { parsePolicy, pickPolicyFields } from './policyInput.js';
@@ -21,8 +23,8 @@ export function createPolicy(context, siteId, input) {
             });
         }
         const currentTime = context.clock.getCurrentTime();
-        const draft = parsePolicy(input, { site, currentTime });
-        await requireValidTargets(transaction, draft, policies);
+        const draft = await resolveTargets(transaction, site.id, parsePolicy(input, { site, currentTime }));
+        await requireNoConflict(transaction, draft, policies);
 
         const policy = await transaction.queryOne(sql`
             INSERT INTO policies (org_id, site_id, created_at, ${EDITED_COLUMNS})
@@ -41,8 +43,12 @@ export function updatePolicy(context, { id, site_id }, input) {
             throw new Problem('edit_conflict');
         }
         const currentTime = context.clock.getCurrentTime();
-        const draft = parsePolicy(input, { site, previous, currentTime });
-        await requireValidTargets(transaction, draft, difference(policies, [previous]));
+        const draft = await resolveTargets(
+            transaction,
+            site.id,
+            parsePolicy(input, { site, previous, currentTime }),
+        );
+        await requireNoConflict(transaction, draft, difference(policies, [previous]));
 
         const policy = await transaction.queryOne(sql`
             UPDATE policies
@@ -106,21 +112,14 @@ function listEditedValues({ user }, draft, currentTime) {
 
 /** Serialises the changes to a site's policies, so that two that conflict cannot both pass the check. */
 async function lockSitePolicies(transaction, siteId) {
-    const site = requireFound(
-        await transaction.queryOne(sql`SELECT id, org_id FROM sites WHERE id = ${siteId} FOR NO KEY UPDATE`),
-    );
+    const site = await lockSite(transaction, siteId);
     return { site, policies: await listSitePolicies(transaction, [siteId]) };
 }
 
-async function requireValidTargets(transaction, draft, otherPolicies) {
+async function requireNoConflict(transaction, draft, otherPolicies) {
     const units = await transaction.query(sql`
-        SELECT id, site_id, zone, gateway_id FROM units WHERE site_id = ${draft.site_id}`);
-    const siteUnitIds = units.map((unit) => unit.id);
-    if (difference(draft.unit_ids, siteUnitIds).length > 0) {
-        throw new Problem('not_found');
-    }
-    const activeUnits = units.filter((unit) => unit.gateway_id !== null);
-    const conflictingPolicy = findConflictingPolicy(draft, otherPolicies, activeUnits);
+        SELECT id, site_id, zone FROM units WHERE site_id = ${draft.site_id} AND gateway_id IS NOT NULL`);
+    const conflictingPolicy = findConflictingPolicy(draft, otherPolicies, units);
     if (conflictingPolicy) {
         throw new Problem('policy_conflict', {
             title: describeConflict(conflictingPolicy),

@@ -3,18 +3,12 @@ import sql, { empty } from 'sql-template-tag';
 import { matchAccessibleRows, requireSiteAccess } from '../access/authorisation.js';
 import { createPage, matchAfterCursor } from '../database/pagination.js';
 import { requireFound } from '../http/problems.js';
+import { matchTargetedUnits } from '../units/targets.js';
 import { filterUnitPolicies } from './rules.js';
 
 export const POLICY_COLUMNS = sql`
     id, org_id, site_id, name, type, scope, unit_ids, zones, config, enabled, enabled_at, version,
     created_at, updated_by, updated_at`;
-
-/** The SQL form of `isUnitTargeted`, for joining `table` with `units`. It leaves out decommissioned units. */
-export function matchTargetedUnits(table) {
-    return sql`
-        units.site_id = ${table}.site_id AND units.gateway_id IS NOT NULL
-        AND (${table}.scope = 'site' OR units.zone = ANY(${table}.zones) OR units.id = ANY(${table}.unit_ids))`;
-}
 
 export const MATCH_TARGETED_UNITS = matchTargetedUnits(sql`policies`);
 

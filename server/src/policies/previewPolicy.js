@@ -1,6 +1,7 @@
 import { isEmpty, pick, sortBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { requireFound } from '../http/problems.js';
+import { resolveTargets } from '../units/targets.js';
 import { findAutoOff, listBrokenPolicies, planCorrections } from './actions.js';
 import { isInMaintenance, selectAutomationUnits } from './automationUnits.js';
 import { describeConflict, findConflictingPolicy, listScheduleWarnings } from './conflicts.js';
@@ -16,7 +17,11 @@ export async function previewPolicy({ database, clock }, site, input) {
         selectAutomationUnits(database, sql`units.site_id = ${site.id} AND gateway_id IS NOT NULL`),
     ]);
     const previous = input.id && requireFound(policies.find(({ id }) => id === input.id));
-    const draft = parsePolicy(input, { site, previous, currentTime });
+    const draft = await resolveTargets(
+        database,
+        site.id,
+        parsePolicy(input, { site, previous, currentTime }),
+    );
     const otherPolicies = policies.filter((policy) => policy !== previous);
     const targetedUnits = units.filter((unit) => isUnitTargeted(draft, unit));
     const conflictingPolicy = findConflictingPolicy(draft, otherPolicies, units);

@@ -1,19 +1,13 @@
 import { Router } from 'express';
 import { requirePermission, requireReadPermission } from '../access/authorisation.js';
-import { createSinglePage } from '../database/pagination.js';
 import { getAccessibleSite, getOrganisationSite } from '../sites/siteQueries.js';
+import { requirePermissionOnUnits } from '../units/authoriseUnits.js';
 import { describePolicies } from './describePolicies.js';
 import { createPolicy, deletePolicy, updatePolicy } from './policies.js';
 import { pickPolicyFields } from './policyInput.js';
 import { getAccessiblePolicy, getOrganisationPolicy, listPolicies } from './policyQueries.js';
 import { previewPolicy } from './previewPolicy.js';
-import {
-    createScheduleException,
-    deleteScheduleException,
-    getOrganisationException,
-    listScheduleExceptions,
-    pickExceptionFields,
-} from './scheduleExceptions.js';
+import { createScheduleExceptionRouter } from './scheduleExceptionRoutes.js';
 
 export function createPolicyRouter() {
     const router = Router();
@@ -28,13 +22,18 @@ export function createPolicyRouter() {
 
     router.post('/policies', async ({ context, body }, response) => {
         const site = await getOrganisationSite(context, body.site_id);
-        await requirePermission(context, 'policy.write', {
+        const attempt = {
             action: 'policy.create',
             site_id: site.id,
             policy_name: body.name,
             after: pickPolicyFields(body),
-        });
+        };
+        await requirePermissionOnUnits(context, 'policy.write', attempt, body.unit_ids);
         response.status(201).json(await describePolicy(context, await createPolicy(context, site.id, body)));
+    });
+
+    router.put('/policies', async ({ context, body }, response) => {
+        response.json(await editPolicy(context, body.id, body));
     });
 
     router.post('/policies/preview', async ({ context, body }, response) => {
@@ -48,12 +47,7 @@ export function createPolicyRouter() {
     });
 
     router.put('/policies/:policyId', async ({ context, params, body }, response) => {
-        const policy = await getOrganisationPolicy(context, params.policyId);
-        await requirePermission(context, 'policy.write', {
-            ...describeAttempt('policy.update', policy),
-            after: pickPolicyFields(body),
-        });
-        response.json(await describePolicy(context, await updatePolicy(context, policy, body)));
+        response.json(await editPolicy(context, params.policyId, body));
     });
 
     router.delete('/policies/:policyId', async ({ context, params }, response) => {
@@ -63,33 +57,16 @@ export function createPolicyRouter() {
         response.status(204).end();
     });
 
-    router.get('/sites/:siteId/schedule-exceptions', async ({ context, params }, response) => {
-        const site = await getAccessibleSite(context, params.siteId);
-        response.json(createSinglePage(await listScheduleExceptions(context, site.id)));
-    });
-
-    router.post('/sites/:siteId/schedule-exceptions', async ({ context, params, body }, response) => {
-        const site = await getOrganisationSite(context, params.siteId);
-        await requirePermission(context, 'policy.write', {
-            action: 'schedule_exception.create',
-            site_id: site.id,
-            after: pickExceptionFields(body),
-        });
-        response.status(201).json(await createScheduleException(context, site, body));
-    });
-
-    router.delete('/schedule-exceptions/:exceptionId', async ({ context, params }, response) => {
-        const exception = await getOrganisationException(context, params.exceptionId);
-        await requirePermission(context, 'policy.write', {
-            action: 'schedule_exception.delete',
-            site_id: exception.site_id,
-            before: pickExceptionFields(exception),
-        });
-        await deleteScheduleException(context, exception.id);
-        response.status(204).end();
-    });
+    router.use(createScheduleExceptionRouter());
 
     return router;
+}
+
+async function editPolicy(context, policyId, input) {
+    const policy = await getOrganisationPolicy(context, policyId);
+    const attempt = { ...describeAttempt('policy.update', policy), after: pickPolicyFields(input) };
+    await requirePermissionOnUnits(context, 'policy.write', attempt, input.unit_ids);
+    return describePolicy(context, await updatePolicy(context, policy, input));
 }
 
 function describeAttempt(action, policy) {

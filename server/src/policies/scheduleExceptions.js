@@ -1,9 +1,9 @@
 import { keyBy, pick } from 'lodash-es';
-import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
+import { requireValidDateRange } from '../http/dateRanges.js';
 import { createFieldProblem, Problem, requireFound } from '../http/problems.js';
-import { getLocalDate } from './occurrences.js';
+import { getLocalDate } from '../time.js';
 
 const MAX_EXCEPTION_DAYS = 366;
 const MAX_EXCEPTIONS_PER_SITE = 100;
@@ -39,7 +39,13 @@ export async function getOrganisationException({ database, member }, exceptionId
 }
 
 export async function createScheduleException(context, site, { name, start_date, end_date = start_date }) {
-    requireValidDates(start_date, end_date, getLocalDate(context.clock.getCurrentTime(), site.timezone));
+    requireValidDateRange(start_date, end_date, {
+        maxDayCount: MAX_EXCEPTION_DAYS,
+        fields: ['start_date', 'end_date'],
+    });
+    if (end_date < getLocalDate(context.clock.getCurrentTime(), site.timezone)) {
+        throw createFieldProblem('end_date', 'This holiday is already over.');
+    }
     if ((await listScheduleExceptions(context, site.id)).length >= MAX_EXCEPTIONS_PER_SITE) {
         throw new Problem('invalid_request', {
             title: `A site can have at most ${MAX_EXCEPTIONS_PER_SITE} holidays ahead.`,
@@ -70,22 +76,6 @@ export function deleteScheduleException(context, exceptionId) {
             before: pickExceptionFields(exception),
         });
     });
-}
-
-function requireValidDates(startDate, endDate, today) {
-    const [startDay, endDay] = [startDate, endDate].map((date) => DateTime.fromISO(date, { zone: 'utc' }));
-    if (!startDay.isValid || !endDay.isValid) {
-        throw createFieldProblem(startDay.isValid ? 'end_date' : 'start_date', "This date doesn't exist.");
-    }
-    if (endDate < startDate) {
-        throw createFieldProblem('end_date', "The last day can't be before the first.");
-    }
-    if (endDate < today) {
-        throw createFieldProblem('end_date', 'This holiday is already over.');
-    }
-    if (endDay.diff(startDay, 'days').days >= MAX_EXCEPTION_DAYS) {
-        throw createFieldProblem('end_date', `A holiday can last at most ${MAX_EXCEPTION_DAYS} days.`);
-    }
 }
 
 async function recordExceptionChange(transaction, context, { org_id, site_id }, auditEntry) {

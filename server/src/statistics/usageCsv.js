@@ -1,9 +1,10 @@
 import { round } from 'lodash-es';
+import { convertTemperature } from '../temperature.js';
 
 /** Returns the `headers` and `rows` of a usage export, with one row for each period. */
 export function createUsageTable({ site, unitName }, periods, temperatureUnit) {
-    const convertTemperature = (celsius) =>
-        celsius === null ? null : round(temperatureUnit === 'F' ? celsius * 1.8 + 32 : celsius, 1);
+    const createTemperatureCell = (celsius) =>
+        celsius === null ? null : round(convertTemperature(celsius, temperatureUnit), 1);
     return {
         headers: [
             'Site',
@@ -21,8 +22,8 @@ export function createUsageTable({ site, unitName }, periods, temperatureUnit) {
             period.from,
             period.to,
             period.operating_hours,
-            convertTemperature(period.avg_setpoint),
-            convertTemperature(period.avg_room_temp),
+            createTemperatureCell(period.avg_setpoint),
+            createTemperatureCell(period.avg_room_temp),
             period.coverage === null ? null : round(period.coverage * 100, 1),
         ]),
     };

@@ -1,7 +1,8 @@
-import { DateTime } from 'luxon';
 import sql from 'sql-template-tag';
+import { parseDate, requireValidDateRange } from '../http/dateRanges.js';
 import { createFieldProblem, Problem, requireFound } from '../http/problems.js';
 import { getAccessibleSite } from '../sites/siteQueries.js';
+import { getLocalDate } from '../time.js';
 
 const DEFAULT_PERIOD_COUNTS = { day: 14, week: 12, month: 6 };
 const MAX_DAY_COUNT = 731;
@@ -16,7 +17,7 @@ export async function resolveUsageFilter(context, { site_id, unit_id, from, to, 
     if (unit && unit.site_id !== site.id && !unit.past_site_ids.includes(site.id)) {
         throw new Problem('not_found');
     }
-    const today = DateTime.fromJSDate(context.clock.getCurrentTime(), { zone: site.timezone }).toISODate();
+    const today = getLocalDate(context.clock.getCurrentTime(), site.timezone);
     return { site, unitId: unit_id, unitName: unit?.name, ...resolveDateRange(from, to ?? today, interval) };
 }
 
@@ -29,25 +30,9 @@ async function getUnitWithPastSites({ database, member }, unitId) {
     );
 }
 
-function resolveDateRange(from, to, interval) {
-    const lastDay = parseDate('to', to);
-    const firstDay = from
-        ? parseDate('from', from)
-        : lastDay.startOf(interval).minus({ [interval]: DEFAULT_PERIOD_COUNTS[interval] - 1 });
-    const dayCount = lastDay.diff(firstDay, 'days').days + 1;
-    if (dayCount < 1) {
-        throw createFieldProblem('to', 'The last day is before the first.');
-    }
-    if (dayCount > MAX_DAY_COUNT) {
-        throw createFieldProblem('to', `Choose a period of at most ${MAX_DAY_COUNT} days.`);
-    }
-    return { from: firstDay.toISODate(), to: lastDay.toISODate() };
-}
-
-function parseDate(field, text) {
-    const date = DateTime.fromISO(text, { zone: 'UTC' });
-    if (!date.isValid) {
-        throw createFieldProblem(field, `${text} is not a date.`);
-    }
-    return date;
+function resolveDateRange(requestedFrom, to, interval) {
+    const earlierPeriods = { [interval]: DEFAULT_PERIOD_COUNTS[interval] - 1 };
+    const from = requestedFrom ?? parseDate('to', to).startOf(interval).minus(earlierPeriods).toISODate();
+    requireValidDateRange(from, to, { maxDayCount: MAX_DAY_COUNT });
+    return { from, to };
 }

@@ -2,6 +2,7 @@ import { Router } from 'express';
 import { requirePermission } from '../access/authorisation.js';
 import { createSinglePage } from '../database/pagination.js';
 import { getAccessibleSite, getOrganisationSite } from '../sites/siteQueries.js';
+import { requirePermissionOnUnits } from '../units/authoriseUnits.js';
 import { getAccessibleUnit } from '../units/unitQueries.js';
 import {
     createThreshold,
@@ -23,22 +24,24 @@ export function createThresholdRouter() {
 
     router.post('/sites/:siteId/thresholds', async ({ context, params, body }, response) => {
         const site = await getOrganisationSite(context, params.siteId);
-        await requirePermission(context, 'threshold.write', {
+        const attempt = {
             action: 'threshold.create',
             site_id: site.id,
             after: pickAuditedFields(body),
-        });
+        };
+        await requirePermissionOnUnits(context, 'threshold.write', attempt, body.unit_ids);
         response.status(201).json(await createThreshold(context, site, body));
     });
 
     router.put('/thresholds/:thresholdId', async ({ context, params, body }, response) => {
         const threshold = await getOrganisationThreshold(context, params.thresholdId);
-        await requirePermission(context, 'threshold.write', {
+        const attempt = {
             action: 'threshold.update',
             site_id: threshold.site_id,
             before: pickAuditedFields(threshold),
             after: pickAuditedFields({ ...threshold, ...body }),
-        });
+        };
+        await requirePermissionOnUnits(context, 'threshold.write', attempt, body.unit_ids);
         response.json(await updateThreshold(context, threshold, body));
     });
 

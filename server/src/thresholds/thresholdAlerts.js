@@ -3,8 +3,8 @@ import { clearAlerts } from '../alerts/alerts.js';
 import { runExclusiveSweep } from '../database/exclusiveSweep.js';
 import { createEvidencePoints, getEvidenceStart, selectBuckets } from '../diagnostics/evidence.js';
 import { matchFreshStates, raiseUnitAlerts } from '../diagnostics/monitoredUnits.js';
-import { matchTargetedUnits } from '../policies/policyQueries.js';
 import { MINUTE_MS } from '../time.js';
+import { matchTargetedUnits } from '../units/targets.js';
 
 // An alert's code is its threshold's id, so each threshold of a unit has its own alert.
 const KIND = 'temperature_threshold';

@@ -2,8 +2,8 @@ import { difference, pick } from 'lodash-es';
 import sql, { empty, join, raw } from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { Problem, requireFound } from '../http/problems.js';
-import { parseTargets } from '../policies/policyInput.js';
-import { matchTargetedUnits } from '../policies/policyQueries.js';
+import { lockSite } from '../sites/siteQueries.js';
+import { matchTargetedUnits, parseTargets, resolveTargets } from '../units/targets.js';
 import { renameZones } from '../units/zones.js';
 
 const MAX_THRESHOLDS_PER_SITE = 50;
@@ -96,21 +96,17 @@ export async function renameThresholdZones(transaction, context, siteId, renames
 }
 
 async function lockSiteThresholds(transaction, siteId) {
-    requireFound(
-        await transaction.queryOne(sql`SELECT id FROM sites WHERE id = ${siteId} FOR NO KEY UPDATE`),
-    );
+    await lockSite(transaction, siteId);
     return listThresholds(transaction, siteId);
 }
 
-async function parseThreshold(transaction, siteId, input, previous) {
+function parseThreshold(transaction, siteId, input, previous) {
     const enabled = input.enabled ?? previous?.enabled ?? true;
-    const draft = { ...input, ...parseTargets(input, previous, enabled), enabled };
-    const units = await transaction.query(sql`
-        SELECT id FROM units WHERE site_id = ${siteId} AND id = ANY(${draft.unit_ids})`);
-    if (units.length < draft.unit_ids.length) {
-        throw new Problem('not_found');
-    }
-    return draft;
+    return resolveTargets(transaction, siteId, {
+        ...input,
+        ...parseTargets(input, previous, enabled),
+        enabled,
+    });
 }
 
 function listEditedValues(draft) {

@@ -1,41 +1,35 @@
-import { compact, isEmpty, keyBy, pick, pickBy, uniq } from 'lodash-es';
+import { isEmpty, keyBy, pick, pickBy } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { writeUserAuditEntries } from '../audit/writeAuditEntries.js';
 import { createFieldProblem, requireFound } from '../http/problems.js';
 import { renamePolicyZones } from '../policies/policies.js';
+import { listSitePolicies } from '../policies/policyQueries.js';
 import { filterUnitPolicies, isSatisfiable } from '../policies/rules.js';
+import { lockSite } from '../sites/siteQueries.js';
 import { renameThresholdZones } from '../thresholds/thresholds.js';
+import { listSiteZones } from './targets.js';
 import { createZoneResolver, findZoneRenames, normaliseLabel, renameZones } from './zones.js';
 
 /** Applies `changes`, each `{ id, name?, zone? }`, to units of one site. Only real changes are audited. */
 export function updateUnits(context, siteId, changes) {
     return context.database.runTransaction(async (transaction) => {
-        // The site's lock serialises this with other changes of its zones and policies.
-        await transaction.query(sql`SELECT FROM sites WHERE id = ${siteId} FOR NO KEY UPDATE`);
+        await lockSite(transaction, siteId);
         const units = await transaction.query(sql`
             SELECT id, site_id, name, zone FROM units WHERE site_id = ${siteId} AND gateway_id IS NOT NULL`);
         const uniqueChanges = Object.values(keyBy(changes, 'id'));
-        const zones = await listZones(transaction, siteId, units);
+        const zones = await listSiteZones(transaction, siteId);
 
         const renames = findZoneRenames(units, uniqueChanges, zones);
         await renamePolicyZones(transaction, context, siteId, renames);
         await renameThresholdZones(transaction, context, siteId, renames);
 
-        const policies = await transaction.query(sql`SELECT * FROM policies WHERE site_id = ${siteId}`);
+        const policies = await listSitePolicies(transaction, [siteId]);
         const updates = planUpdates(keyBy(units, 'id'), uniqueChanges, renameZones(zones, renames));
         updates.forEach((update) => requireSatisfiablePolicies(policies, update));
         if (updates.length > 0) {
             await storeUpdates(transaction, context, siteId, updates);
         }
     });
-}
-
-/** A zone that a policy or a threshold targets exists, and keeps its spelling, while no unit is in it. */
-async function listZones(transaction, siteId, units) {
-    const targets = await transaction.query(sql`
-        SELECT unnest(zones) AS zone FROM policies WHERE site_id = ${siteId}
-        UNION ALL SELECT unnest(zones) FROM thresholds WHERE site_id = ${siteId}`);
-    return uniq(compact([...targets, ...units].map(({ zone }) => zone)));
 }
 
 /** A zone's policy can contradict one that targets the unit itself, which would leave it no allowed setting. */

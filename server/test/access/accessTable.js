@@ -127,6 +127,7 @@ export const ACCESS_TABLE = {
 
         ['GET /policies', EVERYONE, { input: atSite() }],
         ['POST /policies', MANAGEMENT, { input: atSite({ ...LIMITS, scope: 'site' }) }],
+        ['PUT /policies', MANAGEMENT, { input: ({ policyId }) => ({ ...LIMITS, id: policyId }) }],
         ['POST /policies/preview', MANAGEMENT, { input: atSite({ type: 'auto_off', config: { minutes: 30 }, scope: 'site' }), isRead: true }],
         ['GET /policies/{policyId}', EVERYONE],
         ['PUT /policies/{policyId}', MANAGEMENT, { input: LIMITS }],

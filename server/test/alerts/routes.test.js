@@ -37,6 +37,14 @@ test('records the user, the time and the note of an acknowledgement', async () =
     ]);
 });
 
+test("takes the note under the alert's own field name", async () => {
+    const { manager, acknowledge } = await createAlertFixture();
+
+    const response = await acknowledge(manager, { ack_note: 'Engineer booked' });
+
+    expect(response.body.ack_note).toBe('Engineer booked');
+});
+
 test.each([undefined, {}, { note: '  ' }])('acknowledges without a note for the body %o', async (body) => {
     const { manager, acknowledge } = await createAlertFixture();
 

@@ -41,6 +41,14 @@ test("applies a change of sites to the member's next request", async () => {
     await member.get(`/sites/${site.id}`).expect(404);
 });
 
+test("keeps a member's sites when only the role is changed", async () => {
+    const { admin, site, member } = await createTeam('manager');
+
+    const response = await admin.put(`/users/${member.memberId}`, { role: 'viewer' });
+
+    expect(response.body).toMatchObject({ role: 'viewer', site_ids: [site.id] });
+});
+
 test('audits the role and sites before and after a change', async () => {
     const { admin, member } = await createTeam('manager');
 

@@ -1,6 +1,7 @@
 import { times } from 'lodash-es';
 import { describe, expect, test } from 'vitest';
 import { removeUnitsFromPolicies } from '../../src/policies/policies.js';
+import { postCommand } from '../support/commands.js';
 import {
     createClaimedGateway,
     createSite,
@@ -76,6 +77,15 @@ test.each([
     expect(response.body.errors[0].field).toBe(expectedField);
 });
 
+test('edits a policy that is sent back to /policies with its id', async () => {
+    const { manager, site } = await createSiteFixture(server);
+    const policy = await createPolicy(manager, site);
+
+    const response = await manager.put('/policies', { ...policy, enabled: false });
+
+    expect(response.body).toMatchObject({ id: policy.id, enabled: false });
+});
+
 test('keeps the targets when an edit gives none', async () => {
     const { manager, site } = await createSiteFixture(server);
     const policy = await createPolicy(manager, site, { zones: ['Floor 1'] });
@@ -112,7 +122,7 @@ test('stops enforcing a deleted policy', async () => {
 
     await manager.delete(`/policies/${policy.id}`).expect(204);
 
-    await manager.post(`/units/${unit.id}/commands`, { kind: 'setpoint', value: '28' }).expect(201);
+    await postCommand(manager, unit, 'setpoint', '28').expect(201);
 });
 
 test('announces a change on /live', async () => {

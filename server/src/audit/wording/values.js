@@ -1,6 +1,7 @@
 import { isPlainObject, lowerCase, upperFirst } from 'lodash-es';
 import { DateTime, Info } from 'luxon';
 import { parseDecimal } from '../../numbers.js';
+import { convertTemperature, convertTemperatureDifference } from '../../temperature.js';
 
 // A denied entry holds the values of a request that was never checked, so each formatter accepts any JSON value.
 
@@ -35,20 +36,19 @@ export function formatKey(key) {
 }
 
 export function formatTemperature(value, { temperatureUnit }) {
-    return formatDegrees(value, temperatureUnit, 32);
+    return formatDegrees(value, temperatureUnit, convertTemperature);
 }
 
-export function formatTemperatureDifference(value, { temperatureUnit }) {
-    return formatDegrees(value, temperatureUnit, 0);
+function formatTemperatureDifference(value, { temperatureUnit }) {
+    return formatDegrees(value, temperatureUnit, convertTemperatureDifference);
 }
 
-function formatDegrees(value, temperatureUnit, fahrenheitOffset) {
+function formatDegrees(value, temperatureUnit, convert) {
     const celsius = parseDecimal(formatValue(value));
     if (celsius === undefined) {
         return formatValue(value);
     }
-    const degrees = temperatureUnit === 'F' ? celsius * 1.8 + fahrenheitOffset : celsius;
-    return `${degrees.toFixed(1)} °${temperatureUnit}`;
+    return `${convert(celsius, temperatureUnit).toFixed(1)} °${temperatureUnit}`;
 }
 
 export function formatDate(value) {
