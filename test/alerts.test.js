@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { createSite } from '../dev/fakeApi/factories';
 import { PROBLEMS } from '../dev/fakeApi/replies';
 import { advanceTime, renderApp } from './support/renderApp';
 import { fillField, pressButton } from './support/userActions';
@@ -190,4 +191,21 @@ test("lists a unit's open alerts on Unit Detail", async () => {
     await renderWithAlerts({ route: ({ unit }) => `/units/${unit.id}` });
 
     expect(screen.getByText(FAULT_TITLE)).toBeOnTheScreen();
+});
+
+test('Sites lists a site with an open alert before one without', async () => {
+    await renderWithAlerts({
+        route: '/',
+        arrange: ({ fakeApi, site }) =>
+            fakeApi.state.sites.unshift(createSite(site.org_id, { name: 'Annex' })),
+    });
+
+    const [firstName] = screen.getAllByText(/^(Annex|Harbour Hotel)$/);
+    expect(firstName).toHaveTextContent('Harbour Hotel');
+});
+
+test('the Alerts shortcut of a site shows its open alert count', async () => {
+    await renderWithAlerts({ route: ({ site }) => `/sites/${site.id}`, alerts: [FILTER_ALERT] });
+
+    expect(screen.getByRole('button', { name: 'Alerts' })).toHaveTextContent('2Alerts');
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PROBLEMS } from '../dev/fakeApi/replies';
 import { COMMAND_ROUTE, renderProbe } from './support/probeScreens';
@@ -38,6 +38,17 @@ test('a retry repeats the Idempotency-Key, and a new write does not', async () =
 
     const keys = fakeApi.getRequests(COMMAND_ROUTE).map(({ headers }) => headers.get('Idempotency-Key'));
     expect(keys).toEqual([keys[0], keys[0], expect.not.stringMatching(keys[0])]);
+});
+
+test('a tap on a toast dismisses it', async () => {
+    const { fakeApi } = await renderProbe();
+    fakeApi.failRoute(COMMAND_ROUTE, PROBLEMS.internal);
+    await pressButton('Send');
+
+    fireEvent.press(screen.getByText(PROBLEMS.internal.title));
+    await advanceTime(1_000);
+
+    expect(screen.queryByText(PROBLEMS.internal.title)).toBeNull();
 });
 
 test('a 403 shows the denied message without a retry', async () => {

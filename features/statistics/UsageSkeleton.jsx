@@ -1,12 +1,11 @@
-import { Skeleton } from '../../components/Skeleton';
+import { ChartCardSkeleton } from '../../components/charts/ChartCardSkeleton';
 import { SkeletonList } from '../../components/SkeletonList';
-import { radii } from '../../constants/theme';
 
 export function UsageSkeleton() {
     return (
         <SkeletonList rowCount={0}>
-            <Skeleton height={270} radius={radii.card} />
-            <Skeleton height={210} radius={radii.card} />
+            <ChartCardSkeleton height={270} />
+            <ChartCardSkeleton height={210} />
         </SkeletonList>
     );
 }

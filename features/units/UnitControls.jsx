@@ -33,7 +33,7 @@ export function UnitControls({ unit, policies }) {
     const tone = unit.power && !isStale ? getModeOption(unit.mode).tone : 'neutral';
     const modeOptions = MODE_OPTIONS.filter((option) => unit.modes.includes(option.value))
         .map((option) => markLockedMode(option, policies.mode_lock))
-        .map((option) => (isStale ? { ...option, tone: 'neutral' } : option));
+        .map((option) => (tone === 'neutral' ? { ...option, tone } : option));
 
     function getCommandProps(kind) {
         return {

@@ -1,8 +1,5 @@
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
-import { Skeleton } from '../../components/Skeleton';
-import { SkeletonList } from '../../components/SkeletonList';
-import { radii } from '../../constants/theme';
 import { UnitAlerts } from '../alerts/UnitAlerts';
 import { DecommissionUnitSection } from '../gateways/DecommissionUnitSection';
 import { MaintenanceNotice } from '../maintenance/MaintenanceNotice';
@@ -10,6 +7,7 @@ import { ParametersButton } from '../parameters/ParametersButton';
 import { UnitHistoryCard } from '../statistics/UnitHistoryCard';
 import { UnitActions } from './UnitActions';
 import { UnitControls } from './UnitControls';
+import { UnitDetailSkeleton } from './UnitDetailSkeleton';
 import { UnitInformation } from './UnitInformation';
 import { UnitLinks } from './UnitLinks';
 import { useUnitDetail } from './useUnitDetail';
@@ -29,11 +27,7 @@ export function UnitDetailScreen({ unitId }) {
                     actions={resource.data && <ParametersButton unitId={unitId} />}
                 />
             }
-            skeleton={
-                <SkeletonList rowCount={2}>
-                    <Skeleton height={400} radius={radii.card} />
-                </SkeletonList>
-            }
+            skeleton={<UnitDetailSkeleton />}
         >
             {() => (
                 <>
