@@ -193,7 +193,7 @@ describe('Unit Detail', () => {
     test('names the modes that locks allow', async () => {
         await renderUnit({ mode_lock: { modes: ['fan', 'cool'], policy_names: ['Summer', 'Offices'] } });
 
-        expect(screen.getByText('Summer and Offices allow only Cool or Fan')).toBeOnTheScreen();
+        expect(screen.getByText('“Summer” and “Offices” allow only Cool or Fan')).toBeOnTheScreen();
     });
 
     test('shows the next action', async () => {

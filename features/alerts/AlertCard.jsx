@@ -8,6 +8,7 @@ import { Card } from '../../components/Card';
 import { IconCircle } from '../../components/IconCircle';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatAge, formatShortDateTime } from '../../utils/time';
@@ -30,6 +31,7 @@ function Outcome({ icon: Icon, label }) {
 /** Without `onAcknowledge`, an open alert has no button. */
 export function AlertCard({ alert, currentTime, onAcknowledge }) {
     const isOffline = useIsOffline();
+    const isCompact = useIsCompactWidth();
 
     // The card is not one button, because a screen reader could not reach a second one inside it.
     return (
@@ -45,7 +47,7 @@ export function AlertCard({ alert, currentTime, onAcknowledge }) {
                     </Text>
                 </View>
             </Touchable>
-            <View style={styles.footer}>
+            <View style={[styles.footer, isCompact && styles.compactFooter]}>
                 <Badge label={getSeverity(alert.severity).label} tone={alert.severity} />
                 <Text variant="caption" style={styles.time}>
                     {describeRaisedTime(alert, currentTime)}
@@ -55,6 +57,7 @@ export function AlertCard({ alert, currentTime, onAcknowledge }) {
                     <Button
                         label="Acknowledge"
                         size="small"
+                        style={isCompact && styles.compactButton}
                         disabled={isOffline}
                         onPress={() => onAcknowledge(alert)}
                     />
@@ -81,11 +84,14 @@ const styles = StyleSheet.create({
     footer: {
         flexDirection: 'row',
         flexWrap: 'wrap',
+        justifyContent: 'flex-end',
         alignItems: 'center',
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,
         paddingBottom: 14,
     },
+    compactFooter: { gap: 6, paddingHorizontal: spacing.md },
+    compactButton: { paddingHorizontal: spacing.md },
     time: { flexGrow: 1 },
     outcome: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, flexShrink: 1 },
 });

@@ -25,8 +25,11 @@ function TrendChart({ days }) {
     const getTotal = (point) => sum(point.values);
     const totalCount = sumBy(points, getTotal);
     const period = formatDateRange({ from: days[0].date, to: days.at(-1).date });
+    if (totalCount === 0) {
+        return <Text variant="caption">None raised, {period}.</Text>;
+    }
     const peak = maxBy(points, getTotal);
-    const peakSummary = totalCount > 0 ? ` The most on one day was ${getTotal(peak)}, on ${peak.label}.` : '';
+    const peakSummary = `The most on one day was ${getTotal(peak)}, on ${peak.label}.`;
 
     return (
         <BarChart
@@ -35,7 +38,7 @@ function TrendChart({ days }) {
             height={CHART_HEIGHT}
             formatValue={formatWholeNumber}
             formatTick={formatWholeNumber}
-            summary={`${formatCount(totalCount, 'alert')} raised, ${period}.${peakSummary}`}
+            summary={`${formatCount(totalCount, 'alert')} raised, ${period}. ${peakSummary}`}
         />
     );
 }

@@ -6,6 +6,7 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { colors, sizes } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatDegrees } from '../../utils/temperature';
@@ -15,6 +16,7 @@ import { isUnnamed } from './unitNames';
 export const CommissioningRow = memo(function CommissioningRowContent({ unitId }) {
     const unit = useRow(unitId);
     const temperatureUnit = useTemperatureUnit();
+    const isOffline = useIsOffline();
     if (!unit) {
         return null;
     }
@@ -32,7 +34,7 @@ export const CommissioningRow = memo(function CommissioningRowContent({ unitId }
                     <>
                         <Badge
                             label={unit.online ? stateLabel : 'Offline'}
-                            tone={unit.online && unit.power ? 'success' : 'neutral'}
+                            tone={unit.online && unit.power && !isOffline ? 'success' : 'neutral'}
                         />
                         <Pencil size={sizes.smallIcon} color={colors.textSecondary} />
                     </>
