@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { createSite } from '../dev/fakeApi/factories';
 import { PROBLEMS } from '../dev/fakeApi/replies';
-import { renderApp } from './support/renderApp';
+import { REQUEST_TIMEOUT_MS } from '../services/api/createTransport';
+import { advanceTime, renderApp } from './support/renderApp';
 import { fillField, pressButton } from './support/userActions';
 
 function renderGateway(arrange) {
@@ -144,6 +145,30 @@ describe('releasing', () => {
         await pressButton('Release');
 
         expect(screen.getByRole('alert')).toHaveTextContent(/went wrong/);
+    });
+
+    test('clears the failure when the confirmation is opened again', async () => {
+        await renderGateway(({ fakeApi }) =>
+            fakeApi.failRoute('DELETE /gateways/{gatewayId}', PROBLEMS.internal),
+        );
+        await pressButton(/Release gateway/);
+        await pressButton('Release');
+        await pressButton('Cancel');
+
+        await pressButton(/Release gateway/);
+
+        expect(screen.queryByRole('alert')).toBeNull();
+    });
+
+    test('shows a failure in a toast once the confirmation is closed', async () => {
+        await renderGateway(({ fakeApi }) => fakeApi.stallRoute('DELETE /gateways/{gatewayId}'));
+        await pressButton(/Release gateway/);
+        await pressButton('Release');
+        await pressButton('Cancel');
+
+        await advanceTime(REQUEST_TIMEOUT_MS);
+
+        expect(screen.getByRole('alert')).toHaveTextContent(/took too long/);
     });
 });
 
