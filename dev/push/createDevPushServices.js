@@ -1,9 +1,11 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { Alert } from 'react-native';
 
 import { createFakePush } from './createFakePush';
 
 const POLL_INTERVAL_MS = 2_000;
+const PERMISSION_STORAGE_KEY = 'dev.pushPermission';
 
 function presentAlertDialog({ title, body }, tap) {
     Alert.alert(title, body, [
@@ -37,6 +39,22 @@ function emitCriticalAlert(fakeApi, fakePush) {
     });
 }
 
+/** A phone remembers the permission across restarts. The app asks only once, so the fake must too. */
+function createPersistentPushService(fakePush, api) {
+    const pushService = fakePush.createPushService(api);
+    const restoration = AsyncStorage.getItem(PERMISSION_STORAGE_KEY).then((permission) => {
+        fakePush.state.permission = permission ?? fakePush.state.permission;
+    });
+    return {
+        ...pushService,
+        getPermission: () => restoration.then(pushService.getPermission),
+        async requestPermission() {
+            await pushService.requestPermission();
+            await AsyncStorage.setItem(PERMISSION_STORAGE_KEY, fakePush.state.permission);
+        },
+    };
+}
+
 /**
  * The debugger's console and browser tests control the fake through `globalThis.fakePush`. With `fakeApi`, its
  * `emitCriticalAlert()` raises and pushes a fault; with the development server, `npm run dev:control` does that.
@@ -52,5 +70,5 @@ export function createDevPushServices({ apiUrl, fakeApi, presentNotification = p
             POLL_INTERVAL_MS,
         );
     }
-    return { createPushService: fakePush.createPushService };
+    return { createPushService: (api) => createPersistentPushService(fakePush, api) };
 }
