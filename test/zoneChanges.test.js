@@ -25,7 +25,7 @@ test.each([
 ])('names the policy that a unit leaves when %s', async (description, unitName, text, policyZones) => {
     await typeZone({ unitName, text, policyZones });
 
-    expect(screen.getByText(/no longer covered by “Guests”/)).toBeOnTheScreen();
+    expect(screen.getByText('This move takes the unit out of “Guests”.')).toBeOnTheScreen();
 });
 
 test('gives no warning when the policy also targets the new zone', async () => {
@@ -35,7 +35,7 @@ test('gives no warning when the policy also targets the new zone', async () => {
         policyZones: ['Ground floor', 'Second floor'],
     });
 
-    expect(screen.queryByText(/no longer covered/)).toBeNull();
+    expect(screen.queryByText(/takes the unit out/)).toBeNull();
 });
 
 test('says that a new name for a whole zone renames it', async () => {

@@ -18,11 +18,7 @@ export function ZoneChangeNotice({ site, units, text }) {
     if (names.length === 0) {
         return null;
     }
-    const subject = units.length === 1 ? 'the unit is' : 'units are';
-    return (
-        <Notice
-            tone="warning"
-            message={`In another zone or none, ${subject} no longer covered by ${joinNames(names)}.`}
-        />
-    );
+    const cause = text.trim() === '' ? 'Removing the zone' : 'This move';
+    const subject = units.length === 1 ? 'the unit' : 'units';
+    return <Notice tone="warning" message={`${cause} takes ${subject} out of ${joinNames(names)}.`} />;
 }
