@@ -6,7 +6,7 @@ import { matchFreshStates } from '../diagnostics/monitoredUnits.js';
 import { BUCKET_MS, getBucketStart } from '../statistics/buckets.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
 
-const PARAMETER_HISTORY_TABLE = {
+export const PARAMETER_HISTORY_TABLE = {
     name: 'parameter_history',
     partitionMs: DAY_MS,
     retentionMs: 7 * DAY_MS,
