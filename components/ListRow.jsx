@@ -41,7 +41,7 @@ export function ListRow({
                 {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
             </View>
             {value ? (
-                <Text variant="caption" align="right" numberOfLines={2} style={styles.value}>
+                <Text color={colors.textSecondary} align="right" numberOfLines={2} style={styles.value}>
                     {value}
                 </Text>
             ) : null}

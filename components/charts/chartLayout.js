@@ -8,6 +8,8 @@ const LABEL_GAP = 14;
 const TOP_MARGIN = 12;
 const BOTTOM_MARGIN = 24;
 const TICK_COUNT = 3;
+// A single label gives no scale.
+const MIN_TICK_COUNT = 2;
 
 /** An estimate: SVG text cannot be measured before it is drawn. */
 export function estimateLabelWidth(label) {
@@ -19,8 +21,8 @@ export function createChartLayout({ width, height, pointCount, domain, formatTic
     const bottom = height - BOTTOM_MARGIN;
     const getY = scaleLinear(domain, [bottom, TOP_MARGIN]).nice();
     // Rounding in `formatTick` would otherwise repeat a label, or put "1" at 0.5.
-    const isWholeAxis = domain[1] - domain[0] >= 1;
-    const ticks = getY.ticks(TICK_COUNT).filter((tick) => !isWholeAxis || Number.isInteger(tick));
+    const wholeTicks = getY.ticks(TICK_COUNT).filter(Number.isInteger);
+    const ticks = wholeTicks.length >= MIN_TICK_COUNT ? wholeTicks : getY.ticks(TICK_COUNT);
     const left = Math.max(...ticks.map((tick) => estimateLabelWidth(formatTick(tick)))) + 10;
     const columnWidth = (width - left) / Math.max(pointCount, 1);
 

@@ -6,6 +6,7 @@ import { FilterChip } from '../../components/FilterChip';
 import { FormTextField } from '../../components/FormTextField';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { formatDuration } from '../../utils/time';
 import { MODE_OPTIONS } from '../units/unitSettings';
 import { parseMinutes } from './policyFormValues';
@@ -52,10 +53,11 @@ export function RuleFields({ site, disabled }) {
 
 function LimitFields({ disabled }) {
     const { trigger } = useFormContext();
+    const isCompact = useIsCompactWidth();
     const min = useController({ name: 'config.min' });
     const max = useController({ name: 'config.max' });
 
-    function renderRow(title, { field }) {
+    function renderRow(title, shortTitle, { field }) {
         function changeValue(value) {
             field.onChange(value);
             trigger('config.min');
@@ -68,14 +70,14 @@ function LimitFields({ disabled }) {
                 onChange={changeValue}
             />
         );
-        return <ListRow title={title} trailing={stepper} />;
+        return <ListRow title={isCompact ? shortTitle : title} trailing={stepper} />;
     }
 
     return (
         <Field error={min.fieldState.error?.message ?? max.fieldState.error?.message}>
             <ListGroup>
-                {renderRow('Minimum', min)}
-                {renderRow('Maximum', max)}
+                {renderRow('Minimum', 'Min', min)}
+                {renderRow('Maximum', 'Max', max)}
             </ListGroup>
         </Field>
     );

@@ -15,7 +15,7 @@ export function ScheduleExceptionsLink({ siteId }) {
                 subtitle={
                     next
                         ? `${next.name} · ${formatDateRange({ from: next.start_date, to: next.end_date })}`
-                        : 'Days on which schedules switch nothing on'
+                        : 'Days when schedules don’t start units'
                 }
                 onPress={() => router.push(`/sites/${siteId}/holidays`)}
             />

@@ -12,7 +12,7 @@ function summariseThresholds(thresholds, temperatureUnit) {
     }
     return thresholds.length === 1
         ? describeCondition(thresholds[0], temperatureUnit)
-        : `${formatCount(thresholds.length, 'threshold')} on`;
+        : `${formatCount(thresholds.length, 'threshold')} enabled`;
 }
 
 /** Leads to the thresholds of a site, or with `unitId` to those of one unit. */
