@@ -34,9 +34,12 @@ CREATE UNIQUE INDEX alerts_one_open_per_identity ON alerts (source_id, kind, cod
 CREATE INDEX ON alerts (source_id, kind, code, sequence DESC);
 CREATE INDEX ON alerts (org_id, raised_at DESC, sequence DESC);
 CREATE INDEX ON alerts (site_id, raised_at DESC, sequence DESC);
-CREATE INDEX alerts_open_by_organisation ON alerts (org_id, raised_at DESC, sequence DESC) WHERE cleared_at IS NULL;
-CREATE INDEX alerts_open_by_site ON alerts (site_id, severity) WHERE cleared_at IS NULL;
-CREATE INDEX alerts_open_by_kind ON alerts (kind) WHERE cleared_at IS NULL;
+-- While few alerts are open, these look equally cheap to the planner. IS NOT NULL keeps each from the queries that do
+-- not filter by its first column, which would otherwise read every open alert for each unit during an outage.
+CREATE INDEX alerts_open_by_organisation ON alerts (org_id, raised_at DESC, sequence DESC)
+    WHERE cleared_at IS NULL AND org_id IS NOT NULL;
+CREATE INDEX alerts_open_by_site ON alerts (site_id, severity) WHERE cleared_at IS NULL AND site_id IS NOT NULL;
+CREATE INDEX alerts_open_by_kind ON alerts (kind) WHERE cleared_at IS NULL AND kind IS NOT NULL;
 CREATE INDEX alerts_awaiting_notification ON alerts (site_id) WHERE cleared_at IS NULL AND notified_at IS NULL;
 CREATE INDEX ON alerts (ack_by) WHERE ack_by IS NOT NULL;
 CREATE INDEX ON alerts (cleared_at) WHERE cleared_at IS NOT NULL;

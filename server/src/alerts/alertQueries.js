@@ -54,17 +54,18 @@ export function countOpenAlerts({ database, member }, filters) {
 }
 
 /** Counts the alerts raised on each day of a range, by severity. A day without alerts has zeros. */
-export function getAlertTrend({ database, member }, filters) {
+export function getAlertTrend({ database, member }, { from, to, ...filters }) {
     return database.query(sql`
         SELECT day::date AS date,
             coalesce(critical, 0) AS critical, coalesce(warning, 0) AS warning, coalesce(info, 0) AS info
-        FROM generate_series(${filters.from}::timestamp, ${filters.to}::timestamp, '1 day') AS day
+        FROM generate_series(${from}::timestamp, ${to}::timestamp, '1 day') AS day
         LEFT JOIN (
             SELECT raised_on,
                 count(*) FILTER (WHERE severity = 'critical') AS critical,
                 count(*) FILTER (WHERE severity = 'warning') AS warning,
                 count(*) FILTER (WHERE severity = 'info') AS info
-            FROM alerts WHERE ${matchAlerts(member, filters)} GROUP BY raised_on
+            FROM alerts WHERE ${matchAlerts(member, filters)} AND raised_on BETWEEN ${from} AND ${to}
+            GROUP BY raised_on
         ) AS counts ON raised_on = day::date
         ORDER BY day`);
 }

@@ -17,3 +17,8 @@ export function castArray(values, elementType) {
     const parameter = elementType === 'text' ? values : `{${JSON.stringify(values).slice(1, -1)}}`;
     return sql`${parameter}::${raw(elementType)}[]`;
 }
+
+/** Matches `column` against ids. The subquery hides their number, or PostgreSQL would plan each execution anew. */
+export function matchIds(column, ids) {
+    return sql`${column} = ANY(ARRAY(SELECT unnest(${castArray(ids, 'uuid')})))`;
+}

@@ -2,7 +2,7 @@ import { isEqual } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { updateReadingAlerts } from '../alerts/readingAlerts.js';
 import { storeCommandResults } from '../commands/resolveCommands.js';
-import { prepare } from '../database/statements.js';
+import { matchIds, prepare } from '../database/statements.js';
 import { publishConnectivityChange } from '../gateways/connectivity.js';
 import { recordExternalChanges } from '../policies/externalChanges.js';
 import { storeUsage } from '../statistics/storeUsage.js';
@@ -75,7 +75,10 @@ async function updateGateways(transaction, updates, currentTime) {
             WHERE id = batch.id AND connection_id = batch.connection_id
             FOR NO KEY UPDATE
         ) AS previous
-        WHERE gateways.id = batch.id
+        WHERE gateways.id = batch.id AND ${matchIds(
+            sql`gateways.id`,
+            rows.map((row) => row.id),
+        )}
         RETURNING batch.connection_id, previous.online, previous.last_seen`),
     );
     return new Map(previousRows.map((row) => [row.connection_id, row]));

@@ -1,11 +1,12 @@
-import sql from 'sql-template-tag';
+import sql, { join } from 'sql-template-tag';
 import { matchAccessibleRows, requireSiteAccess } from '../access/authorisation.js';
 import { joinOpenAlertCounts } from '../alerts/alertQueries.js';
+import { matchIds, prepare } from '../database/statements.js';
 import { requireFound } from '../http/problems.js';
 
 /** The one query behind the API's `Unit`. The join with gateways leaves out decommissioned units. */
-export function selectUnits({ database }, clauses) {
-    return database.query(sql`
+function buildUnitQuery(clauses) {
+    return sql`
         SELECT units.id, units.org_id, units.site_id, gateway_id, address, units.name, zone, brand,
             modes, fan_speeds, setpoint_min, setpoint_max, setpoint_step,
             power, mode, setpoint, room_temp, fan, error_code, filter_dirty, open_alert_count, worst_alert_severity,
@@ -18,16 +19,17 @@ export function selectUnits({ database }, clauses) {
         JOIN unit_states ON unit_states.unit_id = units.id
         JOIN gateways ON gateways.id = units.gateway_id
         ${joinOpenAlertCounts(sql`alerts.source_id = units.id`)}
-        ${clauses}`);
+        ${clauses}`;
+}
+
+export function selectUnits({ database }, clauses) {
+    return database.query(buildUnitQuery(clauses));
 }
 
 /** Loads a unit for a write, which must then pass `requirePermission`. */
-export async function getOrganisationUnit(context, unitId) {
-    const [unit] = await selectUnits(
-        context,
-        sql`WHERE units.id = ${unitId} AND units.org_id = ${context.member.org_id}`,
-    );
-    return requireFound(unit);
+export async function getOrganisationUnit({ database, member }, unitId) {
+    const statement = buildUnitQuery(sql`WHERE units.id = ${unitId} AND units.org_id = ${member.org_id}`);
+    return requireFound(await database.queryOne(prepare(statement)));
 }
 
 /** Loads a unit for a read. */
@@ -37,8 +39,8 @@ export async function getAccessibleUnit(context, unitId) {
     return unit;
 }
 
-export function listUnitsById(runtime, unitIds) {
-    return selectUnits(runtime, sql`WHERE units.id = ANY(${unitIds})`);
+export function listUnitsById({ database }, unitIds) {
+    return database.query(prepare(buildUnitQuery(sql`WHERE ${matchIds(sql`units.id`, unitIds)}`)));
 }
 
 export function listSiteUnits(runtime, siteId) {
@@ -48,15 +50,23 @@ export function listSiteUnits(runtime, siteId) {
 /** Finds the units in whose name, zone and address every word of `search` occurs. Matches by name alone come first. */
 export function searchUnits(context, { search, limit }) {
     const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    const matchWords = (column) =>
+        sql`(${join(
+            patterns.map((pattern) => sql`${column} LIKE lower(${pattern})`),
+            ' AND ',
+        )})`;
+    const matchName = matchWords(sql`search_name`);
+    const selectIds = (condition) => sql`(
+        SELECT id FROM units
+        WHERE ${matchAccessibleRows(context.member, sql`org_id`, sql`site_id`)} AND gateway_id IS NOT NULL
+            AND ${condition}
+        ORDER BY search_name, id LIMIT ${limit}
+    )`;
     return selectUnits(
         context,
-        sql`WHERE units.id IN (
-                SELECT id FROM units
-                WHERE ${matchAccessibleRows(context.member, sql`org_id`, sql`site_id`)} AND gateway_id IS NOT NULL
-                    AND concat_ws(' ', name, zone, address) ILIKE ALL (${patterns})
-                ORDER BY name ILIKE ALL (${patterns}) DESC, lower(name), id
-                LIMIT ${limit}
-            )
-            ORDER BY units.name ILIKE ALL (${patterns}) DESC, lower(units.name), units.id`,
+        sql`WHERE units.id = ANY(ARRAY(
+                ${selectIds(matchName)} UNION ALL ${selectIds(sql`${matchWords(sql`search_text`)} AND NOT ${matchName}`)}
+            ))
+            ORDER BY ${matchName} DESC, search_name, units.id LIMIT ${limit}`,
     );
 }
