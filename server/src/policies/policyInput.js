@@ -13,8 +13,15 @@ const CONFIG_PARSERS = {
         minutes ? { minutes } : throwFieldProblem('config.minutes', 'Say how many minutes a unit may run.'),
 };
 
-export function pickPolicyFields(policy) {
-    return pick(policy, ['name', 'type', 'scope', 'unit_ids', 'zones', 'config', 'enabled']);
+/** Returns the audit fields of a policy or a request. A request's `config` can hold fields that no schema limits. */
+export function pickPolicyFields({ config, ...policy }) {
+    return {
+        ...pick(policy, ['name', 'type', 'scope', 'unit_ids', 'zones', 'enabled']),
+        config: {
+            ...pick(config, ['min', 'max', 'modes', 'minutes']),
+            entries: config.entries?.map((entry) => pick(entry, ['weekdays', 'time', 'action'])),
+        },
+    };
 }
 
 /**

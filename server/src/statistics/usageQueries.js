@@ -79,7 +79,8 @@ export function listUnitTotals({ database, clock }, filter) {
             ) AS parts
             GROUP BY unit_id
         )
-        SELECT units.id, units.name, units.zone, is_active, ${listTotals((name) => `totals.${name}`)},
+        SELECT units.id, units.name, is_active, ${listTotals((name) => `totals.${name}`)},
+            CASE WHEN units.site_id = ${site.id} THEN units.zone END AS zone,
             date_part('epoch', greatest(first_bucket_start, units.created_at)) * 1000 AS start_time,
             date_part('epoch', CASE
                 WHEN NOT is_active THEN least(last_bucket_start + ${BUCKET_INTERVAL}, observed_at)

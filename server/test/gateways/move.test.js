@@ -71,6 +71,16 @@ test('leaves past usage with the old site, the open bucket included', async () =
     expect(await getOperatingHours(admin, newSite)).toBeCloseTo(0.2);
 });
 
+test("keeps the new site's zone out of the old site's statistics", async () => {
+    const { admin, viewer, site, newSite, bridge, unit, move } = await createMoveFixture();
+    await reportForMinutes(server, bridge, 2);
+    await move();
+
+    await admin.patch(`/sites/${newSite.id}/units`, { units: [{ id: unit.id, zone: 'Vault' }] }).expect(200);
+
+    expect((await getUsage(viewer, { site_id: site.id })).units).toMatchObject([{ zone: null }]);
+});
+
 test('leaves an alert with the old site, and raises a lasting fault again at the new one', async () => {
     const { admin, site, newSite, gateway, bridge, move } = await createMoveFixture();
     await bridge.sendReport([{ error_code: 'E5' }]);

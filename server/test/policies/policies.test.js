@@ -43,6 +43,15 @@ test.each(['viewer', 'technician'])('refuses a policy from a %s and audits the a
     expect(await listAuditEntries(fixture.admin, 'policy.create')).toMatchObject([{ result: 'denied' }]);
 });
 
+test("keeps unknown fields of a denied policy's config out of the audit", async () => {
+    const { admin, viewer, site } = await createSiteFixture(server);
+
+    await postPolicy(viewer, site, { config: { ...LIMITS.config, '\ud800': 'text' } }).expect(403);
+
+    const [entry] = await listAuditEntries(admin, 'policy.create');
+    expect(entry.after.config).toEqual(LIMITS.config);
+});
+
 test('gives 404 for a target at another site', async () => {
     const { admin, manager, site } = await createSiteFixture(server);
     const { unit } = await createClaimedGateway(server, admin, await createSite(admin));
