@@ -1,6 +1,6 @@
 import pg from 'pg';
 import { readEnvironment } from '../src/config.js';
-import { withClient } from '../src/database/migrations.js';
+import { runWithClient } from '../src/database/migrations.js';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/postgres';
 
@@ -10,7 +10,7 @@ function getAdminDatabaseUrl() {
 }
 
 async function runAdminQuery(text, values) {
-    const { rows } = await withClient(getAdminDatabaseUrl(), (client) => client.query(text, values));
+    const { rows } = await runWithClient(getAdminDatabaseUrl(), (client) => client.query(text, values));
     return rows;
 }
 

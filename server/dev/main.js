@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { once } from 'lodash-es';
-import { migrateDatabase, withClient } from '../src/database/migrations.js';
+import { migrateDatabase, runWithClient } from '../src/database/migrations.js';
 import { createLogger } from '../src/logger.js';
 import { runEntryPoint, StartupError } from '../src/startup.js';
 import { systemClock } from '../src/time.js';
@@ -18,7 +18,8 @@ const TIME_SCALE = 5;
 /** Resolves to whether the database is new, and so needs seeding. */
 async function prepareDatabase(databaseName, { reset }) {
     const databaseUrl = getDatabaseUrl(databaseName);
-    const isKept = !reset && (await hasDatabase(databaseName)) && (await withClient(databaseUrl, isSeeded));
+    const isKept =
+        !reset && (await hasDatabase(databaseName)) && (await runWithClient(databaseUrl, isSeeded));
     if (!isKept) {
         await dropDatabase(databaseName);
         await createEmptyDatabase(databaseName);

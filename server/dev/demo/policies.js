@@ -100,7 +100,7 @@ export async function seedPolicies({ clients, server, getSite }) {
     const library = await getSite('Central Library');
     const today = DateTime.fromJSDate(server.clock.getCurrentTime(), { zone: library.timezone });
     const stocktakingStart = today.plus({ weeks: 3 }).startOf('week');
-    const holidays = [
+    const exceptions = [
         { name: 'Stocktaking', start: stocktakingStart, end: stocktakingStart.plus({ days: 2 }) },
         {
             name: 'Winter closure',
@@ -108,7 +108,7 @@ export async function seedPolicies({ clients, server, getSite }) {
             end: today.endOf('year').plus({ days: 1 }),
         },
     ];
-    for (const { name, start, end } of holidays) {
+    for (const { name, start, end } of exceptions) {
         await clients.admin.post(`/sites/${library.id}/schedule-exceptions`, {
             name,
             start_date: start.toISODate(),

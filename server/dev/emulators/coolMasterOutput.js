@@ -1,10 +1,8 @@
+import { upperFirst } from 'lodash-es';
+
 const FAN_WORDS = { vlow: 'VLow' };
 const MODE_LETTERS = { cool: 'c', dry: 'd', fan: 'f', heat: 'h', auto: 'a' };
 const FAN_LETTERS = { vlow: 'v', low: 'l', med: 'm', high: 'h', top: 't', auto: 'a' };
-
-function capitalize(word) {
-    return word[0].toUpperCase() + word.slice(1);
-}
 
 /** The device prints 0 for a temperature that it does not have. */
 function formatTemperature(celsius, scale, decimalCount) {
@@ -21,8 +19,8 @@ export function formatStatusLine(unit, scale, decimalCount) {
         unit.power ? 'ON ' : 'OFF',
         formatTemperature(unit.setpoint, scale, decimalCount),
         formatTemperature(unit.roomTemperature, scale, decimalCount),
-        (FAN_WORDS[unit.fan] ?? capitalize(unit.fan)).padEnd(4),
-        capitalize(unit.mode).padEnd(4),
+        (FAN_WORDS[unit.fan] ?? upperFirst(unit.fan)).padEnd(4),
+        upperFirst(unit.mode).padEnd(4),
         (unit.errorCode ?? 'OK').padEnd(4),
         unit.filterDirty ? '#' : '-',
         unit.demand ? '1' : '0',

@@ -10,7 +10,7 @@ import { getConnectionOptions } from './database.js';
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 /** Runs `callback` with a connection of its own. An unreachable database becomes a one-line StartupError. */
-export async function withClient(databaseUrl, callback) {
+export async function runWithClient(databaseUrl, callback) {
     const client = new pg.Client(getConnectionOptions(databaseUrl));
     try {
         await client.connect();
@@ -29,7 +29,7 @@ export async function withClient(databaseUrl, callback) {
 
 /** Resolves to the names of the migrations that it applied. */
 export function migrateDatabase(databaseUrl) {
-    return withClient(databaseUrl, async (client) => {
+    return runWithClient(databaseUrl, async (client) => {
         await migrateJobSchema({ connectionString: databaseUrl });
         const migrations = await runner({
             dbClient: client,
@@ -45,7 +45,7 @@ export function migrateDatabase(databaseUrl) {
 }
 
 export async function requireMigratedDatabase(databaseUrl) {
-    const appliedNames = await withClient(databaseUrl, listAppliedMigrations);
+    const appliedNames = await runWithClient(databaseUrl, listAppliedMigrations);
     const names = (await readdir(MIGRATIONS_DIRECTORY)).map((fileName) => path.parse(fileName).name);
     const missingName = names.find((name) => !appliedNames.includes(name));
     if (missingName) {

@@ -79,7 +79,7 @@ export function createCommandRequests(unit, steps, openCommandKinds = []) {
             {
                 unit,
                 kind,
-                value: formatValue(step.action[kind]),
+                value: formatCommandValue(step.action[kind]),
                 is_bulk: true,
                 policy_name: step.policy.name,
             },
@@ -87,7 +87,7 @@ export function createCommandRequests(unit, steps, openCommandKinds = []) {
     });
 }
 
-function formatValue(value) {
+function formatCommandValue(value) {
     if (typeof value === 'boolean') {
         return value ? 'on' : 'off';
     }

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { OFFLINE_TIMEOUT_MS } from '../gateways/connectivity.js';
+import { matchFreshStates } from '../diagnostics/monitoredUnits.js';
 import { addMilliseconds, MINUTE_MS } from '../time.js';
 
 /** The most units that one transaction of a sweep loads. */
@@ -26,9 +26,7 @@ export function isInMaintenance(unit, currentTime) {
 
 /** The condition on `unit_states` and `gateways` under which a unit's values can be acted on. */
 export function matchFreshReading(currentTime) {
-    return sql`
-        gateways.online AND unit_states.reachable
-        AND unit_states.observed_at >= ${addMilliseconds(currentTime, -OFFLINE_TIMEOUT_MS)}`;
+    return sql`gateways.online AND ${matchFreshStates(currentTime)}`;
 }
 
 /** Every command that is open at `time` was created after the returned time. */

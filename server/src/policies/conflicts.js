@@ -54,8 +54,8 @@ function listOverlaps(policy, otherPolicies, units) {
     if (!policy.enabled) {
         return [];
     }
-    const zones = uniq([null, ...[policy, ...otherPolicies].flatMap((each) => each.zones)]);
-    const futureUnits = zones.map((zone) => ({ id: null, site_id: policy.site_id, zone }));
+    const targetedZones = uniq([null, ...[policy, ...otherPolicies].flatMap(({ zones }) => zones)]);
+    const futureUnits = targetedZones.map((zone) => ({ id: null, site_id: policy.site_id, zone }));
     return [...units, ...futureUnits]
         .filter((unit) => isUnitTargeted(policy, unit))
         .map((unit) => filterUnitPolicies(otherPolicies, unit));

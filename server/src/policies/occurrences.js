@@ -12,7 +12,7 @@ const MAX_SEARCH_DAYS = 400;
 export function resolveLocalTime(date, time, timezone) {
     const localTime = DateTime.fromISO(`${date}T${time}`, { zone: timezone });
     if (localTime.toFormat("yyyy-MM-dd'T'HH:mm") === `${date}T${time}`) {
-        return new Date(Math.min(...localTime.getPossibleOffsets().map((each) => each.toMillis())));
+        return new Date(Math.min(...localTime.getPossibleOffsets().map((candidate) => candidate.toMillis())));
     }
     // Luxon moves a time that does not exist forward by the length of the gap.
     let instantMs = localTime.toMillis();

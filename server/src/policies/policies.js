@@ -73,7 +73,7 @@ export function deletePolicy(context, { id, site_id }) {
     });
 }
 
-/** Takes units that are leaving a site out of its policies. Call it in the transaction that moves or retires them. */
+/** Takes units that are leaving a site out of its policies. Call it when moving or decommissioning them. */
 export async function removeUnitsFromPolicies(transaction, context, siteId, unitIds) {
     const { policies } = await lockSitePolicies(transaction, siteId);
     await transaction.query(sql`DELETE FROM schedule_runs WHERE unit_id = ANY(${unitIds})`);

@@ -73,7 +73,7 @@ function getFigures(totals, expectedMs) {
     return {
         operating_hours: observedMs > 0 ? round(totals.on_ms / HOUR_MS, 2) : null,
         ...getAverages(totals),
-        coverage: divide(observedMs, Math.max(observedMs, expectedMs), 4),
+        coverage: computeRatio(observedMs, Math.max(observedMs, expectedMs), 4),
     };
 }
 
@@ -86,11 +86,11 @@ function getMinutes(totals) {
 
 function getAverages(totals) {
     return {
-        avg_setpoint: divide(totals.setpoint_sum, totals.setpoint_ms, 2),
-        avg_room_temp: divide(totals.room_temp_sum, totals.room_temp_ms, 2),
+        avg_setpoint: computeRatio(totals.setpoint_sum, totals.setpoint_ms, 2),
+        avg_room_temp: computeRatio(totals.room_temp_sum, totals.room_temp_ms, 2),
     };
 }
 
-function divide(dividend, divisor, fractionDigits) {
+function computeRatio(dividend, divisor, fractionDigits) {
     return divisor > 0 ? round(dividend / divisor, fractionDigits) : null;
 }

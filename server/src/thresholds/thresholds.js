@@ -76,7 +76,7 @@ export function deleteThreshold(context, { id }) {
     });
 }
 
-/** Takes units that are leaving a site out of its thresholds. Call it in the transaction that moves or retires them. */
+/** Takes units that are leaving a site out of its thresholds. Call it when moving or decommissioning them. */
 export async function removeUnitsFromThresholds(transaction, context, siteId, unitIds) {
     for (const previous of await lockSiteThresholds(transaction, siteId)) {
         const remainingIds = difference(previous.unit_ids, unitIds);

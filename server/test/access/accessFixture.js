@@ -13,7 +13,7 @@ import {
 } from '../support/fixtures.js';
 import { createPolicy } from '../support/policyFixtures.js';
 
-export const HOLIDAY = { name: 'Spring break', start_date: '2026-04-06' };
+export const SCHEDULE_EXCEPTION = { name: 'Spring break', start_date: '2026-04-06' };
 
 /**
  * An organisation whose site has one of everything. `callers` are in calling order: the site's admin comes last,
@@ -72,7 +72,9 @@ export async function addAlert({ server, unit }) {
 }
 
 export async function addException({ admin, site }) {
-    const { body } = await admin.post(`/sites/${site.id}/schedule-exceptions`, HOLIDAY).expect(201);
+    const { body } = await admin
+        .post(`/sites/${site.id}/schedule-exceptions`, SCHEDULE_EXCEPTION)
+        .expect(201);
     return { exceptionId: body.id };
 }
 

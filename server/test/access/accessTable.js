@@ -11,7 +11,7 @@ import {
     addSession,
     addThreshold,
     addUnclaimedGateway,
-    HOLIDAY,
+    SCHEDULE_EXCEPTION,
 } from './accessFixture.js';
 
 const EVERYONE = ['viewer', 'technician', 'manager', 'admin'];
@@ -133,7 +133,7 @@ export const ACCESS_TABLE = {
         ['PUT /policies/{policyId}', MANAGEMENT, { input: LIMITS }],
         ['DELETE /policies/{policyId}', MANAGEMENT, { arrange: addPolicy }],
         ['GET /sites/{siteId}/schedule-exceptions', EVERYONE],
-        ['POST /sites/{siteId}/schedule-exceptions', MANAGEMENT, { input: HOLIDAY }],
+        ['POST /sites/{siteId}/schedule-exceptions', MANAGEMENT, { input: SCHEDULE_EXCEPTION }],
         ['DELETE /schedule-exceptions/{exceptionId}', MANAGEMENT, { arrange: addException }],
         ['GET /sites/{siteId}/thresholds', EVERYONE],
         ['POST /sites/{siteId}/thresholds', MANAGEMENT, { input: SERVER_ROOM_THRESHOLD }],

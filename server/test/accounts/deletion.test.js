@@ -78,9 +78,9 @@ test("refuses a deleted user's token and password", async () => {
 
 test('keeps the invites to an address that the deleted account had not proven', async () => {
     const { email, code } = await createInvite(server, await createAdmin(server));
-    const stranger = await createUser(server, { email, isEmailConfirmed: false });
+    const unconfirmedUser = await createUser(server, { email, isEmailConfirmed: false });
 
-    await stranger.delete('/me').expect(204);
+    await unconfirmedUser.delete('/me').expect(204);
 
     const owner = await createUser(server, { email, isEmailConfirmed: false });
     await owner.post('/invites/accept', { code }).expect(200);

@@ -17,7 +17,7 @@ import { setUpTestServer } from '../support/testServer.js';
 const server = setUpTestServer();
 const NEW_PASSWORD = 'a different passphrase';
 
-function forgotPassword(email, ipHeader = createIpHeader()) {
+function postPasswordResetRequest(email, ipHeader = createIpHeader()) {
     return createApiClient(server).post('/auth/forgot-password', { email }).set(ipHeader);
 }
 
@@ -56,7 +56,7 @@ describe('password reset', () => {
         const { reset } = await createResetFixture();
         const unknownEmail = createEmail();
 
-        const { body } = await forgotPassword(unknownEmail).expect(202);
+        const { body } = await postPasswordResetRequest(unknownEmail).expect(202);
         const unknownResponse = await resetPassword({ ...body, code: WRONG_CODE });
         const knownResponse = await resetPassword({ ...reset, code: WRONG_CODE });
         await waitForJobs(server);
@@ -93,7 +93,7 @@ describe('password reset', () => {
 
     test("keeps the owner's code valid despite a stranger's requests and failures", async () => {
         const { email, reset } = await createResetFixture();
-        const { body } = await forgotPassword(email).expect(202);
+        const { body } = await postPasswordResetRequest(email).expect(202);
         await Promise.all(times(6, () => resetPassword({ ...body, code: WRONG_CODE }).expect(400)));
 
         await resetPassword(reset).expect(200);
@@ -102,13 +102,13 @@ describe('password reset', () => {
     test('limits the mails that one IP address can cause', async () => {
         const email = createEmail();
         const ipHeader = createIpHeader();
-        await Promise.all(times(5, () => forgotPassword(email, ipHeader).expect(202)));
+        await Promise.all(times(5, () => postPasswordResetRequest(email, ipHeader).expect(202)));
 
-        await forgotPassword(email, ipHeader).expect(429);
+        await postPasswordResetRequest(email, ipHeader).expect(429);
     });
 
     test('limits wrong codes from one IP address', async () => {
-        const { body } = await forgotPassword(createEmail());
+        const { body } = await postPasswordResetRequest(createEmail());
         const ipHeader = createIpHeader();
         await Promise.all(
             times(50, () => resetPassword({ ...body, code: WRONG_CODE }, ipHeader).expect(400)),
@@ -120,12 +120,14 @@ describe('password reset', () => {
     test('gives the account and its invite to the owner of an address that a stranger signed up with', async () => {
         const admin = await createAdmin(server);
         const { email } = await createInvite(server, admin);
-        const stranger = await createUser(server, { email, isEmailConfirmed: false });
-        await Promise.all(times(5, () => stranger.post('/invites/accept', { code: WRONG_CODE }).expect(400)));
+        const unconfirmedUser = await createUser(server, { email, isEmailConfirmed: false });
+        await Promise.all(
+            times(5, () => unconfirmedUser.post('/invites/accept', { code: WRONG_CODE }).expect(400)),
+        );
 
         const { body } = await resetPassword(await requestPasswordReset(server, email)).expect(200);
 
-        await stranger.get('/me').expect(401);
+        await unconfirmedUser.get('/me').expect(401);
         expect(await getProfile(createApiClient(server, { accessToken: body.access_token }))).toMatchObject({
             email_confirmed: true,
             memberships: [{ org_id: admin.orgId }],

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { getCommand, postCommand } from '../support/commands.js';
 import { createSiteFixture, getUnit, listAuditEntries } from '../support/fixtures.js';
@@ -109,20 +109,36 @@ test('keeps a command open until 30 s have passed', async () => {
     expect((await getCommand(manager, command)).state).toBe('sent');
 });
 
-test('lets a late reply update the unit and append an audit entry', async () => {
-    const { manager, unit, bridge } = await createSiteFixture(server);
-    await sendSetpoint(manager, unit, '23.5');
-    const command = await bridge.takeCommand();
-    await server.advanceTime(31 * SECOND_MS);
+describe('a late reply', () => {
+    async function createLateReplyFixture() {
+        const { manager, unit, bridge } = await createSiteFixture(server);
+        await sendSetpoint(manager, unit, '23.5');
+        const command = await bridge.takeCommand();
+        await server.advanceTime(31 * SECOND_MS);
+        await bridge.sendResult(command);
+        return { manager, unit, command };
+    }
 
-    await bridge.sendResult(command);
+    test('leaves the command expired', async () => {
+        const { manager, command } = await createLateReplyFixture();
 
-    expect((await getCommand(manager, command)).state).toBe('expired');
-    expect((await getUnit(manager, unit)).setpoint).toBe(23.5);
-    expect(await listAuditEntries(manager, 'command.setpoint')).toMatchObject([
-        { result: 'ok' },
-        { result: 'failed' },
-    ]);
+        expect((await getCommand(manager, command)).state).toBe('expired');
+    });
+
+    test('updates the unit', async () => {
+        const { manager, unit } = await createLateReplyFixture();
+
+        expect((await getUnit(manager, unit)).setpoint).toBe(23.5);
+    });
+
+    test('appends an audit entry', async () => {
+        const { manager } = await createLateReplyFixture();
+
+        expect(await listAuditEntries(manager, 'command.setpoint')).toMatchObject([
+            { result: 'ok' },
+            { result: 'failed' },
+        ]);
+    });
 });
 
 test("ignores a result for another gateway's command", async () => {

@@ -42,7 +42,19 @@ test('grants the invited role and sites for the mailed code', async () => {
     });
 });
 
-test('names the organisation and the inviter in the mail, escaped in HTML', async () => {
+test('names the organisation and the inviter in the mail', async () => {
+    const admin = await createAdmin(server);
+    const email = createEmail();
+
+    await inviteViewer(admin, email).expect(201);
+
+    expect(await takeMail(server, email)).toMatchObject({
+        subject: "You're invited to North Campus on Plenum",
+        text: expect.stringContaining(`${admin.user.email} has invited you`),
+    });
+});
+
+test("escapes the organisation's name in the mail's HTML", async () => {
     const admin = await createAdmin(server);
     await admin.put('/organisation', { name: '<b>Süd</b> & Co' }).expect(200);
     const email = createEmail();
@@ -50,8 +62,6 @@ test('names the organisation and the inviter in the mail, escaped in HTML', asyn
     await inviteViewer(admin, email).expect(201);
 
     const mail = await takeMail(server, email);
-    expect(mail.subject).toBe("You're invited to <b>Süd</b> & Co on Plenum");
-    expect(mail.text).toContain(`${admin.user.email} has invited you`);
     expect(mail.html).toContain('Join &lt;b&gt;Süd&lt;/b&gt; &amp; Co on Plenum');
 });
 

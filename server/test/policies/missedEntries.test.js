@@ -11,7 +11,7 @@ const getSiteTime = (time) => `2026-03-02T${time}+01:00`;
 beforeEach(() => server.clock.setTime(getSiteTime('10:00')));
 
 /** The gateway reports at 10:00, and then only when a test makes it. */
-function sweepAt(time) {
+function runSweepsAt(time) {
     server.clock.setTime(getSiteTime(time));
     return server.runSweeps();
 }
@@ -23,14 +23,14 @@ async function listSkipReasons(member) {
 test('queues nothing while the gateway is offline', async () => {
     const { unit } = await createScheduleFixture(server, [OFF_AT_NOON]);
 
-    await sweepAt('12:00');
+    await runSweepsAt('12:00');
 
     expect(await listSystemCommands(server, unit)).toEqual([]);
 });
 
 test('runs a missed entry when the gateway is back within the hour', async () => {
     const { unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
-    await sweepAt('12:00');
+    await runSweepsAt('12:00');
 
     await reportAt(server, bridge, getSiteTime('12:59'));
 
@@ -39,7 +39,7 @@ test('runs a missed entry when the gateway is back within the hour', async () =>
 
 test('skips a missed entry after an hour', async () => {
     const { manager, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
-    await sweepAt('12:00');
+    await runSweepsAt('12:00');
 
     await reportAt(server, bridge, getSiteTime('13:00'));
 
@@ -52,8 +52,8 @@ test('runs only the latest of two missed entries', async () => {
         OFF_AT_NOON,
         { time: '12:10', action: { setpoint: 21 } },
     ]);
-    await sweepAt('12:00');
-    await sweepAt('12:10');
+    await runSweepsAt('12:00');
+    await runSweepsAt('12:10');
 
     await reportAt(server, bridge, getSiteTime('12:20'));
 
@@ -63,7 +63,7 @@ test('runs only the latest of two missed entries', async () => {
 
 test('skips a missed entry when the unit was changed at the wall', async () => {
     const { manager, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
-    await sweepAt('12:00');
+    await runSweepsAt('12:00');
 
     await reportAt(server, bridge, getSiteTime('12:20'), { setpoint: 22 });
 
@@ -74,8 +74,8 @@ test('skips a missed entry when the unit was changed at the wall', async () => {
 test('runs an entry again whose command expired as the gateway went offline', async () => {
     const { unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await reportAt(server, bridge, getSiteTime('11:59:30'));
-    await sweepAt('12:00');
-    await sweepAt('12:05');
+    await runSweepsAt('12:00');
+    await runSweepsAt('12:05');
 
     await reportAt(server, bridge, getSiteTime('12:20'));
 
@@ -86,7 +86,7 @@ test('skips a missed entry when a user has commanded the unit since', async () =
     const { manager, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await reportAt(server, bridge, getSiteTime('12:00'));
     await bridge.takeCommand();
-    await sweepAt('12:01');
+    await runSweepsAt('12:01');
 
     await postCommand(manager, unit, 'fan', 'low').expect(201);
     await reportAt(server, bridge, getSiteTime('12:01:10'));
@@ -106,7 +106,7 @@ test('does not repeat an entry that the equipment refused', async () => {
 
 test('drops a missed entry when its schedule is disabled', async () => {
     const { manager, policy, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
-    await sweepAt('12:00');
+    await runSweepsAt('12:00');
     await manager.put(`/policies/${policy.id}`, { ...policy, enabled: false }).expect(200);
 
     await reportAt(server, bridge, getSiteTime('12:20'));

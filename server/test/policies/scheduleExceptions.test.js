@@ -5,41 +5,41 @@ import { setUpTestServer } from '../support/testServer.js';
 // The test server's clock stands at 2026-03-02.
 const server = setUpTestServer();
 
-function postHoliday(member, site, overrides) {
-    const holiday = { name: 'May Day', start_date: '2026-05-01', ...overrides };
-    return member.post(`/sites/${site.id}/schedule-exceptions`, holiday);
+function postException(member, site, overrides) {
+    const exception = { name: 'May Day', start_date: '2026-05-01', ...overrides };
+    return member.post(`/sites/${site.id}/schedule-exceptions`, exception);
 }
 
-async function listHolidays(member, site) {
+async function listExceptions(member, site) {
     return (await member.get(`/sites/${site.id}/schedule-exceptions`).expect(200)).body.items;
 }
 
 test('stores a single date as a range of one day', async () => {
     const { manager, viewer, site } = await createSiteFixture(server);
 
-    await postHoliday(manager, site).expect(201);
+    await postException(manager, site).expect(201);
 
-    expect(await listHolidays(viewer, site)).toMatchObject([
+    expect(await listExceptions(viewer, site)).toMatchObject([
         { start_date: '2026-05-01', end_date: '2026-05-01' },
     ]);
 });
 
-test('deletes a holiday with an audit entry', async () => {
+test('deletes a schedule exception with an audit entry', async () => {
     const { manager, site } = await createSiteFixture(server);
-    const { body } = await postHoliday(manager, site).expect(201);
+    const { body } = await postException(manager, site).expect(201);
 
     await manager.delete(`/schedule-exceptions/${body.id}`).expect(204);
 
-    expect(await listHolidays(manager, site)).toEqual([]);
+    expect(await listExceptions(manager, site)).toEqual([]);
     expect(await listAuditEntries(manager, 'schedule_exception.delete')).toMatchObject([
         { before: { name: 'May Day' } },
     ]);
 });
 
-test('refuses a holiday from a technician', async () => {
+test('refuses a schedule exception from a technician', async () => {
     const { technician, site } = await createSiteFixture(server);
 
-    await postHoliday(technician, site).expect(403);
+    await postException(technician, site).expect(403);
 });
 
 test.each([
@@ -50,7 +50,7 @@ test.each([
 ])('refuses %o', async (overrides, expectedMessage) => {
     const { manager, site } = await createSiteFixture(server);
 
-    const response = await postHoliday(manager, site, overrides).expect(400);
+    const response = await postException(manager, site, overrides).expect(400);
 
     expect(response.body.title).toBe(expectedMessage);
 });

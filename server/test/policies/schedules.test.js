@@ -195,16 +195,16 @@ test('does not repeat an entry on a server that starts afterwards', async () => 
     expect(await listSystemCommands(server, unit)).toEqual(['power off']);
 });
 
-describe('on a holiday', () => {
-    async function createHolidayFixture(entries) {
+describe('during a schedule exception', () => {
+    async function createExceptionFixture(entries) {
         const fixture = await createScheduleFixture(server, entries);
-        const holiday = { name: 'Spring break', start_date: '2026-03-02', end_date: '2026-03-04' };
-        await fixture.manager.post(`/sites/${fixture.site.id}/schedule-exceptions`, holiday).expect(201);
+        const exception = { name: 'Spring break', start_date: '2026-03-02', end_date: '2026-03-04' };
+        await fixture.manager.post(`/sites/${fixture.site.id}/schedule-exceptions`, exception).expect(201);
         return fixture;
     }
 
     test('skips an entry that switches units on', async () => {
-        const { manager, unit, bridge } = await createHolidayFixture([ON_AT_NOON]);
+        const { manager, unit, bridge } = await createExceptionFixture([ON_AT_NOON]);
 
         await reportAt(server, bridge, NOON, { power: false });
 
@@ -215,7 +215,7 @@ describe('on a holiday', () => {
     });
 
     test('still switches units off', async () => {
-        const { unit, bridge } = await createHolidayFixture([OFF_AT_NOON]);
+        const { unit, bridge } = await createExceptionFixture([OFF_AT_NOON]);
 
         await reportAt(server, bridge, NOON);
 
@@ -223,7 +223,7 @@ describe('on a holiday', () => {
     });
 
     test('shows the first switch-on after it as the next action', async () => {
-        const { manager, policy } = await createHolidayFixture([ON_AT_NOON]);
+        const { manager, policy } = await createExceptionFixture([ON_AT_NOON]);
 
         const { body } = await manager.get(`/policies/${policy.id}`);
 

@@ -30,10 +30,10 @@ test("hides another site's unit behind the id of an accessible site", async () =
 
 test("hides another organisation's unit", async () => {
     const { unit } = await createSiteFixture(server);
-    const stranger = await createAdmin(server);
+    const otherAdmin = await createAdmin(server);
 
-    await stranger.get('/usage', { unit_id: unit.id }).expect(404);
-    await stranger.get(`/units/${unit.id}/history`).expect(404);
+    await otherAdmin.get('/usage', { unit_id: unit.id }).expect(404);
+    await otherAdmin.get(`/units/${unit.id}/history`).expect(404);
 });
 
 test.each([
