@@ -43,7 +43,8 @@ test.concurrent('sends a mail that was requested while SMTP was down', async () 
 });
 
 test.concurrent('sends a push that was requested while the relay was down', async () => {
-    const member = await createUser(server);
+    // An unconfirmed address gets no test mail.
+    const member = await createUser(server, { isEmailConfirmed: false });
     const token = await registerDevice(member);
     relayProxy.cut();
 
