@@ -9,7 +9,7 @@ import { createEmail, PASSWORD } from './support/fixtures.js';
 import { findFreePort } from './support/ports.js';
 import { spawnServerProcess } from './support/serverProcess.js';
 import { writeCertificate } from './support/temporaryFiles.js';
-import { createTestDatabase } from './support/testServer.js';
+import { createTestDatabase } from './support/testDatabase.js';
 
 vi.setConfig({ testTimeout: 90_000 });
 

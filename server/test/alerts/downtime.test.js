@@ -5,7 +5,8 @@ import { listAlerts, reportMinutesThenSweep } from '../support/alerts.js';
 import { createApiClient } from '../support/apiClient.js';
 import { connectFakeBridge } from '../support/fakeBridge.js';
 import { createSiteFixture } from '../support/fixtures.js';
-import { createTestDatabase, startTestServer } from '../support/testServer.js';
+import { createTestDatabase } from '../support/testDatabase.js';
+import { startTestServer } from '../support/testServer.js';
 
 /** Downtime is shared by all processes of a database, so each test has its own. */
 async function startFirstServer() {

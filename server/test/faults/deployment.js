@@ -11,7 +11,7 @@ import { getSiteDetail, openCommand } from '../support/gateways.js';
 import { findSample } from '../support/metrics.js';
 import { findFreePort } from '../support/ports.js';
 import { spawnServerProcess } from '../support/serverProcess.js';
-import { createTestDatabase } from '../support/testServer.js';
+import { createTestDatabase } from '../support/testDatabase.js';
 
 const TEST_TIMEOUT_MS = 90_000;
 const RECOVERY_POLL_OPTIONS = { timeout: 45_000, interval: 50 };

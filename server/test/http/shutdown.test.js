@@ -2,7 +2,8 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { createApiClient } from '../support/apiClient.js';
-import { createTestDatabase, startTestServer } from '../support/testServer.js';
+import { createTestDatabase } from '../support/testDatabase.js';
+import { startTestServer } from '../support/testServer.js';
 
 test('stops although a peer has connected and sends no request', async () => {
     const { databaseUrl, drop } = await createTestDatabase();

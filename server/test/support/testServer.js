@@ -1,11 +1,10 @@
-import { randomBytes } from 'node:crypto';
-import { afterAll, beforeAll, inject } from 'vitest';
-import { createEmptyDatabase, dropDatabase } from '../../dev/databases.js';
+import { afterAll, beforeAll } from 'vitest';
 import { DEV_MAIL_FROM, startMailServer } from '../../dev/mailServer.js';
 import { createServer } from '../../src/createServer.js';
 import { createLogger } from '../../src/logger.js';
 import { createSmtpMailer } from '../../src/mail/smtpMailer.js';
 import { addMilliseconds } from '../../src/time.js';
+import { createTestDatabase } from './testDatabase.js';
 
 /** A clock that stands still until a test moves it. */
 function createManualClock() {
@@ -15,14 +14,6 @@ function createManualClock() {
         setTime: (time) => (currentTime = new Date(time)),
         advance: (milliseconds) => (currentTime = addMilliseconds(currentTime, milliseconds)),
     };
-}
-
-/** Resolves to a migrated database's URL and the function that drops it. */
-export async function createTestDatabase() {
-    const templateName = inject('templateName');
-    const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
-    const databaseUrl = await createEmptyDatabase(databaseName, templateName);
-    return { databaseUrl, drop: () => dropDatabase(databaseName) };
 }
 
 /** Starts a server on a free loopback port. A second one takes the first's `clock` and `config`. */
