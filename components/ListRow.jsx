@@ -54,5 +54,5 @@ export function ListRow({
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 52, paddingVertical: 10 },
     titles: { flex: 1 },
-    value: { maxWidth: '50%' },
+    value: { maxWidth: '60%' },
 });
