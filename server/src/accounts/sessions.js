@@ -1,4 +1,5 @@
 import sql from 'sql-template-tag';
+import { matchIds, prepare } from '../database/statements.js';
 import { Problem } from '../http/problems.js';
 import { generateToken, hashToken } from '../secrets.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS, SECOND_MS } from '../time.js';
@@ -50,7 +51,8 @@ export async function deleteExpiredSessions({ database, clock }) {
 
 /** Finds the sessions of unexpired access tokens, each with its user and the user's active memberships. */
 export function findSessions({ database, clock }, accessTokenHashes) {
-    return database.query(sql`
+    return database.query(
+        prepare(sql`
         SELECT sessions.id, access_token_hash,
             json_build_object(
                 'id', users.id, 'email', users.email, 'email_confirmed', email_confirmed, 'name', users.name
@@ -62,7 +64,9 @@ export function findSessions({ database, clock }, accessTokenHashes) {
         FROM session_tokens
         JOIN sessions ON sessions.id = session_id
         JOIN users ON users.id = sessions.user_id
-        WHERE access_token_hash = ANY(${accessTokenHashes}) AND access_expires_at > ${clock.getCurrentTime()}`);
+        WHERE ${matchIds(sql`access_token_hash`, accessTokenHashes, 'text')}
+            AND access_expires_at > ${clock.getCurrentTime()}`),
+    );
 }
 
 async function issueTokens(transaction, { sessionId, parentId }, currentTime) {

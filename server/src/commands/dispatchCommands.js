@@ -21,14 +21,14 @@ export async function listGatewaysWithPendingCommands(database) {
  * Moves the gateway's next commands from pending to sent, and resolves to their protocol messages. That commits
  * before anything is sent, so a crash can lose a command, which then expires, but never repeats one.
  */
-export function takeDispatchableCommands(runtime, session) {
+export async function takeDispatchableCommands(runtime, session) {
     const currentTime = runtime.clock.getCurrentTime();
+    const commands = selectNextCommands(await listOpenCommands(runtime.database, session, currentTime));
+    if (commands.length === 0) {
+        return [];
+    }
 
     return runtime.database.runTransaction(async (transaction) => {
-        const commands = selectNextCommands(await listOpenCommands(transaction, session, currentTime));
-        if (commands.length === 0) {
-            return [];
-        }
         const transactionRuntime = { ...runtime, database: transaction };
         const units = keyBy(
             await listUnitsById(
@@ -65,8 +65,8 @@ export function takeDispatchableCommands(runtime, session) {
 }
 
 /** Lists nothing once the session has ended, so that only one process dispatches. */
-function listOpenCommands(transaction, { gateway, connectionId }, currentTime) {
-    return transaction.query(sql`
+function listOpenCommands(database, { gateway, connectionId }, currentTime) {
+    return database.query(sql`
         SELECT id, site_id, gateway_id, unit_id, actor_type, user_id, is_bulk, kind, param_code, value,
             previous_values, state
         FROM commands

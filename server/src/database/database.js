@@ -6,6 +6,16 @@ import { isConnectionError } from './connectionErrors.js';
 const IDLE_TIMEOUT_MS = 300_000;
 const MAX_CONNECT_TIMEOUT_MS = 10_000;
 
+const SESSION_SETTINGS = [
+    'TimeZone=UTC',
+    // JIT compilation costs more than it saves on queries that take milliseconds.
+    'jit=off',
+    // A sweep must not take the cores that commands and ingest need.
+    'max_parallel_workers_per_gather=0',
+    // The default assumes a rotating disk, and prefers a table scan to a covering index.
+    'random_page_cost=1.1',
+];
+
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 const DEADLOCK_SQL_STATE = '40P01';
 const MAX_TRANSACTION_ATTEMPT_COUNT = 3;
@@ -31,8 +41,7 @@ export function getConnectionOptions(databaseUrl, timeoutMs) {
         idle_in_transaction_session_timeout: timeoutMs,
         keepAlive: true,
         keepAliveInitialDelayMillis: 10_000,
-        // JIT compilation costs more than it saves on queries that take milliseconds.
-        options: '-c jit=off -c TimeZone=UTC',
+        options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
         types,
     };
 }

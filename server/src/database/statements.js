@@ -19,6 +19,6 @@ export function castArray(values, elementType) {
 }
 
 /** Matches `column` against ids. The subquery hides their number, or PostgreSQL would plan each execution anew. */
-export function matchIds(column, ids) {
-    return sql`${column} = ANY(ARRAY(SELECT unnest(${castArray(ids, 'uuid')})))`;
+export function matchIds(column, ids, idType = 'uuid') {
+    return sql`${column} = ANY(ARRAY(SELECT unnest(${castArray(ids, idType)})))`;
 }

@@ -65,10 +65,13 @@ export async function storeParameterValues(transaction, messages, currentTime) {
     if (rows.length === 0) {
         return;
     }
+    const unitIds = rows.map((row) => row.unit_id);
+    // The planner assumes 100 rows of JSON, so without the list of ids it can choose to scan the table.
     const changedParameters = await transaction.query(sql`
         UPDATE parameters SET value = batch.values ->> code, updated_at = ${currentTime}
         FROM json_to_recordset(${JSON.stringify(rows)}) AS batch (unit_id uuid, site_id uuid, values jsonb)
-        WHERE parameters.unit_id = batch.unit_id AND batch.values ? code AND value IS DISTINCT FROM batch.values ->> code
+        WHERE parameters.unit_id = batch.unit_id AND parameters.unit_id = ANY(${unitIds})
+            AND batch.values ? code AND value IS DISTINCT FROM batch.values ->> code
         RETURNING id, org_id, site_id`);
 
     publishRows(transaction, 'parameters', changedParameters);
