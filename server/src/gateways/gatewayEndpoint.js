@@ -1,6 +1,7 @@
 import { CLOSE_CODES, createMessageParser, MAX_FRAME_BYTES } from 'plenum-bridge/protocol';
 import sql from 'sql-template-tag';
 import { listGatewaysWithPendingCommands } from '../commands/dispatchCommands.js';
+import { Problem } from '../http/problems.js';
 import { closeSocket, createSocketServer } from '../http/socketServer.js';
 import { createSerialTask } from '../serialTask.js';
 import { SECOND_MS } from '../time.js';
@@ -12,6 +13,9 @@ const SOCKET_LIMITS = {
     maxFrameBytes: MAX_FRAME_BYTES,
     frameRateLimit: { frameCount: 2000, windowSeconds: 5 },
 };
+
+// Past this backlog a new connection is refused and retries later, so that those admitted finish within their timeouts.
+export const MAX_WAITING_SESSION_QUERIES = 300;
 
 /** Accepts bridges at /gateway, and routes changes from any process to the connections that this one holds. */
 export function createGatewayEndpoint(runtime, { changeBus, ingestQueue, sessionDatabase }) {
@@ -94,6 +98,9 @@ export function createGatewayEndpoint(runtime, { changeBus, ingestQueue, session
     }
 
     async function handleUpgrade(request, socket, head) {
+        if (sessionDatabase.pool.waitingCount >= MAX_WAITING_SESSION_QUERIES) {
+            throw new Problem('database_unavailable');
+        }
         const credentials = await authenticateGateway(sessionDatabase, request.headers.authorization);
         socketServer.accept({ request, socket, head }, (webSocket, frames) =>
             serveGateway(
