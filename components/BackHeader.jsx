@@ -1,19 +1,10 @@
-import { router } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/theme';
+import { navigateBack } from '../utils/navigation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { useIsCompactWidth } from './useIsCompactWidth';
-
-/** A screen opened from a link or a notification has no history, and returns to the first tab. */
-export function navigateBack() {
-    if (router.canGoBack()) {
-        router.back();
-    } else {
-        router.replace('/');
-    }
-}
 
 export function BackHeader({ title, subtitle, actions, onBack = navigateBack }) {
     const isCompact = useIsCompactWidth();

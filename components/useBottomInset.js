@@ -1,7 +1,6 @@
-import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../constants/theme';
+import { useIsInsideTab } from './useIsInsideTab';
 
 /** The distance from the bottom of the window to a floating bar. */
 export function useFloatingBarOffset() {
@@ -10,6 +9,6 @@ export function useFloatingBarOffset() {
 
 /** The bottom padding that keeps content clear of the home indicator and, inside a tab, of the tab bar. */
 export function useBottomInset() {
-    const isInsideTab = useContext(BottomTabBarHeightContext) !== undefined;
+    const isInsideTab = useIsInsideTab();
     return useFloatingBarOffset() + (isInsideTab ? sizes.primaryTab + spacing.sm : 0);
 }

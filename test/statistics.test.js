@@ -173,7 +173,16 @@ describe('Statistics', () => {
 
         await pressButton('Statistics');
 
-        expect(app.getUrl()).toBe(`/statistics?siteId=${app.site.id}`);
+        expect(app.getUrl()).toBe(`/site/statistics?siteId=${app.site.id}`);
+    });
+
+    test('leads back to the site that it was opened from', async () => {
+        const app = await renderStatistics({ route: ({ site }) => `/sites/${site.id}` });
+        await pressButton('Statistics');
+
+        await pressButton('Back');
+
+        expect(app.getPathname()).toBe(`/sites/${app.site.id}`);
     });
 
     test('opens from Unit Detail with that unit', async () => {

@@ -92,7 +92,7 @@ describe('selection', () => {
 
         await pressButton('Policies');
 
-        expect(app.getPathname()).toBe('/policies');
+        expect(app.getPathname()).toBe('/site/policies');
     });
 
     test('ends when the bar is dragged down', async () => {

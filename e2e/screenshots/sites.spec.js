@@ -98,3 +98,20 @@ test('add site', async ({ page, signIn, capture }) => {
     await expect(getText(page, 'No gateway yet')).toBeVisible();
     await capture('detail-no-gateway');
 });
+
+test("screens opened from a site's shortcuts", async ({ page, backend, signIn, capture }) => {
+    const site = await backend.getSite('Harbour Hotel');
+    const textsByShortcut = {
+        Policies: 'Guest rooms',
+        Statistics: 'Average setpoint',
+        Alerts: 'Alerts per day',
+    };
+    await signIn('manager', `/sites/${site.id}`);
+
+    for (const [shortcut, text] of Object.entries(textsByShortcut)) {
+        await pressButton(page, shortcut);
+        await expect(getText(page, text)).toBeVisible();
+        await capture(`shortcut-${shortcut.toLowerCase()}`);
+        await pressButton(page, 'Back');
+    }
+});

@@ -1,10 +1,11 @@
 import { useForm } from 'react-hook-form';
 
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { FormScreen } from '../../components/connected/FormScreen';
 import { Notice } from '../../components/Notice';
 import { useMutation } from '../../hooks/useMutation';
 import { useToast } from '../../hooks/useToast';
+import { navigateBack } from '../../utils/navigation';
 import { PasswordField } from '../auth/PasswordField';
 
 export function ChangePasswordScreen() {

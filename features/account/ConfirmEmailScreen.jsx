@@ -2,7 +2,7 @@ import MailCheck from 'lucide-react-native/icons/mail-check';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { FormScreen } from '../../components/connected/FormScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -13,6 +13,7 @@ import { useMutation } from '../../hooks/useMutation';
 import { useReloadProfile } from '../../hooks/useReloadProfile';
 import { useSession } from '../../hooks/useSession';
 import { useToast } from '../../hooks/useToast';
+import { navigateBack } from '../../utils/navigation';
 import { CodeField } from '../auth/CodeField';
 
 const HEADER = <BackHeader title="Confirm e-mail" />;

@@ -3,7 +3,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useForm } from 'react-hook-form';
 
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { FormScreen } from '../../components/connected/FormScreen';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
@@ -13,6 +13,7 @@ import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useMutation } from '../../hooks/useMutation';
 import { useReloadProfile } from '../../hooks/useReloadProfile';
 import { useSession } from '../../hooks/useSession';
+import { navigateBack } from '../../utils/navigation';
 
 export function ProfileScreen() {
     const profile = useSession((session) => session.profile);

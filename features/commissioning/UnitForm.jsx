@@ -1,7 +1,7 @@
 import AirVent from 'lucide-react-native/icons/air-vent';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ConnectionBanner } from '../../components/connected/ConnectionBanner';
@@ -11,6 +11,7 @@ import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { spacing } from '../../constants/theme';
 import { useMutation } from '../../hooks/useMutation';
 import { playSuccessHaptic } from '../../utils/haptics';
+import { navigateBack } from '../../utils/navigation';
 import { NameSeriesField } from './NameSeriesField';
 import { patchUnits } from './patchUnits';
 import { createNameSeries, MAX_LABEL_LENGTH, suggestValues } from './unitNames';

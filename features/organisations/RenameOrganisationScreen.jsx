@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { DeniedScreen } from '../../components/connected/DeniedScreen';
 import { FormScreen } from '../../components/connected/FormScreen';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
@@ -8,6 +8,7 @@ import { useMembership } from '../../hooks/useMembership';
 import { useMutation } from '../../hooks/useMutation';
 import { usePermission } from '../../hooks/usePermission';
 import { useReloadProfile } from '../../hooks/useReloadProfile';
+import { navigateBack } from '../../utils/navigation';
 import { OrganisationNameField } from './OrganisationNameField';
 
 const TITLE = 'Rename organisation';

@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import { useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ConnectionBanner } from '../../components/connected/ConnectionBanner';
@@ -14,6 +14,7 @@ import { useSheet } from '../../components/useSheet';
 import { spacing } from '../../constants/theme';
 import { useMutation } from '../../hooks/useMutation';
 import { usePermission } from '../../hooks/usePermission';
+import { navigateBack } from '../../utils/navigation';
 import { DeletePolicyButton } from './DeletePolicyButton';
 import { createFormValues, createPolicyRule, resolvePolicyForm } from './policyFormValues';
 import { PolicyPreview } from './PolicyPreview';

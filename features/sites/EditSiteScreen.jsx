@@ -1,8 +1,9 @@
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { DeniedState } from '../../components/DeniedState';
 import { SkeletonList } from '../../components/SkeletonList';
 import { usePermission } from '../../hooks/usePermission';
+import { navigateBack } from '../../utils/navigation';
 import { SiteFormScreen } from './SiteFormScreen';
 import { useSite } from './useSites';
 

@@ -11,29 +11,11 @@ import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { useMembership } from '../../hooks/useMembership';
 import { useOpenAlertCount } from '../alerts/useAlerts';
 
-// `dismissTo` returns to the tabs that are already in the stack, where `push` would add a second set.
 const SHORTCUTS = [
-    {
-        title: 'Policies',
-        icon: ShieldCheck,
-        open: (siteId) => router.dismissTo({ pathname: '/policies', params: { siteId } }),
-    },
-    {
-        title: 'Statistics',
-        icon: ChartColumn,
-        open: (siteId) => router.dismissTo({ pathname: '/statistics', params: { siteId } }),
-    },
-    {
-        title: 'Alerts',
-        icon: Bell,
-        open: (siteId) => router.dismissTo({ pathname: '/alerts', params: { siteId } }),
-    },
-    {
-        title: 'Audit',
-        icon: ScrollText,
-        permission: 'audit.read',
-        open: (siteId) => router.push({ pathname: '/audit', params: { siteId } }),
-    },
+    { title: 'Policies', icon: ShieldCheck, pathname: '/site/policies' },
+    { title: 'Statistics', icon: ChartColumn, pathname: '/site/statistics' },
+    { title: 'Alerts', icon: Bell, pathname: '/site/alerts' },
+    { title: 'Audit', icon: ScrollText, pathname: '/audit', permission: 'audit.read' },
 ];
 
 /** The screens that open filtered to the site. A shortcut with a `permission` is shown only to those who have it. */
@@ -44,8 +26,13 @@ export function SiteShortcuts({ siteId }) {
 
     return (
         <View style={styles.row}>
-            {shortcuts.map(({ title, icon: Icon, open }) => (
-                <Card key={title} label={title} onPress={() => open(siteId)} style={styles.tile}>
+            {shortcuts.map(({ title, icon: Icon, pathname }) => (
+                <Card
+                    key={title}
+                    label={title}
+                    onPress={() => router.push({ pathname, params: { siteId } })}
+                    style={styles.tile}
+                >
                     <CountBadge count={countsByTitle[title]}>
                         <Icon size={sizes.icon} color={colors.accentText} />
                     </CountBadge>

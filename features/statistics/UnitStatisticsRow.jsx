@@ -8,7 +8,7 @@ export function UnitStatisticsRow({ unit }) {
         <ListRow
             icon={ChartColumn}
             title="Statistics"
-            onPress={() => router.dismissTo({ pathname: '/statistics', params })}
+            onPress={() => router.push({ pathname: '/site/statistics', params })}
         />
     );
 }

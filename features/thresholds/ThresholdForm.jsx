@@ -1,11 +1,12 @@
 import { FormProvider, useForm } from 'react-hook-form';
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { DeleteButton } from '../../components/connected/DeleteButton';
 import { FormScreen } from '../../components/connected/FormScreen';
 import { FormTextField } from '../../components/FormTextField';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useMutation } from '../../hooks/useMutation';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { navigateBack } from '../../utils/navigation';
 import { TargetFields } from '../policies/TargetFields';
 import { ConditionFields } from './ConditionFields';
 import { createFormValues, createThresholdBody } from './thresholdFormValues';

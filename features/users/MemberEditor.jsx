@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { FormScreen } from '../../components/connected/FormScreen';
 import { Notice } from '../../components/Notice';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
 import { useMembership } from '../../hooks/useMembership';
 import { useMutation } from '../../hooks/useMutation';
+import { navigateBack } from '../../utils/navigation';
 import { InviteNotice } from './InviteNotice';
 import { MemberCard } from './MemberCard';
 import { RemoveMemberButton } from './RemoveMemberButton';

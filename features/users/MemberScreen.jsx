@@ -1,9 +1,10 @@
-import { BackHeader, navigateBack } from '../../components/BackHeader';
+import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { DeniedScreen } from '../../components/connected/DeniedScreen';
 import { NotFoundState } from '../../components/NotFoundState';
 import { SkeletonList } from '../../components/SkeletonList';
 import { usePermission } from '../../hooks/usePermission';
+import { navigateBack } from '../../utils/navigation';
 import { countOtherAdmins } from './memberDescriptions';
 import { MemberEditor } from './MemberEditor';
 import { useMembers } from './useMembers';
