@@ -1,4 +1,4 @@
-import { keyBy, range, round, sumBy } from 'lodash-es';
+import { keyBy, range, sumBy } from 'lodash-es';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
 import { BUCKET_MS, EMPTY_TOTALS, getBucketStart, TOTAL_NAMES } from './buckets.js';
 import { listBucketTotals, listHourTotals, listPeriodTotals, listUnitTotals } from './usageQueries.js';
@@ -71,7 +71,7 @@ function getOverlapMs(first, second) {
 function getFigures(totals, expectedMs) {
     const observedMs = totals.observed_ms ?? 0;
     return {
-        operating_hours: observedMs > 0 ? round(totals.on_ms / HOUR_MS, 2) : null,
+        operating_hours: observedMs > 0 ? computeRatio(totals.on_ms, HOUR_MS, 2) : null,
         ...getAverages(totals),
         coverage: computeRatio(observedMs, Math.max(observedMs, expectedMs), 4),
     };
@@ -79,8 +79,8 @@ function getFigures(totals, expectedMs) {
 
 function getMinutes(totals) {
     return {
-        on_minutes: round(totals.on_ms / MINUTE_MS),
-        observed_minutes: round(totals.observed_ms / MINUTE_MS),
+        on_minutes: Math.round(totals.on_ms / MINUTE_MS),
+        observed_minutes: Math.round(totals.observed_ms / MINUTE_MS),
     };
 }
 
@@ -92,5 +92,7 @@ function getAverages(totals) {
 }
 
 function computeRatio(dividend, divisor, fractionDigits) {
-    return divisor > 0 ? round(dividend / divisor, fractionDigits) : null;
+    // lodash's `round` goes through strings, which costs several milliseconds for a year of a large site.
+    const scale = 10 ** fractionDigits;
+    return divisor > 0 ? Math.round((dividend * scale) / divisor) / scale : null;
 }
