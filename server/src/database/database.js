@@ -109,7 +109,9 @@ export function createDatabase({ databaseUrl, timeoutMs, logger, maxConnections,
 function createQueryMethods(client) {
     async function query({ name, text, values }, { timeoutMs } = {}) {
         const { rows } = await client.query({ name, text, values, query_timeout: timeoutMs });
-        return rows;
+        // V8 allocates pg's query callbacks in the old generation, where they hold the result until a major collection.
+        // Moving the rows out of it lets them be collected young.
+        return rows.splice(0);
     }
 
     /** Resolves to the first row, or undefined. */

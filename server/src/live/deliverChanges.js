@@ -31,8 +31,7 @@ const ROW_TOPICS = {
 };
 
 /** Sends changes to the connections that follow them, loading each row once and checking each membership anew. */
-export async function deliverChanges(runtime, connections, changes) {
-    const connectionsByOrgId = groupBy(connections, 'orgId');
+export async function deliverChanges(runtime, connectionsByOrgId, changes) {
     const orgIdsToRecheck = new Set(
         changes.filter(({ topic }) => topic === 'members').map(({ org_id }) => org_id),
     );

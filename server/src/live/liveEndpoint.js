@@ -1,4 +1,5 @@
 import Ajv from 'ajv';
+import { groupBy } from 'lodash-es';
 import { createChangeSet } from '../database/changeBus.js';
 import {
     CloseError,
@@ -22,6 +23,8 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
     const socketServer = createSocketServer(runtime, SOCKET_LIMITS);
     const validateMessage = new Ajv().compile(apiDocument.components.schemas.LiveClientMessage);
     const connections = new Set();
+    // Rounds are far more frequent than connects, so the grouping is kept until the set changes.
+    let connectionsByOrgId = null;
     const undeliveredChanges = createChangeSet();
 
     const deliveryTask = createSerialTask(deliverRound, handleDeliveryError);
@@ -53,6 +56,7 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
             }
         } finally {
             connections.delete(connection);
+            connectionsByOrgId = null;
         }
     }
 
@@ -62,6 +66,7 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
         if (recipient) {
             connection.orgId = recipient.member.org_id;
             connections.add(connection);
+            connectionsByOrgId = null;
             sendMessage(connection, { type: 'ready' });
         }
     }
@@ -88,7 +93,8 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
         if (!undeliveredChanges.isEmpty()) {
             deliveryTask.run();
         }
-        return deliverChanges(runtime, [...connections], changes);
+        connectionsByOrgId ??= groupBy([...connections], 'orgId');
+        return deliverChanges(runtime, connectionsByOrgId, changes);
     }
 
     async function sendHeartbeats() {

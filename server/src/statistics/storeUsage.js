@@ -11,7 +11,7 @@ export async function storeUsage(transaction, updates, currentTime) {
             const { gateway, previous, current } = transition;
             const bucket = findClosedBucket(previous, current.observed_at);
             if (bucket) {
-                closedBuckets.push({ ...bucket, unit_id: current.unit_id, site_id: gateway.site_id });
+                closedBuckets.push({ unit_id: current.unit_id, site_id: gateway.site_id, ...bucket });
             }
             if (isGap(getCountedUntil(gateway, previous), current.observed_at)) {
                 gapTransitions.push(transition);

@@ -4,11 +4,14 @@ import { joinOpenAlertCounts } from '../alerts/alertQueries.js';
 import { matchIds, prepare } from '../database/statements.js';
 import { requireFound } from '../http/problems.js';
 
-/** The one query behind the API's `Unit`. The join with gateways leaves out decommissioned units. */
+/**
+ * The one query behind the API's `Unit`. The join with gateways leaves out decommissioned units. Arrays come as
+ * JSON, because the parser of PostgreSQL's array text leaves long-lived garbage for every row.
+ */
 function buildUnitQuery(clauses) {
     return sql`
         SELECT units.id, units.org_id, units.site_id, gateway_id, address, units.name, zone, brand,
-            modes, fan_speeds, setpoint_min, setpoint_max, setpoint_step,
+            to_json(modes) AS modes, to_json(fan_speeds) AS fan_speeds, setpoint_min, setpoint_max, setpoint_step,
             power, mode, setpoint, room_temp, fan, error_code, filter_dirty, open_alert_count, worst_alert_severity,
             maintenance_until,
             (SELECT coalesce(users.name, email) FROM users WHERE users.id = maintenance_by) AS maintenance_by_name,
