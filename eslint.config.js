@@ -27,6 +27,11 @@ module.exports = defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', 'test-results/', 'services/api/schema.d.ts']),
     expoConfig,
     {
+        // Expo's defaults try 35 extensions for every import, and forget each answer after 30 s.
+        settings: {
+            'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
+            'import/cache': { lifetime: Infinity },
+        },
         rules: {
             curly: 'error',
             eqeqeq: 'error',
@@ -34,7 +39,8 @@ module.exports = defineConfig([
             'no-shadow': 'error',
             'no-unused-vars': ['error', { ignoreRestSiblings: true }],
             'prefer-const': 'error',
-            'import/no-cycle': ['error', { ignoreExternal: true }],
+            // The rule's search for strongly connected components is repeated for every file, and costs more than it saves.
+            'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
             'import/no-restricted-paths': [
                 'error',
                 { basePath: __dirname, zones: [...layerZones, ...boundaryZones] },
