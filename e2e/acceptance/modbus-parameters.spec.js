@@ -32,7 +32,7 @@ test('a parameter written in the app changes the register of an independent Modb
     await confirmParameterChange(page);
 
     await expect(getText(page, 'Applied')).toBeVisible();
-    await expect(getText(page, '25 min')).toBeVisible();
+    await expect(getControl(page, /^Switch-off delay.*25 min$/)).toBeVisible();
     expect(gateway.emulator.getHoldingWord(WINDOW_DELAY_REGISTER)).toBe(25);
     const { items } = await backend.clients.admin.get('/audit');
     expect(items[0]).toMatchObject({ action: 'command.parameter', result: 'ok' });

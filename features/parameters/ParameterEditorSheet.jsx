@@ -19,6 +19,8 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onS
     // Null until the user edits, so that the editor follows the live value and shows no error yet.
     const [editedInput, setEditedInput] = useState(null);
     const [isReviewing, setIsReviewing] = useState(false);
+    // Set at the write. The new value can arrive while the sheet is still closing, and must not show as the old one.
+    const [replacedValue, setReplacedValue] = useState(null);
 
     if (!parameter) {
         return null;
@@ -36,6 +38,7 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onS
     }
 
     function writeValue() {
+        setReplacedValue(currentValue);
         sheetProps.onClose();
         onWrite({ kind: 'parameter', param_code: parameter.code, value });
     }
@@ -43,6 +46,7 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onS
     function handleClosed() {
         setEditedInput(null);
         setIsReviewing(false);
+        setReplacedValue(null);
         sheetProps.onClosed();
     }
 
@@ -72,7 +76,7 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onS
         >
             {isReviewing ? (
                 <ParameterChange
-                    oldValue={currentValue}
+                    oldValue={replacedValue ?? currentValue}
                     newValue={describeParameterValue(parameter, value ?? null, temperatureUnit)}
                 />
             ) : (
