@@ -50,8 +50,9 @@ test('counts an applied command', async () => {
 });
 
 test('counts an expired command', async () => {
-    const { admin, unit } = await createSiteFixture(server);
+    const { admin, unit, bridge } = await createSiteFixture(server);
     await openCommand(admin, unit);
+    await bridge.takeCommand();
 
     expect(
         await measureIncrease('plenum_commands_total{event="expired"}', () => server.advanceTime(MINUTE_MS)),
