@@ -1,7 +1,7 @@
 import { failRequests, stallRequests } from '../support/faults.js';
 import { expect, test } from '../support/fixtures.js';
 import { confirmParameterChange, openParameterEditor, typeParameterValue } from '../support/parameters.js';
-import { fillField, getText, pressButton } from '../support/userActions.js';
+import { fillField, getControl, getText, pressButton } from '../support/userActions.js';
 
 const UNIT_NAME = 'Spa lounge';
 
@@ -48,6 +48,20 @@ test('writing a number', async ({ page, backend, signIn, capture }) => {
     await capture('sending');
     await expect(getText(page, 'Applied')).toBeVisible();
     await capture('applied');
+});
+
+test('the confirmation while it closes', async ({ page, backend, signIn, capture }) => {
+    await page.clock.install();
+    await openParameters({ page, backend, signIn });
+    await typeParameterValue(page, 'Highest setpoint', '26');
+    await pressButton(page, 'Review change');
+    await getControl(page, 'Write to unit').hover();
+
+    // The paused clock holds the sheet at the start of its animation, while the unit reports the new value.
+    await page.clock.pauseAt(Date.now() + 1_000);
+    await page.mouse.down();
+    await page.mouse.up();
+    await capture('confirmation-closing');
 });
 
 test('other editors', async ({ page, backend, signIn, capture }) => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { failRequests, stallRequests } from '../support/faults.js';
 import { expect, test } from '../support/fixtures.js';
 import { getControl, getText, pressButton } from '../support/userActions.js';
@@ -9,6 +10,8 @@ test.slow();
 async function listScreens(backend) {
     const unit = await backend.getUnit('Lobby');
     const gateway = await backend.getGateway('Spa wing');
+    const modbusUnit = await backend.getUnit('Spa lounge');
+    const historyPath = `/units/${modbusUnit.id}/parameter-history`;
     const [alert] = (await backend.clients.admin.get('/alerts', { state: 'active' })).items;
     const sitePath = `/sites/${unit.site_id}`;
     return [
@@ -21,6 +24,8 @@ async function listScreens(backend) {
         { name: 'policies', route: '/policies' },
         { name: 'holidays', route: `${sitePath}/holidays`, apiPath: `${sitePath}/schedule-exceptions` },
         { name: 'commissioning', route: `${sitePath}/units`, apiPath: sitePath },
+        { name: 'thresholds', route: `${sitePath}/thresholds` },
+        { name: 'parameter-history', route: `${historyPath}?code=gas_pipe_temp`, apiPath: historyPath },
     ].map((screen) => ({ apiPath: screen.route, ...screen }));
 }
 
@@ -67,6 +72,7 @@ test('denied', async ({ page, backend, signIn, capture }) => {
     const routesByName = {
         commissioning: `/sites/${unit.site_id}/units`,
         'replace-gateway': `/gateways/${gateway.id}/replace`,
+        'add-threshold': `/sites/${unit.site_id}/thresholds/new`,
         'add-policy': `/policies/new?siteId=${unit.site_id}`,
     };
     await signIn('viewer');
@@ -74,6 +80,26 @@ test('denied', async ({ page, backend, signIn, capture }) => {
         await page.goto(route);
         await expect(getControl(page, 'Back')).toBeVisible();
         await capture(`${name}-denied`);
+    }
+});
+
+test('not found', async ({ page, backend, signIn, capture }) => {
+    const unit = await backend.getUnit('Spa lounge');
+    const routesByName = {
+        unit: `/units/${randomUUID()}`,
+        alert: `/alerts/${randomUUID()}`,
+        gateway: `/gateways/${randomUUID()}`,
+        policy: `/policies/${randomUUID()}`,
+        member: `/users/${randomUUID()}`,
+        threshold: `/sites/${unit.site_id}/thresholds/${randomUUID()}`,
+        parameter: `/units/${unit.id}/parameter-history?code=unknown`,
+        page: '/unknown',
+    };
+    await signIn('admin');
+    for (const [name, route] of Object.entries(routesByName)) {
+        await page.goto(route);
+        await expect(getText(page, /not found|doesn’t exist/).first()).toBeVisible();
+        await capture(`${name}-not-found`);
     }
 });
 

@@ -2,8 +2,11 @@ import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { REPOSITORY_DIRECTORY } from '../../scripts/expoCli.js';
 import { addSite } from '../../server/dev/demo/sites.js';
+import { failRequests, stallRequests } from '../support/faults.js';
 import { expect, test } from '../support/fixtures.js';
 import { getControl, getText, openInFahrenheit, pressButton } from '../support/userActions.js';
+
+const MONTH_PATTERN = /^[A-Z][a-z]+ \d{4}$/;
 
 async function openStatistics({ backend, signIn, page }) {
     const site = await backend.getSite('Harbour Hotel');
@@ -65,12 +68,31 @@ test('24 h chart', async ({ page, backend, signIn, capture }) => {
     await capture('history', { scrollTo: chart });
 });
 
+test('monthly report that does not load', async ({ page, context, backend, signIn, capture }) => {
+    const site = await backend.getSite('Harbour Hotel');
+    await openStatistics({ page, backend, signIn });
+    await failRequests(page, backend, `/sites/${site.id}/report`);
+    await pressButton(page, 'Export');
+    await pressButton(page, /Monthly report/);
+    await getControl(page, MONTH_PATTERN, 'radio').first().click();
+    await expect(getControl(page, 'Retry')).toBeVisible();
+    await capture('report-error');
+
+    await stallRequests(page, backend, `/sites/${site.id}/report`);
+    await pressButton(page, 'Retry');
+    await capture('report-loading');
+
+    await context.setOffline(true);
+    await expect(getControl(page, 'Export')).toBeDisabled();
+    await capture('report-offline');
+});
+
 test('monthly report', async ({ page, context, backend, signIn, capture }) => {
     await openStatistics({ page, backend, signIn });
     await pressButton(page, 'Export');
     await capture('export');
     await pressButton(page, /Monthly report/);
-    const lastMonth = getControl(page, /^[A-Z][a-z]+ \d{4}$/, 'radio').first();
+    const lastMonth = getControl(page, MONTH_PATTERN, 'radio').first();
     await expect(lastMonth).toBeVisible();
     await capture('report-months');
 

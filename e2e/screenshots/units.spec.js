@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
-import { getControl, getText, pressButton } from '../support/userActions.js';
+import { fillField, getControl, getText, pressButton } from '../support/userActions.js';
 
 async function getUnitRoute(backend, name) {
     const unit = await backend.getUnit(name);
@@ -40,6 +40,18 @@ test('states of a unit', async ({ page, backend, signIn, capture }) => {
         await expect(getControl(page, 'Power', 'switch')).toBeVisible();
         await capture(state);
     }
+});
+
+test('rows that are running, off and stale', async ({ page, context, backend, signIn, capture }) => {
+    const unit = await backend.getUnit('Bar');
+    await backend.updateUnit('Bar', { reachable: false });
+    await signIn('manager', `/sites/${unit.site_id}`);
+    await expect(getControl(page, 'Offline 1')).toBeVisible();
+    await fillField(page, 'Search units', 'ground');
+    await capture('rows', { scrollTo: getText(page, 'Bar') });
+
+    await context.setOffline(true);
+    await capture('rows-offline', { scrollTo: getText(page, 'Bar') });
 });
 
 test('viewer', async ({ page, backend, signIn, capture }) => {
