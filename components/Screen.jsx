@@ -1,9 +1,9 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../constants/theme';
 import { getScrollProps } from './getScrollProps';
 import { Glow } from './Glow';
 import { useBottomInset } from './useBottomInset';
+import { useTopInset } from './useTopInset';
 
 /**
  * The frame of every screen. `banner`, `header` and `footer` stay in place while `children` scroll.
@@ -19,7 +19,7 @@ export function Screen({
     contentStyle,
     children,
 }) {
-    const topInset = Math.max(useSafeAreaInsets().top, spacing.gutter) + spacing.sm;
+    const topInset = useTopInset();
     const bottomInset = useBottomInset();
 
     return (

@@ -1,7 +1,7 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, typography } from '../constants/theme';
 
-const SECONDARY_VARIANTS = ['caption', 'label'];
+const SECONDARY_VARIANTS = ['caption', 'code', 'label'];
 const DISPLAY_VARIANTS = ['setpoint', 'title', 'metric', 'tab'];
 
 /** `variant` is a key of `typography`. `tabular` keeps a changing number from shifting its neighbours. */

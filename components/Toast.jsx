@@ -4,7 +4,7 @@ import { Notice } from './Notice';
 import { TextButton } from './TextButton';
 import { useAnnouncement } from './useAnnouncement';
 
-/** A toast covers the header, so a tap anywhere on it calls `onDismiss`. */
+/** A toast covers content, so a tap anywhere on it calls `onDismiss`. */
 export function Toast({ message, tone = 'info', actionLabel = 'Retry', onAction, onDismiss }) {
     useAnnouncement(message);
     return (

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
+import { useUnsavedInput } from '../hooks/useUnsavedInput';
 import { useSheet } from './useSheet';
 
 /**
@@ -12,7 +13,11 @@ export function useDiscardGuard(hasChanges) {
     const sheet = useSheet();
     const isLeavingAllowedRef = useRef(false);
     const blockedActionRef = useRef(null);
+    const allowLeaving = useCallback(() => {
+        isLeavingAllowedRef.current = true;
+    }, []);
 
+    useUnsavedInput(hasChanges, allowLeaving);
     usePreventRemove(hasChanges, ({ data: { action } }) => {
         if (isLeavingAllowedRef.current) {
             navigation.dispatch(action);
@@ -23,9 +28,7 @@ export function useDiscardGuard(hasChanges) {
     });
 
     return {
-        allowLeaving: () => {
-            isLeavingAllowedRef.current = true;
-        },
+        allowLeaving,
         sheetProps: {
             ...sheet.props,
             title: 'Discard changes?',

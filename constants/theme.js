@@ -70,6 +70,9 @@ export const sizes = {
     field: 54,
     icon: 20,
     smallIcon: 16,
+    header: 60,
+    // With its title on two lines, as on a narrow phone.
+    offlineBanner: 80,
     tabBar: 64,
     primaryTab: 74,
     compactPrimaryTab: 66,
@@ -108,6 +111,7 @@ export const typography = {
     caption: { fontFamily: fontFamilies.regular, fontSize: 13, lineHeight: 18 },
     captionMedium: { fontFamily: fontFamilies.medium, fontSize: 13, lineHeight: 18 },
     badge: { fontFamily: fontFamilies.semibold, fontSize: 12, lineHeight: 16 },
+    code: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 18, letterSpacing: 0.4 },
     tab: { fontFamily: fontFamilies.medium, fontSize: 11, lineHeight: 14 },
     label: {
         fontFamily: fontFamilies.semibold,

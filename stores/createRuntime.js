@@ -10,6 +10,7 @@ import { createCacheStore } from './cacheStore';
 import { createConnectivityStore } from './connectivityStore';
 import { createCacheLoader } from './createCacheLoader';
 import { createInvalidationBus } from './createInvalidationBus';
+import { createUnsavedInputRegistry } from './createUnsavedInputRegistry';
 import { createPushStore } from './pushStore';
 import { createSessionStore, selectMembership } from './sessionStore';
 import { createSettingsStore } from './settingsStore';
@@ -133,6 +134,7 @@ export function createRuntime(services) {
         pushService,
         pushStore,
         invalidationBus,
+        unsavedInputRegistry: createUnsavedInputRegistry(),
         sessionStore,
         settingsStore,
         connectivityStore,

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PASSWORD } from '../dev/fakeApi/factories';
 import { MAILED_CODE } from '../dev/fakeApi/mailedCodes';
-import { renderApp } from './support/renderApp';
+import { advanceTime, renderApp } from './support/renderApp';
 import { fillField, pressButton } from './support/userActions';
 
 const NEW_PASSWORD = 'a different passphrase';
@@ -68,6 +68,17 @@ test('changes the password', async () => {
 
     expect(user.password).toBe(NEW_PASSWORD);
     expect(screen.getByText('Password changed.')).toBeOnTheScreen();
+});
+
+test('submits a password change from the keyboard', async () => {
+    const { user } = await renderApp({ route: '/account/password' });
+    await fillField('Current password', PASSWORD);
+    await fillField('New password', NEW_PASSWORD);
+
+    fireEvent(screen.getByLabelText('New password'), 'submitEditing');
+    await advanceTime(1_000);
+
+    expect(user.password).toBe(NEW_PASSWORD);
 });
 
 test('shows a wrong current password beside its field', async () => {

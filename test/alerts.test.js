@@ -176,7 +176,7 @@ test("counts new alerts on the tab and on the site's card", async () => {
     await applyLiveChange(() => fakeApi.raiseAlert(FILTER_ALERT));
 
     expect(screen.getByRole('tab', { name: 'Alerts, 2' })).toBeOnTheScreen();
-    expect(screen.getByText('2 · Critical')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Harbour Hotel/ })).toHaveTextContent(/Critical2 open alerts/);
 });
 
 test("marks a unit's row when it gets an alert", async () => {

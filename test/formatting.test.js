@@ -3,7 +3,7 @@ import { addDays, formatDateRange } from '../utils/calendarDate';
 import { getRangePresets } from '../utils/dateRanges';
 import { parseDecimal } from '../utils/numbers';
 import { formatTemperature, formatTemperatureDifference } from '../utils/temperature';
-import { formatAge, formatDateTime, formatDuration, formatTime } from '../utils/time';
+import { formatAge, formatDateTime, formatDuration, formatLocalTime, formatTime } from '../utils/time';
 
 describe('temperatures', () => {
     test.each([
@@ -46,8 +46,16 @@ describe('times', () => {
         expect(formatTime('2026-03-29T01:00:00Z', 'Europe/Berlin')).toBe('03:00');
     });
 
-    test('uses the zone of the phone for a zone that it does not know', () => {
-        expect(formatTime(0, 'Europe/Unknown')).toBe(formatTime(0, undefined));
+    test.each([formatTime, formatLocalTime])('%p labels the phone’s time for an unknown zone', (format) => {
+        expect(format(0, 'Europe/Unknown')).toBe(`${formatTime(0, undefined)} phone time`);
+    });
+
+    test('uses the former name of a renamed zone that the phone rejects', () => {
+        jest.spyOn(Intl, 'DateTimeFormat').mockImplementationOnce(() => {
+            throw new RangeError('Incorrect timeZone information provided');
+        });
+
+        expect(formatTime('2026-01-10T12:00:00Z', 'Europe/Kyiv')).toBe('14:00');
     });
 
     test.each([

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { Alert } from 'react-native';
 
 import {
     createGateway,
@@ -9,7 +10,7 @@ import {
 } from '../dev/fakeApi/factories';
 import { PROBLEMS } from '../dev/fakeApi/replies';
 import { advanceTime, renderApp } from './support/renderApp';
-import { pressButton } from './support/userActions';
+import { fillField, pressButton } from './support/userActions';
 
 /** Renders the app on a phone that has allowed notifications. */
 function renderWithPermission({ route = '/settings', arrange } = {}) {
@@ -232,6 +233,49 @@ test("switches to the organisation of a push's alert", async () => {
     await tapPush(app, createPush(app.alert));
 
     expect(screen.getByText('Workshop')).toBeOnTheScreen();
+});
+
+describe('a push of another organisation, tapped over unsaved input', () => {
+    async function tapPushOverInput({ route, enterInput }) {
+        const showDialog = jest.spyOn(Alert, 'alert').mockClear();
+        const app = await renderApp({
+            route,
+            arrange: async (context) => void (context.alert = await raiseAlertInOtherOrganisation(context)),
+        });
+        await enterInput();
+        await tapPush(app, createPush(app.alert));
+        return showDialog.mock.lastCall[2];
+    }
+
+    const SITE_FORM = { route: '/sites/new', enterInput: () => fillField('Name', 'Depot') };
+
+    test('keeps a form until the user answers', async () => {
+        await tapPushOverInput(SITE_FORM);
+
+        expect(screen.getByLabelText('Name')).toHaveDisplayValue('Depot');
+    });
+
+    test("keeps an acknowledgement's note until the user answers", async () => {
+        await tapPushOverInput({
+            route: ({ fakeApi }) => `/alerts/${fakeApi.raiseAlert().id}`,
+            async enterInput() {
+                await pressButton('Acknowledge');
+                await fillField('Note (optional)', 'On my way');
+            },
+        });
+
+        expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('On my way');
+    });
+
+    test('opens the alert after Discard', async () => {
+        const buttons = await tapPushOverInput(SITE_FORM);
+
+        act(() => buttons.find(({ text }) => text === 'Discard').onPress());
+        await advanceTime(1_500);
+
+        expect(screen.getByText('Workshop')).toBeOnTheScreen();
+        expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).toBeNull();
+    });
 });
 
 test("switches to the push's organisation from a cold start", async () => {

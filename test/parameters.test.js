@@ -69,6 +69,21 @@ describe('the list', () => {
         expect(screen.queryByText('Superheat')).toBeNull();
     });
 
+    test.each(['suction-temp', 'suction_temp'])(
+        'finds a snake_case code as %s, and prints it in capitals',
+        async (query) => {
+            await renderParameters(({ fakeApi, unit }) =>
+                fakeApi.state.parameters.push(
+                    createParameter(unit, { code: 'suction_temp', label: 'Intake', value: '9' }),
+                ),
+            );
+
+            await fillField('Search code or label', query);
+
+            expect(screen.getByText('SUCTION-TEMP · Read-only')).toBeOnTheScreen();
+        },
+    );
+
     test('narrows to the writable parameters', async () => {
         await renderParameters();
 

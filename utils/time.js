@@ -17,19 +17,34 @@ const NUMERIC_FORMAT = {
     hour12: false,
 };
 
-// Constructing a formatter is slow on Hermes, where it calls into the platform.
-const getNumericFormatter = memoize((timeZone) => {
+// A phone whose time zone data predates a renaming knows only the former name.
+const FORMER_TIME_ZONE_NAMES = {
+    'America/Nuuk': 'America/Godthab',
+    'Europe/Kyiv': 'Europe/Kiev',
+    'Pacific/Kanton': 'Pacific/Enderbury',
+};
+
+function createNumericFormatter(timeZone) {
     try {
         return new Intl.DateTimeFormat('en-US', { ...NUMERIC_FORMAT, timeZone });
     } catch {
-        // An old phone rejects a recently added zone, such as Europe/Kyiv. Its own zone is the best substitute.
-        return new Intl.DateTimeFormat('en-US', NUMERIC_FORMAT);
+        const formerName = FORMER_TIME_ZONE_NAMES[timeZone];
+        return formerName ? createNumericFormatter(formerName) : null;
     }
-});
+}
+
+// Null for a zone that the phone doesn't know. Constructing a formatter is slow on Hermes, where it calls into the platform.
+const getNumericFormatter = memoize(createNumericFormatter);
+
+/** Where this is false, the functions below use the phone's own zone, and `formatTime` says so. */
+export function isTimeZoneSupported(timeZone) {
+    return getNumericFormatter(timeZone) !== null;
+}
 
 // Separators differ between Hermes on iOS and on Android; the order of the numbers does not.
 function getLocalFields(instant, timeZone) {
-    const [month, day, year, hour, minute] = getNumericFormatter(timeZone)
+    const formatter = getNumericFormatter(timeZone) ?? getNumericFormatter(undefined);
+    const [month, day, year, hour, minute] = formatter
         .format(new Date(instant))
         .match(/\d+/g)
         .map((digits) => digits.padStart(2, '0'));
@@ -46,10 +61,22 @@ export function getCalendarDate(instant, timeZone) {
     return `${year}-${month}-${day}`;
 }
 
-/** "14:52" */
-export function formatTime(instant, timeZone) {
+/** "14:52", for a chart's axis. */
+export function formatBareTime(instant, timeZone) {
     const { hour, minute } = getLocalFields(instant, timeZone);
     return `${hour}:${minute}`;
+}
+
+/** "14:52", or "14:52 phone time" in an unsupported zone. */
+export function formatTime(instant, timeZone) {
+    const time = formatBareTime(instant, timeZone);
+    return isTimeZoneSupported(timeZone) ? time : `${time} phone time`;
+}
+
+/** "14:52 local", or "14:52 Berlin time" with that `suffix`. An unsupported zone gives "14:52 phone time". */
+export function formatLocalTime(instant, timeZone, suffix = 'local') {
+    const time = formatTime(instant, timeZone);
+    return isTimeZoneSupported(timeZone) ? `${time} ${suffix}` : time;
 }
 
 /** "10 Sep 2026, 14:52" */

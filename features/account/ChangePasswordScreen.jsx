@@ -2,10 +2,12 @@ import { useForm } from 'react-hook-form';
 
 import { BackHeader } from '../../components/BackHeader';
 import { FormScreen } from '../../components/connected/FormScreen';
+import { getNextFieldProps } from '../../components/getNextFieldProps';
 import { Notice } from '../../components/Notice';
 import { useMutation } from '../../hooks/useMutation';
 import { useToast } from '../../hooks/useToast';
 import { navigateBack } from '../../utils/navigation';
+import { NewPasswordField } from '../auth/NewPasswordField';
 import { PasswordField } from '../auth/PasswordField';
 
 export function ChangePasswordScreen() {
@@ -31,17 +33,9 @@ export function ChangePasswordScreen() {
                 control={form.control}
                 name="current_password"
                 label="Current password"
-                returnKeyType="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus('new_password')}
+                {...getNextFieldProps(form, 'new_password')}
             />
-            <PasswordField
-                control={form.control}
-                name="new_password"
-                label="New password"
-                isNew
-                onSubmitEditing={submitForm}
-            />
+            <NewPasswordField control={form.control} onSubmitEditing={submitForm} />
             <Notice message="You stay signed in here. Your other devices are signed out." />
         </FormScreen>
     );

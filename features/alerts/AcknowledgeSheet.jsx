@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { TextField } from '../../components/TextField';
 import { useSheetMutation } from '../../hooks/useSheetMutation';
+import { useUnsavedInput } from '../../hooks/useUnsavedInput';
 import { playSuccessHaptic } from '../../utils/haptics';
 import { describeLocation } from './alertDescriptions';
 
@@ -11,6 +12,7 @@ const MAX_NOTE_LENGTH = 500;
 export function AcknowledgeSheet({ sheet, alert }) {
     const [notesByAlertId, setNotesByAlertId] = useState({});
     const note = notesByAlertId[alert?.id] ?? '';
+    useUnsavedInput(sheet.props.visible && note !== '');
     const acknowledgement = useSheetMutation(
         sheet.props.visible,
         (api) =>

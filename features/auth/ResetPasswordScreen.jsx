@@ -2,12 +2,13 @@ import { useForm } from 'react-hook-form';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
+import { getNextFieldProps } from '../../components/getNextFieldProps';
 import { TextButton } from '../../components/TextButton';
 import { useMutation } from '../../hooks/useMutation';
 import { useRuntime } from '../../hooks/useRuntime';
 import { CodeField } from './CodeField';
+import { NewPasswordField } from './NewPasswordField';
 import { OnboardingScreen } from './OnboardingScreen';
-import { PasswordField } from './PasswordField';
 
 /** The second step of a reset. `reset` is `{ id, email }`, and `codeRequest` the mutation that mails a code. */
 export function ResetPasswordScreen({ reset, codeRequest, onBack }) {
@@ -36,19 +37,8 @@ export function ResetPasswordScreen({ reset, codeRequest, onBack }) {
                 />
             }
         >
-            <CodeField
-                control={form.control}
-                returnKeyType="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus('new_password')}
-            />
-            <PasswordField
-                control={form.control}
-                name="new_password"
-                label="New password"
-                isNew
-                onSubmitEditing={submitForm}
-            />
+            <CodeField control={form.control} {...getNextFieldProps(form, 'new_password')} />
+            <NewPasswordField control={form.control} onSubmitEditing={submitForm} />
             <Button
                 label="Set new password"
                 loading={passwordReset.isPending || signIn.isPending}

@@ -1,6 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { FormTextField } from '../../components/FormTextField';
+import { getNextFieldProps } from '../../components/getNextFieldProps';
 
 // The patterns of POST /gateways/claim, which ignores case, spaces and dashes.
 const SERIAL_RULES = {
@@ -30,9 +31,7 @@ export function GatewayLabelFields({ form }) {
                 autoCorrect={false}
                 autoComplete="off"
                 maxLength={40}
-                enterKeyHint="next"
-                submitBehavior="submit"
-                onSubmitEditing={() => form.setFocus('claim_code')}
+                {...getNextFieldProps(form, 'claim_code')}
             />
             <FormTextField
                 control={form.control}

@@ -1,34 +1,61 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { Alert } from 'react-native';
 import { useRuntime } from '../../hooks/useRuntime';
 
-function openNotification(sessionStore, { org_id: organisationId, site_id: siteId, alert_id: alertId }) {
+/** A system dialog, because the input can be in a sheet, and iOS presents no second sheet above one. */
+function confirmDiscard(unsavedInputRegistry, onConfirm) {
+    function discardInput() {
+        unsavedInputRegistry.discardAll();
+        onConfirm();
+    }
+    Alert.alert('Discard changes?', 'What you entered hasn’t been saved. Opening the alert discards it.', [
+        { text: 'Keep editing', style: 'cancel' },
+        { text: 'Discard', style: 'destructive', onPress: discardInput },
+    ]);
+}
+
+function openNotification({ sessionStore, unsavedInputRegistry }, data) {
+    const { org_id: organisationId, site_id: siteId, alert_id: alertId } = data;
     const session = sessionStore.getState();
     if (!session.profile.memberships.some((membership) => membership.org_id === organisationId)) {
         return;
     }
+    const isOtherOrganisation = organisationId !== session.organisationId;
     // Screens of another organisation must not stay behind the alert, and the list is one of the tabs.
-    if ((organisationId !== session.organisationId || !alertId) && router.canDismiss()) {
-        router.dismissAll();
+    const dismissesScreens = (isOtherOrganisation || !alertId) && router.canDismiss();
+
+    function navigateToAlert() {
+        if (dismissesScreens) {
+            router.dismissAll();
+        }
+        session.selectOrganisation(organisationId);
+        // The member stack opens the intended route once it has mounted for that organisation.
+        session.keepIntendedRoute(
+            alertId ? `/alerts/${alertId}` : { pathname: '/alerts', params: { siteId } },
+        );
     }
-    session.selectOrganisation(organisationId);
-    // The member stack opens the intended route once it has mounted for that organisation.
-    session.keepIntendedRoute(alertId ? `/alerts/${alertId}` : { pathname: '/alerts', params: { siteId } });
+
+    if ((isOtherOrganisation || dismissesScreens) && unsavedInputRegistry.hasUnsavedInput()) {
+        confirmDiscard(unsavedInputRegistry, navigateToAlert);
+    } else {
+        navigateToAlert();
+    }
 }
 
 /** Opens the alert of a tapped push. A tap made before `enabled`, such as the one that launched the app, waits. */
 export function usePushNavigation({ enabled }) {
-    const { pushService, sessionStore, invalidationBus } = useRuntime();
+    const runtime = useRuntime();
 
     useEffect(() => {
         if (!enabled) {
             return undefined;
         }
-        return pushService.onNotification(({ data, isTapped }) => {
-            invalidationBus.publish({ topic: 'alerts' });
+        return runtime.pushService.onNotification(({ data, isTapped }) => {
+            runtime.invalidationBus.publish({ topic: 'alerts' });
             if (isTapped) {
-                openNotification(sessionStore, data);
+                openNotification(runtime, data);
             }
         });
-    }, [enabled, pushService, sessionStore, invalidationBus]);
+    }, [enabled, runtime]);
 }

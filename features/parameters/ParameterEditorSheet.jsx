@@ -5,9 +5,15 @@ import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
+import { useUnsavedInput } from '../../hooks/useUnsavedInput';
 import { ParameterChange } from './ParameterChange';
 import { ParameterInput } from './ParameterInput';
-import { describeParameterValue, getInitialInput, parseParameterInput } from './parameterValues';
+import {
+    describeParameterValue,
+    formatParameterCode,
+    getInitialInput,
+    parseParameterInput,
+} from './parameterValues';
 
 /**
  * Takes a new value, asks for confirmation, then calls `onWrite` with the body of the command.
@@ -21,6 +27,7 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onS
     const [isReviewing, setIsReviewing] = useState(false);
     // Set at the write. The new value can arrive while the sheet is still closing, and must not show as the old one.
     const [replacedValue, setReplacedValue] = useState(null);
+    useUnsavedInput(editedInput !== null);
 
     if (!parameter) {
         return null;
@@ -52,7 +59,7 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onS
 
     const stepProps = isReviewing
         ? {
-              subtitle: `${parameter.code} · ${unitName}`,
+              subtitle: `${formatParameterCode(parameter.code)} · ${unitName}`,
               message: 'This changes the equipment at once, and is recorded in the audit trail.',
               cancelLabel: 'Edit',
               onClose: () => setIsReviewing(false),
@@ -60,7 +67,7 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onS
               onConfirm: writeValue,
           }
         : {
-              subtitle: `${parameter.code} · ${unitName}\nNow ${currentValue}`,
+              subtitle: `${formatParameterCode(parameter.code)} · ${unitName}\nNow ${currentValue}`,
               confirmLabel: 'Review change',
               onConfirm: startReview,
           };

@@ -8,6 +8,7 @@ import { SkeletonList } from '../../components/SkeletonList';
 import { useResource } from '../../hooks/useResource';
 import { useUnitDetail } from '../units/useUnitDetail';
 import { ParameterHistory } from './ParameterHistory';
+import { formatParameterCode } from './parameterValues';
 import { useParameters } from './useParameters';
 
 const PERIOD_OPTIONS = [
@@ -60,7 +61,7 @@ export function ParameterHistoryScreen({ unitId, code }) {
             header={
                 <BackHeader
                     title={parameter?.label ?? 'History'}
-                    subtitle={unit && `${unit.name} · ${code}`}
+                    subtitle={parameter && unit ? `${unit.name} · ${formatParameterCode(code)}` : unit?.name}
                 />
             }
             skeleton={skeleton}

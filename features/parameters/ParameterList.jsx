@@ -17,6 +17,7 @@ import { useControlLock } from '../units/useControlLock';
 import { useUnitCommands } from '../units/useUnitCommands';
 import { ParameterEditorSheet } from './ParameterEditorSheet';
 import { ParameterRow } from './ParameterRow';
+import { formatParameterCode } from './parameterValues';
 
 const FILTERS = [
     { label: 'All', isMatch: () => true },
@@ -53,7 +54,9 @@ export function ParameterList({ unit, parameters, ...listProps }) {
     const lock = useControlLock(unit);
     const commands = useUnitCommands(unit.id);
 
-    const searchResults = parameters.filter(({ code, label }) => matchesSearch(query, code, label));
+    const searchResults = parameters.filter(({ code, label }) =>
+        matchesSearch(query, code, formatParameterCode(code), label),
+    );
     // Readings come before settings, each in the gateway's order.
     const listedParameters = sortBy(searchResults.filter(filter.isMatch), 'writable');
 

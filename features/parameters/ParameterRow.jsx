@@ -11,7 +11,12 @@ import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { CommandFailureNotice } from '../units/CommandFailureNotice';
 import { CommandStateBadge } from '../units/CommandStateBadge';
-import { describeParameterValue, formatParameterValue, getParameterSymbol } from './parameterValues';
+import {
+    describeParameterValue,
+    formatParameterCode,
+    formatParameterValue,
+    getParameterSymbol,
+} from './parameterValues';
 
 function ParameterValue({ parameter, isStale }) {
     const temperatureUnit = useTemperatureUnit();
@@ -82,7 +87,8 @@ export const ParameterRow = memo(function ParameterRowContent({
                 <View style={styles.texts}>
                     <Text variant="bodyMedium">{parameter.label}</Text>
                     <Text variant="caption">
-                        {parameter.code} · {parameter.writable ? 'Writable' : 'Read-only'}
+                        <Text variant="code">{formatParameterCode(parameter.code)}</Text> ·{' '}
+                        {parameter.writable ? 'Writable' : 'Read-only'}
                     </Text>
                 </View>
                 <ParameterValue parameter={parameter} isStale={isStale} />

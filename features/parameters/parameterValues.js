@@ -27,6 +27,11 @@ export const BOOLEAN_OPTIONS = [
     { value: 'true', label: 'On' },
 ];
 
+/** "LIQUID-PIPE-TEMP" for liquid_pipe_temp, as service tools print their codes. */
+export function formatParameterCode(code) {
+    return code.toUpperCase().replaceAll('_', '-');
+}
+
 export function convertToDisplay({ quantity }, number, temperatureUnit) {
     return CONVERSIONS[quantity]?.toDisplay(number, temperatureUnit) ?? number;
 }

@@ -1,8 +1,9 @@
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 
 import { Toast } from '../../components/Toast';
-import { spacing } from '../../constants/theme';
+import { useTopInset } from '../../components/useTopInset';
+import { sizes } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
 
 function renderToast({ message, data: { tone, onRetry }, onHide }) {
     function retryAction() {
@@ -12,9 +13,10 @@ function renderToast({ message, data: { tone, onRetry }, onHide }) {
     return <Toast message={message} tone={tone} onAction={onRetry && retryAction} onDismiss={onHide} />;
 }
 
-/** Toasts appear at the top, clear of the keyboard, the tab bar and a form's button. */
+/** Toasts appear below the header, clear of Back, the keyboard, the tab bar and a form's button. */
 export function ToastHost({ children }) {
-    const offsetTop = Math.max(useSafeAreaInsets().top, spacing.gutter);
+    const bannerHeight = useIsOffline() ? sizes.offlineBanner : 0;
+    const offsetTop = useTopInset() + bannerHeight + sizes.header;
 
     return (
         <ToastProvider placement="top" offsetTop={offsetTop} renderToast={renderToast}>

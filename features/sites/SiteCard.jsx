@@ -5,13 +5,13 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { formatCount } from '../../utils/numbers';
-import { formatTime } from '../../utils/time';
+import { formatLocalTime } from '../../utils/time';
 import { SiteStatusBadge } from './SiteStatusBadge';
 import { describeRunningUnits } from './siteSummaries';
 import { UnitDistributionBar } from './UnitDistributionBar';
 
 export function SiteCard({ site }) {
-    const localTime = formatTime(useCurrentTime(), site.timezone);
+    const localTime = formatLocalTime(useCurrentTime(), site.timezone);
     return (
         <Card onPress={() => router.push(`/sites/${site.id}`)} style={styles.card}>
             <View style={styles.header}>
@@ -21,10 +21,15 @@ export function SiteCard({ site }) {
                     </Text>
                     <Text variant="caption">
                         {site.gateway_count > 0 && `${formatCount(site.gateway_count, 'gateway')} · `}
-                        {localTime} local
+                        {localTime}
                     </Text>
                 </View>
-                <SiteStatusBadge site={site} />
+                <View style={styles.status}>
+                    <SiteStatusBadge site={site} />
+                    {site.open_alert_count > 0 && (
+                        <Text variant="caption">{formatCount(site.open_alert_count, 'open alert')}</Text>
+                    )}
+                </View>
             </View>
             {site.unit_count > 0 && (
                 <>
@@ -48,6 +53,7 @@ const styles = StyleSheet.create({
     card: { gap: spacing.md },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
     titles: { flex: 1 },
+    status: { alignItems: 'flex-end', gap: spacing.xxs },
     name: { fontSize: 18, lineHeight: 23 },
     footer: {
         flexDirection: 'row',

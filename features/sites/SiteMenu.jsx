@@ -14,7 +14,7 @@ import { useSheet } from '../../components/useSheet';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useMembership } from '../../hooks/useMembership';
-import { formatTime } from '../../utils/time';
+import { formatLocalTime } from '../../utils/time';
 import { getTimeZoneOption } from './timeZones';
 
 function getActions(siteId) {
@@ -35,7 +35,11 @@ export function SiteMenu({ site }) {
     const sheet = useSheet();
     const isOffline = useIsOffline();
     const membership = useMembership();
-    const localTime = formatTime(useCurrentTime(), site.timezone);
+    const localTime = formatLocalTime(
+        useCurrentTime(),
+        site.timezone,
+        `${getTimeZoneOption(site.timezone).label} time`,
+    );
     const actions = getActions(site.id).filter(({ permission }) =>
         membership?.permissions.includes(permission),
     );
@@ -46,11 +50,7 @@ export function SiteMenu({ site }) {
     return (
         <>
             <IconButton icon={Ellipsis} label="Site options" onPress={sheet.open} />
-            <BottomSheet
-                {...sheet.props}
-                title={site.name}
-                subtitle={`${localTime} · ${getTimeZoneOption(site.timezone).label} time`}
-            >
+            <BottomSheet {...sheet.props} title={site.name} subtitle={localTime}>
                 {actions.length > 0 && (
                     <ListGroup>
                         {actions.map(({ icon, title, href }) => (

@@ -9,11 +9,7 @@ function getStatus(site) {
     const hasOfflineGateway = site.online_gateway_count < site.gateway_count;
     const severity = getSeverity(site.worst_alert_severity);
     if (severity) {
-        return {
-            label: `${site.open_alert_count} · ${severity.label}`,
-            tone: severity.value,
-            icon: severity.icon,
-        };
+        return { label: severity.label, tone: severity.value, icon: severity.icon };
     }
     if (site.gateway_count === 0) {
         return { label: 'No gateway' };

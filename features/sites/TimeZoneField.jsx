@@ -5,8 +5,14 @@ import { OptionSheet } from '../../components/OptionSheet';
 import { SelectField } from '../../components/SelectField';
 import { useSheet } from '../../components/useSheet';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { formatTime, getDeviceTimeZone } from '../../utils/time';
+import { formatTime, getDeviceTimeZone, isTimeZoneSupported } from '../../utils/time';
 import { getTimeZoneOption, getTimeZoneOptions } from './timeZones';
+
+function describeTimeZone(timeZone, currentTime) {
+    return isTimeZoneSupported(timeZone)
+        ? `It’s ${formatTime(currentTime, timeZone)} there. Schedules and statistics follow this time.`
+        : 'Schedules and statistics follow this zone. Your phone doesn’t know it yet, and shows its own time.';
+}
 
 export function TimeZoneField({ control, name }) {
     const { field, fieldState } = useController({ control, name });
@@ -22,7 +28,7 @@ export function TimeZoneField({ control, name }) {
                 label="Time zone"
                 icon={Globe}
                 value={`${label}, ${description}`}
-                hint={`It’s ${formatTime(currentTime, timeZone)} there. Schedules and statistics follow this time.`}
+                hint={describeTimeZone(timeZone, currentTime)}
                 error={fieldState.error?.message}
                 onPress={sheet.open}
             />

@@ -1,5 +1,5 @@
 import { colors } from '../../constants/theme';
-import { formatTime } from '../../utils/time';
+import { formatBareTime, formatTime } from '../../utils/time';
 import { convertChartTemperature } from './usageFormatting';
 
 export const ROOM_SERIES = { label: 'Room', color: colors.cool };
@@ -7,8 +7,8 @@ export const SETPOINT_SERIES = { label: 'Setpoint', color: colors.accentText, da
 
 /** A chart point within a day or so. Only full hours are labelled on the axis. */
 export function createTimePoint(instant, timeZone, values) {
-    const time = formatTime(instant, timeZone);
-    return { label: time.endsWith(':00') ? time : undefined, title: time, values };
+    const time = formatBareTime(instant, timeZone);
+    return { label: time.endsWith(':00') ? time : undefined, title: formatTime(instant, timeZone), values };
 }
 
 export function createTemperaturePoint(instant, celsiusValues, { timeZone, temperatureUnit }) {
