@@ -11,6 +11,7 @@ export const HEATING_MODES = ['heat', 'auto'];
 export const FAULT_DEVIATION = 2;
 export const RECOVERED_DEVIATION = 1;
 export const FAULT_WINDOW_MS = HOUR_MS;
+const FAULT_BUCKET_COUNT = FAULT_WINDOW_MS / BUCKET_MS;
 const MIN_PROGRESS = 0.5;
 
 // ASHRAE Guideline 36, time suppression after a setpoint change.
@@ -64,21 +65,50 @@ export function isMissingSetpoint(state, buckets) {
     );
 }
 
+/** Measures each bucket against the setpoint that it had. */
+function listPastDeviations(mode, buckets) {
+    return buckets.map((bucket) => getDeviation(mode, bucket.setpoint, bucket.room_temp));
+}
+
+/** True when consecutive `buckets` stay past FAULT_DEVIATION for FAULT_WINDOW_MS, without progress. */
+function includesFaultWindow(mode, buckets) {
+    const deviations = listPastDeviations(mode, buckets);
+    return deviations.some((deviation, index) => {
+        const window = deviations.slice(index, index + FAULT_BUCKET_COUNT);
+        return (
+            window.length === FAULT_BUCKET_COUNT &&
+            Math.min(...window) > FAULT_DEVIATION &&
+            deviation - window.at(-1) < MIN_PROGRESS
+        );
+    });
+}
+
+/** In auto mode only the direction that failed counts: a room that warms up says nothing about cooling. */
+function hasReachedSetpoint(state, buckets) {
+    const faultMode =
+        state.mode === 'auto' && ['cool', 'heat'].find((mode) => includesFaultWindow(mode, buckets));
+    const mode = faultMode || state.mode;
+    const pastDeviations = listDeviations({ ...state, mode }, buckets, getWindowStart(state));
+    const progress = Math.max(...pastDeviations) - getDeviation(mode, state.setpoint, state.room_temp);
+    return progress >= MIN_RECOVERY_PROGRESS;
+}
+
+/** The window that raised the alert is a fault window, so the hours before a failure never count as its recovery. */
+function hasHeldSetpoint({ mode }, buckets) {
+    const heldCount = listPastDeviations(mode, buckets).filter(
+        (deviation) => deviation <= RECOVERED_DEVIATION,
+    ).length;
+    return heldCount >= RECOVERY_BUCKET_COUNT * MIN_RECOVERED_FRACTION && !includesFaultWindow(mode, buckets);
+}
+
 /**
  * True when the unit has shown that it works: it has pulled the room to the setpoint, or held it there for its last
- * 24 running hours. Being at the setpoint is not enough, because a mild morning does that for a broken unit too.
+ * RECOVERY_BUCKET_COUNT `buckets`. Being at the setpoint is not enough: a mild morning does that for a broken unit too.
  */
 export function hasRecovered(state, buckets) {
-    const deviation = getDeviation(state.mode, state.setpoint, state.room_temp);
-    if (deviation > RECOVERED_DEVIATION) {
-        return false;
-    }
-    const progress = Math.max(...listDeviations(state, buckets, getWindowStart(state))) - deviation;
-    const heldBuckets = buckets
-        .slice(-RECOVERY_BUCKET_COUNT)
-        .filter((bucket) => getDeviation(state.mode, bucket.setpoint, bucket.room_temp) <= FAULT_DEVIATION);
+    const recentBuckets = buckets.slice(-RECOVERY_BUCKET_COUNT);
     return (
-        progress >= MIN_RECOVERY_PROGRESS ||
-        heldBuckets.length >= RECOVERY_BUCKET_COUNT * MIN_RECOVERED_FRACTION
+        getDeviation(state.mode, state.setpoint, state.room_temp) <= RECOVERED_DEVIATION &&
+        (hasReachedSetpoint(state, recentBuckets) || hasHeldSetpoint(state, recentBuckets))
     );
 }

@@ -15,6 +15,11 @@ const STEP_MS = 5 * MINUTE_MS;
 const WARM_CLIMATE = { mean: 27, amplitude: 4 };
 
 const generateInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
+const generateHours = (min, max) => generateInteger(min, max).map((hours) => hours * HOUR_MS);
+const CAPACITY_LOSS = {
+    failureTime: generateHours(12, 96),
+    remainingCapacity: generateInteger(0, 15).map((percent) => percent / 100),
+};
 const generateSetpoints = fc.array(
     generateInteger(42, 50).map((halfDegrees) => halfDegrees / 2),
     { minLength: 14, maxLength: 14 },
@@ -45,8 +50,8 @@ function getControls({ runningHours: [startHour, endHour], setpoints }, time) {
     };
 }
 
-/** Runs the rule at each step, as the sweep does, and returns how many alerts the unit raised. */
-function countAlerts(definition) {
+/** Runs the rule at each step, as the sweep does, and returns `alertCount` and `isAlertOpen` after a week. */
+function simulateWeek(definition) {
     const unit = { ...definition };
     const buckets = [];
     let readings = [];
@@ -65,7 +70,8 @@ function countAlerts(definition) {
         if (controls.power !== unit.power || controls.setpoint !== unit.setpoint) {
             controlChangedAt = time;
         }
-        Object.assign(unit, controls, { capacity: time >= unit.failureTime ? unit.remainingCapacity : 1 });
+        const isFaulty = time >= unit.failureTime && time < (unit.repairTime ?? Infinity);
+        Object.assign(unit, controls, { capacity: isFaulty ? unit.remainingCapacity : 1 });
 
         if (unit.power) {
             const state = {
@@ -86,8 +92,10 @@ function countAlerts(definition) {
         const outdoorTemperature = getOutdoorTemperature(time, WARM_CLIMATE);
         Object.assign(unit, simulateRoom(unit, { elapsedSeconds: STEP_MS / SECOND_MS, outdoorTemperature }));
     }
-    return alertCount;
+    return { alertCount, isAlertOpen };
 }
+
+const countAlerts = (unit) => simulateWeek(unit).alertCount;
 
 test('100 healthy units raise no alert in a week', () => {
     const units = generateUnits(100);
@@ -95,11 +103,18 @@ test('100 healthy units raise no alert in a week', () => {
     expect(units.map(countAlerts)).toEqual(times(100, () => 0));
 });
 
-test('each of 10 units that lose capacity raises exactly one alert in a week', () => {
-    const units = generateUnits(10, {
-        failureTime: generateInteger(12, 96).map((hours) => hours * HOUR_MS),
-        remainingCapacity: generateInteger(0, 15).map((percent) => percent / 100),
+test('each of 200 units that lose capacity raises exactly one alert in a week', () => {
+    const units = generateUnits(200, CAPACITY_LOSS);
+
+    expect(units.map(countAlerts)).toEqual(times(200, () => 1));
+});
+
+test('the alert of each of 50 repaired units clears within the week', () => {
+    const units = generateUnits(50, {
+        ...CAPACITY_LOSS,
+        failureTime: generateHours(12, 36),
+        repairTime: generateHours(60, 84),
     });
 
-    expect(units.map(countAlerts)).toEqual(times(10, () => 1));
+    expect(units.map(simulateWeek).filter((result) => result.isAlertOpen)).toEqual([]);
 });
