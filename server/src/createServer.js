@@ -31,8 +31,8 @@ const DEFAULT_SHUTDOWN_TIMEOUT_MS = 10_000;
 /**
  * Assembles a server from the services that an entry point hands in. Nothing connects until `start`.
  *
- * The `runtime` that every feature receives is those services plus `database`, `metrics`, `rateLimiters` and
- * `availabilityMonitor`. A request's `context` is the runtime plus `user`, `sessionId` and `member`.
+ * The `runtime` that every feature receives is those services plus `database`, `metrics`, `rateLimiters`,
+ * `activeExports` and `availabilityMonitor`. A request's `context` is the runtime plus `user`, `sessionId` and `member`.
  */
 export async function createServer(services) {
     const { config, logger } = services;
@@ -57,6 +57,7 @@ export async function createServer(services) {
         database,
         metrics,
         rateLimiters: createRateLimiters(database),
+        activeExports: new Set(),
         availabilityMonitor: createAvailabilityMonitor({ ...services, database }),
     };
     const ingestQueue = instrumentIngestQueue(

@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { requireReadPermission } from '../access/authorisation.js';
 import { sendCsv } from '../http/csv.js';
+import { limitExports } from '../http/exportLimits.js';
 import { ACTION_TYPE_LABELS } from './actionTypes.js';
 import { createAuditTable } from './auditCsv.js';
 import { listAuditedUsers, resolveAuditFilter } from './auditFilter.js';
@@ -14,7 +15,7 @@ export function createAuditRouter() {
         response.json(await listAuditEntries(context, filter));
     });
 
-    router.get('/audit.csv', async ({ context, query }, response) => {
+    router.get('/audit.csv', limitExports, async ({ context, query }, response) => {
         const filter = await resolveAuditFilter(context, query);
         await sendCsv(response, {
             fileName: 'audit-trail.csv',

@@ -3,10 +3,13 @@ import sql from 'sql-template-tag';
 import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { CASCADE_QUERY_OPTIONS } from '../database/database.js';
 import { Problem } from '../http/problems.js';
+import { lockOrganisation } from '../members/adminGuards.js';
 import { resetSchedules } from '../policies/runSchedules.js';
 import { detachSiteUsage } from '../statistics/detachSiteUsage.js';
 import { lockSite, SITE_COLUMNS } from './siteQueries.js';
 import { resolveTimeZone } from './timeZones.js';
+
+export const MAX_SITES_PER_ORGANISATION = 1000;
 
 export function pickSiteFields(site) {
     return pick(site, ['name', 'timezone', 'notes']);
@@ -17,6 +20,7 @@ export async function createSite(context, { name, timezone, notes }) {
     const zoneName = await resolveTimeZone(database, timezone);
 
     return database.runTransaction(async (transaction) => {
+        await requireSiteQuota(transaction, member.org_id);
         const site = await transaction.queryOne(sql`
             INSERT INTO sites (org_id, name, timezone, notes, created_at)
             VALUES (${member.org_id}, ${name}, ${zoneName}, ${notes || null}, ${clock.getCurrentTime()})
@@ -27,6 +31,16 @@ export async function createSite(context, { name, timezone, notes }) {
         });
         return site;
     });
+}
+
+async function requireSiteQuota(transaction, orgId) {
+    await lockOrganisation(transaction, orgId);
+    const { count } = await transaction.queryOne(sql`SELECT count(*) FROM sites WHERE org_id = ${orgId}`);
+    if (count >= MAX_SITES_PER_ORGANISATION) {
+        throw new Problem('invalid_request', {
+            title: `An organisation can have at most ${MAX_SITES_PER_ORGANISATION} sites.`,
+        });
+    }
 }
 
 export async function updateSite(context, siteId, { name, timezone, notes }) {

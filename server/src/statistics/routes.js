@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { createSinglePage } from '../database/pagination.js';
 import { sendCsv } from '../http/csv.js';
+import { limitExports } from '../http/exportLimits.js';
 import { getAccessibleUnit } from '../units/unitQueries.js';
 import { getUsage, listUnitHistory, listUsageSamples } from './usage.js';
 import { createUsageTable } from './usageCsv.js';
@@ -14,7 +15,7 @@ export function createStatisticsRouter() {
         response.json(await getUsage(context, filter, query.interval));
     });
 
-    router.get('/usage.csv', async ({ context, query }, response) => {
+    router.get('/usage.csv', limitExports, async ({ context, query }, response) => {
         const filter = await resolveUsageFilter(context, query);
         const { periods } = await getUsage(context, filter, query.interval);
         await sendCsv(response, {

@@ -1,5 +1,7 @@
+import { countBy, times } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
+import { MAX_ORGANISATIONS_PER_ADMIN } from '../../src/organisations/organisations.js';
 import { createInvite, getProfile, listTablesContaining } from '../support/accounts.js';
 import { connectFakeBridge } from '../support/fakeBridge.js';
 import {
@@ -8,6 +10,7 @@ import {
     createMember,
     createSite,
     createSiteFixture,
+    createUser,
     listAuditEntries,
 } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
@@ -102,4 +105,14 @@ test("refuses and audits a manager's deletion", async () => {
     await deleteOrganisation(manager).expect(403);
 
     expect(await listAuditEntries(admin, 'organisation.delete')).toMatchObject([{ result: 'denied' }]);
+});
+
+test("refuses organisations beyond an admin's limit, also when requested at once", async () => {
+    const user = await createUser(server);
+
+    const responses = await Promise.all(
+        times(MAX_ORGANISATIONS_PER_ADMIN + 3, () => user.post('/organisations', { name: 'Campus' })),
+    );
+
+    expect(countBy(responses, 'status')).toEqual({ 201: MAX_ORGANISATIONS_PER_ADMIN, 400: 3 });
 });

@@ -1,4 +1,7 @@
+import { times } from 'lodash-es';
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
+import { MAX_SITES_PER_ORGANISATION } from '../../src/sites/sites.js';
 import { MINUTE_MS } from '../../src/time.js';
 import {
     createAdmin,
@@ -113,4 +116,25 @@ test('treats a percent sign in a search as text', async () => {
     const { viewer } = await createSiteFixture(server);
 
     expect((await viewer.get('/units', { search: '%' })).body.items).toEqual([]);
+});
+
+test('creates 200 sites requested at once', async () => {
+    const admin = await createAdmin(server);
+
+    await Promise.all(times(200, (index) => createSite(admin, { name: `Site ${index}` })));
+
+    expect((await admin.get('/sites')).body.items).toHaveLength(200);
+});
+
+test('gives the last site of the limit to one of two simultaneous requests', async () => {
+    const admin = await createAdmin(server);
+    await server.database.query(sql`
+        INSERT INTO sites (org_id, name, timezone, created_at)
+        SELECT ${admin.orgId}, 'Site', 'UTC', now() FROM generate_series(2, ${MAX_SITES_PER_ORGANISATION})`);
+
+    const responses = await Promise.all(
+        times(2, () => admin.post('/sites', { name: 'Annex', timezone: 'UTC' })),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([201, 400]);
 });
