@@ -105,7 +105,7 @@ async function backdateSetUpEntries(transaction) {
     await transaction.query(sql`ALTER TABLE audit_entries DISABLE TRIGGER protect_rows`);
     await transaction.query(sql`
         UPDATE audit_entries SET at = at - ${(HISTORY_DAY_COUNT + 1) * DAY_MS}::bigint * interval '1 ms'
-        WHERE action_type IN ('equipment', 'member', 'policy')`);
+        WHERE action <> 'alert.acknowledge'`);
     await transaction.query(sql`ALTER TABLE audit_entries ENABLE TRIGGER protect_rows`);
 }
 

@@ -88,3 +88,11 @@ test('refuses a database name outside its own prefix', async () => {
         stderr: expect.stringMatching(/^DEV_DATABASE_NAME is invalid/),
     });
 });
+
+test("the demo's audit trail opens on operations, not on its own set-up", async () => {
+    const { admin } = await startDevEntry(['--reset']);
+
+    const { items } = await admin.get('/audit?limit=20');
+
+    expect(items.filter(({ action }) => action.endsWith('.create'))).toEqual([]);
+});
