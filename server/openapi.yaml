@@ -58,6 +58,7 @@ paths:
   /command-groups/{groupId}: { $ref: 'openapi/control.yaml#/paths/commandGroup' }
 
   /sites/{siteId}/units: { $ref: 'openapi/control.yaml#/paths/siteUnits' }
+  /sites/{siteId}/zones/preview: { $ref: 'openapi/control.yaml#/paths/zonePreview' }
   /units/{unitId}/maintenance: { $ref: 'openapi/control.yaml#/paths/unitMaintenance' }
 
   /me/notifications: { $ref: 'openapi/notifications.yaml#/paths/settings' }

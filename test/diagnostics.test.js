@@ -23,6 +23,7 @@ function addThreshold({ fakeApi, site }) {
         delay_minutes: 30,
         severity: 'warning',
         enabled: true,
+        version: 1,
     });
 }
 
@@ -86,6 +87,41 @@ test('a deleted threshold leaves the list', async () => {
     await advanceTime(1000);
 
     expect(await screen.findByText('No thresholds yet')).toBeOnTheScreen();
+});
+
+describe("saving a threshold over someone's newer edit", () => {
+    async function saveOverNewerEdit() {
+        const { fakeApi } = await renderThresholds('manager');
+        const [threshold] = fakeApi.state.thresholds;
+        await pressButton(/Frost/);
+        await fillField('Name', 'My name');
+        Object.assign(threshold, { name: 'Their name', version: 2 });
+        await pressButton('Save threshold');
+        return threshold;
+    }
+
+    test('asks what to do', async () => {
+        const threshold = await saveOverNewerEdit();
+
+        expect(screen.getByText('Someone else changed this threshold')).toBeOnTheScreen();
+        expect(threshold.name).toBe('Their name');
+    });
+
+    test('loads their version on request', async () => {
+        await saveOverNewerEdit();
+
+        await pressButton('Load theirs');
+
+        expect(screen.getByLabelText('Name')).toHaveDisplayValue('Their name');
+    });
+
+    test('overwrites their version on request', async () => {
+        const threshold = await saveOverNewerEdit();
+
+        await pressButton('Save mine instead');
+
+        expect(threshold.name).toBe('My name');
+    });
 });
 
 test('a technician reads thresholds but is offered no change', async () => {

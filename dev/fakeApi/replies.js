@@ -10,6 +10,7 @@ export const PROBLEMS = {
     unauthenticated: { status: 401, code: 'unauthenticated', title: 'Sign in to continue.' },
     denied: { status: 403, code: 'forbidden', title: "Your role doesn't allow this." },
     notFound: { status: 404, code: 'not_found', title: 'This no longer exists.' },
+    editConflict: { status: 409, code: 'edit_conflict', title: 'Someone else changed this.' },
     internal: { status: 500, code: 'internal_error', title: 'Something went wrong on the server.' },
 };
 
@@ -25,6 +26,14 @@ export function findOrFail(rows, id) {
         throw new ProblemError(PROBLEMS.notFound);
     }
     return row;
+}
+
+/** Saves `body` into `row`, unless it started from an outdated `version`. */
+export function replyWithNextVersion(row, body) {
+    if (body.version !== undefined && body.version !== row.version) {
+        throw new ProblemError(PROBLEMS.editConflict);
+    }
+    return { status: 200, body: Object.assign(row, body, { version: row.version + 1 }) };
 }
 
 export function replyWithList(items) {

@@ -1,24 +1,40 @@
 import { Notice } from '../../components/Notice';
+import { usePreview } from '../../hooks/usePreview';
 import { joinNames } from '../../utils/joinNames';
-import { useSitePolicies } from '../policies/usePolicies';
-import { useThresholds } from '../thresholds/useThresholds';
-import { findRenamedZone, listExitedRules } from './zoneChanges';
 
 /** Says what giving `units` the zone `text` does to the policies and thresholds that target their zones. */
 export function ZoneChangeNotice({ site, units, text }) {
-    const policies = useSitePolicies(site.id).data?.items ?? [];
-    const thresholds = useThresholds(site.id).data?.items ?? [];
-    const rules = [...policies, ...thresholds];
-    const renamedZone = findRenamedZone(units, text, { siteUnits: site.units, rules });
-    if (renamedZone) {
-        return <Notice message={`This renames “${renamedZone}”, which keeps its policies and thresholds.`} />;
-    }
+    const zone = text.trim();
+    const isLeavingZone = units.some((unit) => unit.zone && unit.zone !== zone);
+    const request = {
+        params: { path: { siteId: site.id } },
+        body: { unit_ids: units.map((unit) => unit.id), zone },
+    };
+    const { preview, error, body } = usePreview(
+        '/sites/{siteId}/zones/preview',
+        isLeavingZone ? request : null,
+    );
 
-    const names = listExitedRules(units, text, rules).map(({ name }) => `“${name}”`);
-    if (names.length === 0) {
+    if (error) {
+        return (
+            <Notice
+                tone="neutral"
+                message="Couldn’t check which policies this affects. You can still save it."
+            />
+        );
+    }
+    if (preview?.renamed_zone) {
+        return (
+            <Notice
+                message={`This renames “${preview.renamed_zone}”, which keeps its policies and thresholds.`}
+            />
+        );
+    }
+    if (!preview?.exited_rule_names.length) {
         return null;
     }
-    const cause = text.trim() === '' ? 'Removing the zone' : 'This move';
+    const cause = body.zone === '' ? 'Removing the zone' : 'This move';
     const subject = units.length === 1 ? 'the unit' : 'units';
-    return <Notice tone="warning" message={`${cause} takes ${subject} out of ${joinNames(names)}.`} />;
+    const names = joinNames(preview.exited_rule_names.map((name) => `“${name}”`));
+    return <Notice tone="warning" message={`${cause} takes ${subject} out of ${names}.`} />;
 }

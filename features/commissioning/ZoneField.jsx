@@ -9,7 +9,10 @@ import { matchesSearch } from '../../utils/search';
 import { listZones } from '../sites/groupUnitsByZone';
 import { MAX_LABEL_LENGTH } from './unitNames';
 import { ZoneChangeNotice } from './ZoneChangeNotice';
-import { normaliseZone } from './zoneChanges';
+
+function normaliseZone(text) {
+    return text.trim().replace(/\s+/g, ' ').toLowerCase();
+}
 
 /** The `zone` field for `units`, with a chip for each zone of `site` that matches what has been typed. */
 export function ZoneField({ control, site, units }) {

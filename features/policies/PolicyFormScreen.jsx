@@ -1,16 +1,15 @@
 import isEmpty from 'lodash/isEmpty';
-import { useEffect } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { ConnectionBanner } from '../../components/connected/ConnectionBanner';
+import { EditConflictSheet } from '../../components/EditConflictSheet';
 import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
-import { TextButton } from '../../components/TextButton';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
-import { useSheet } from '../../components/useSheet';
+import { useEditConflict } from '../../components/useEditConflict';
 import { spacing } from '../../constants/theme';
 import { useMutation } from '../../hooks/useMutation';
 import { usePermission } from '../../hooks/usePermission';
@@ -38,39 +37,18 @@ export function PolicyFormScreen({ site, policy, updatedAt, onReload }) {
     const form = useForm({ defaultValues: createFormValues(policy), resolver: resolvePolicyForm });
     const { isDirty, isSubmitted, errors } = form.formState;
     const discardGuard = useDiscardGuard(isDirty);
-    const conflictSheet = useSheet();
-
-    // An untouched form follows the stored policy, which at first can be an older copy from the cache.
-    useEffect(() => {
-        if (policy && !isDirty && policy.version !== form.getValues('version')) {
-            form.reset(createFormValues(policy));
-        }
-    }, [form, policy, isDirty]);
+    const editConflict = useEditConflict(form, createFormValues(policy), onReload);
 
     function leaveScreen() {
         discardGuard.allowLeaving();
         navigateBack();
     }
 
-    function handleSaveError({ code }) {
-        if (code === 'edit_conflict') {
-            conflictSheet.open();
-        }
-        return code === 'edit_conflict';
-    }
-
-    function loadNewerVersion() {
-        conflictSheet.close();
-        form.reset(createFormValues(policy));
-        onReload();
-    }
-
     const save = useMutation((api, values) => savePolicy(api, site, policy, values), {
         form,
         onSuccess: leaveScreen,
-        onError: handleSaveError,
+        onError: editConflict.handleSaveError,
     });
-    const overwriteNewerVersion = () => save.mutate({ ...form.getValues(), version: null });
 
     const editorTitle = policy ? 'Edit policy' : 'New policy';
     const header = (
@@ -115,20 +93,7 @@ export function PolicyFormScreen({ site, policy, updatedAt, onReload }) {
                 <TargetFields site={site} disabled={!canWrite} />
                 {canWrite && <PolicyPreview siteId={site.id} policyId={policy?.id} />}
                 <ConfirmationSheet {...discardGuard.sheetProps} />
-                <ConfirmationSheet
-                    {...conflictSheet.props}
-                    title="Someone else changed this policy"
-                    message="They saved while you were editing. Loading their version discards your changes."
-                    cancelLabel="Keep editing"
-                    confirmLabel="Load theirs"
-                    onConfirm={loadNewerVersion}
-                >
-                    <TextButton
-                        label="Save mine instead"
-                        align="left"
-                        onPress={() => conflictSheet.closeThen(overwriteNewerVersion)}
-                    />
-                </ConfirmationSheet>
+                <EditConflictSheet subject="policy" editConflict={editConflict} onSave={save.mutate} />
             </Screen>
         </FormProvider>
     );

@@ -9,21 +9,23 @@ import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { useSheet } from '../../components/useSheet';
 import { spacing } from '../../constants/theme';
+import { usePreview } from '../../hooks/usePreview';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { joinNames } from '../../utils/joinNames';
 import { formatCount } from '../../utils/numbers';
 import { describeAction } from './policyDescriptions';
 import { createPolicyRule, findRuleErrors } from './policyFormValues';
-import { usePolicyPreview } from './usePolicyPreview';
 
 /** What saving the form would do: a conflict that prevents it, or the units that it changes and any warnings. */
 export function PolicyPreview({ siteId, policyId }) {
     const rule = createPolicyRule(useWatch());
     const canPreview = rule.enabled && isEmpty(findRuleErrors(rule));
-    const { preview, error } = usePolicyPreview(
-        canPreview ? { ...rule, site_id: siteId, id: policyId } : null,
-    );
+    const request = { body: { ...rule, site_id: siteId, id: policyId } };
+    const { preview, error, body } = usePreview('/policies/preview', canPreview ? request : null);
 
+    if (body?.type !== rule.type) {
+        return null;
+    }
     if (error) {
         return (
             <Notice
@@ -31,9 +33,6 @@ export function PolicyPreview({ siteId, policyId }) {
                 message="Couldn’t check which units this changes. You can still save it."
             />
         );
-    }
-    if (!preview) {
-        return null;
     }
     if (preview.conflict) {
         return <Notice tone="critical" message={preview.conflict} />;

@@ -23,7 +23,14 @@ export function ThresholdEditorScreen({ siteId, thresholdId, unitId }) {
         return <DeniedScreen title={title} message="Only managers and admins can change thresholds." />;
     }
     if (site.data && threshold) {
-        return <ThresholdForm title={title} site={site.data} threshold={threshold} />;
+        return (
+            <ThresholdForm
+                title={title}
+                site={site.data}
+                threshold={threshold}
+                onReload={thresholds.refresh}
+            />
+        );
     }
     return (
         <ConnectedScreen

@@ -2,8 +2,10 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { BackHeader } from '../../components/BackHeader';
 import { DeleteButton } from '../../components/connected/DeleteButton';
 import { FormScreen } from '../../components/connected/FormScreen';
+import { EditConflictSheet } from '../../components/EditConflictSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useDiscardGuard } from '../../components/useDiscardGuard';
+import { useEditConflict } from '../../components/useEditConflict';
 import { useMutation } from '../../hooks/useMutation';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { navigateBack } from '../../utils/navigation';
@@ -12,15 +14,12 @@ import { ConditionFields } from './ConditionFields';
 import { createFormValues, createThresholdBody } from './thresholdFormValues';
 
 /** Saves `threshold`, which has no `id` while it is new. */
-export function ThresholdForm({ title, site, threshold }) {
+export function ThresholdForm({ title, site, threshold, onReload }) {
     const temperatureUnit = useTemperatureUnit();
-    // Untouched fields follow the stored threshold, which at first can be an older copy from the cache.
-    const form = useForm({
-        values: createFormValues(threshold, temperatureUnit),
-        resetOptions: { keepDirtyValues: true },
-    });
-    // keepDirtyValues works only while dirtyFields is read.
-    const discardGuard = useDiscardGuard(Object.keys(form.formState.dirtyFields).length > 0);
+    const storedValues = createFormValues(threshold, temperatureUnit);
+    const form = useForm({ defaultValues: storedValues });
+    const discardGuard = useDiscardGuard(form.formState.isDirty);
+    const editConflict = useEditConflict(form, storedValues, onReload);
     const params = { path: { thresholdId: threshold.id } };
 
     function leaveScreen() {
@@ -35,7 +34,11 @@ export function ThresholdForm({ title, site, threshold }) {
             : api.POST('/sites/{siteId}/thresholds', { params: { path: { siteId: site.id } }, body });
     }
 
-    const save = useMutation(saveThreshold, { form, onSuccess: leaveScreen });
+    const save = useMutation(saveThreshold, {
+        form,
+        onSuccess: leaveScreen,
+        onError: editConflict.handleSaveError,
+    });
     const deleteButton = threshold.id && (
         <DeleteButton
             label="Delete threshold"
@@ -65,6 +68,7 @@ export function ThresholdForm({ title, site, threshold }) {
                 />
                 <ConditionFields />
                 <TargetFields site={site} />
+                <EditConflictSheet subject="threshold" editConflict={editConflict} onSave={save.mutate} />
             </FormScreen>
         </FormProvider>
     );

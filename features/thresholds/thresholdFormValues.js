@@ -44,13 +44,19 @@ export function createFormValues(threshold, temperatureUnit) {
     return {
         ...pick(threshold, UNCONVERTED_FIELDS),
         temperature: formatTemperatureValue(threshold.temperature, temperatureUnit),
+        version: threshold.version ?? null,
     };
 }
 
 export function createThresholdBody(values, temperatureUnit) {
     // Two decimals in °C keep one decimal in °F.
     const temperature = round(convertToCelsius(parseDecimal(values.temperature), temperatureUnit), 2);
-    return { ...pick(values, UNCONVERTED_FIELDS), name: values.name.trim(), temperature };
+    return {
+        ...pick(values, UNCONVERTED_FIELDS),
+        name: values.name.trim(),
+        temperature,
+        version: values.version ?? undefined,
+    };
 }
 
 /** Returns true, or the message for the field. */

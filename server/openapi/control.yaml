@@ -58,6 +58,41 @@ paths:
                   next_cursor: { $ref: 'common.yaml#/schemas/NextCursor' }
         default: { $ref: 'common.yaml#/responses/Problem' }
 
+  zonePreview:
+    parameters:
+      - $ref: '#/parameters/SiteId'
+    post:
+      operationId: previewZoneChange
+      summary: Tell what giving units a zone would do to policies and thresholds, without saving
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [unit_ids, zone]
+              properties:
+                unit_ids:
+                  { type: array, minItems: 1, maxItems: 2000, items: { $ref: 'common.yaml#/schemas/Id' } }
+                zone: { type: [string, 'null'], maxLength: 60, description: Null or blank removes the zone. }
+      responses:
+        '200':
+          description: The effects.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [renamed_zone, exited_rule_names]
+                properties:
+                  renamed_zone:
+                    description: The zone that would be renamed, and keep its policies and thresholds.
+                    type: [string, 'null']
+                  exited_rule_names:
+                    description: The enabled policies and thresholds that at least one of the units would leave.
+                    type: array
+                    items: { type: string }
+        default: { $ref: 'common.yaml#/responses/Problem' }
+
   unitMaintenance:
     parameters:
       - $ref: 'units.yaml#/parameters/UnitId'

@@ -35,7 +35,9 @@ paths:
     put:
       operationId: updateThreshold
       summary: Edit a temperature threshold
-      description: Targets and `enabled` keep their values when they are left out.
+      description: >-
+        Targets and `enabled` keep their values when they are left out. Gives 409 `edit_conflict` for an outdated
+        `version`.
       requestBody: { $ref: '#/requestBodies/Threshold' }
       responses:
         '200': { $ref: '#/responses/Threshold' }
@@ -117,12 +119,15 @@ schemas:
         maximum: 240
       severity: { $ref: 'alerts.yaml#/schemas/Severity' }
       enabled: { type: boolean }
+      version:
+        description: Increases with each change. An edit sends the one that it started from, or none to overwrite any.
+        type: integer
 
   Threshold:
     allOf:
       - $ref: '#/schemas/ThresholdInput'
       - type: object
-        required: [id, site_id, scope, unit_ids, zones, enabled]
+        required: [id, site_id, scope, unit_ids, zones, enabled, version]
         properties:
           id: { $ref: 'common.yaml#/schemas/Id' }
           site_id: { $ref: 'common.yaml#/schemas/Id' }

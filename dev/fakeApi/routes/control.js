@@ -57,6 +57,11 @@ export const CONTROL_ROUTES = {
             ),
         ),
 
+    'POST /sites/{siteId}/zones/preview': () => ({
+        status: 200,
+        body: { renamed_zone: null, exited_rule_names: [] },
+    }),
+
     'PUT /units/{unitId}/maintenance': (context) => ({
         status: 200,
         body: changeUnit(context, context.params.unitId, {

@@ -2,7 +2,7 @@ import pull from 'lodash/pull';
 import times from 'lodash/times';
 
 import { createId } from '../factories';
-import { findOrFail, replyWithList } from '../replies';
+import { findOrFail, replyWithList, replyWithNextVersion } from '../replies';
 
 const MINUTE_MS = 60_000;
 const HISTORY_PERIODS = {
@@ -21,15 +21,13 @@ export const DIAGNOSTICS_ROUTES = {
         ),
 
     'POST /sites/{siteId}/thresholds': ({ state, params, body }) => {
-        const threshold = { id: createId(), site_id: params.siteId, ...body };
+        const threshold = { id: createId(), site_id: params.siteId, ...body, version: 1 };
         state.thresholds.push(threshold);
         return { status: 201, body: threshold };
     },
 
-    'PUT /thresholds/{thresholdId}': ({ state, params, body }) => ({
-        status: 200,
-        body: Object.assign(findOrFail(state.thresholds, params.thresholdId), body),
-    }),
+    'PUT /thresholds/{thresholdId}': ({ state, params, body }) =>
+        replyWithNextVersion(findOrFail(state.thresholds, params.thresholdId), body),
 
     'DELETE /thresholds/{thresholdId}': ({ state, params }) => {
         pull(state.thresholds, findOrFail(state.thresholds, params.thresholdId));

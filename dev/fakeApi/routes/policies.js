@@ -3,10 +3,8 @@ import pull from 'lodash/pull';
 import sortBy from 'lodash/sortBy';
 
 import { createId, createTimestamp } from '../factories';
-import { findOrFail, ProblemError, replyWithList } from '../replies';
+import { findOrFail, replyWithList, replyWithNextVersion } from '../replies';
 import { listSites } from './sites';
-
-const EDIT_CONFLICT = { status: 409, code: 'edit_conflict', title: 'Someone else changed this.' };
 
 export function createPolicy(site, fields) {
     return {
@@ -49,13 +47,8 @@ export const POLICY_ROUTES = {
         body: findOrFail(state.policies, params.policyId),
     }),
 
-    'PUT /policies/{policyId}': ({ state, params, body }) => {
-        const policy = findOrFail(state.policies, params.policyId);
-        if (body.version !== undefined && body.version !== policy.version) {
-            throw new ProblemError(EDIT_CONFLICT);
-        }
-        return { status: 200, body: Object.assign(policy, body, { version: policy.version + 1 }) };
-    },
+    'PUT /policies/{policyId}': ({ state, params, body }) =>
+        replyWithNextVersion(findOrFail(state.policies, params.policyId), body),
 
     'DELETE /policies/{policyId}': ({ state, params }) => {
         pull(state.policies, findOrFail(state.policies, params.policyId));

@@ -11,7 +11,7 @@ const MAX_THRESHOLDS_PER_SITE = 50;
 const RULE_FIELDS = ['scope', 'unit_ids', 'zones', 'direction', 'temperature', 'delay_minutes', 'severity'];
 const EDITED_FIELDS = ['name', ...RULE_FIELDS, 'enabled'];
 const EDITED_COLUMNS = raw(EDITED_FIELDS.join(', '));
-const COLUMNS = sql`id, org_id, site_id, ${EDITED_COLUMNS}`;
+const COLUMNS = sql`id, org_id, site_id, ${EDITED_COLUMNS}, version`;
 
 /** The audit trail words a plain `enabled` as a policy's. */
 export function pickAuditedFields(threshold) {
@@ -57,6 +57,9 @@ export function updateThreshold(context, { id, site_id }, input) {
     return context.database.runTransaction(async (transaction) => {
         const thresholds = await lockSiteThresholds(transaction, site_id);
         const previous = requireFound(thresholds.find((threshold) => threshold.id === id));
+        if (input.version !== undefined && input.version !== previous.version) {
+            throw new Problem('edit_conflict');
+        }
         const draft = await parseThreshold(transaction, site_id, input, previous);
         if (draft.direction !== previous.direction || draft.temperature !== previous.temperature) {
             // FOR UPDATE waits for a running sweep, which could otherwise lock the breaches in another order.
@@ -116,7 +119,8 @@ function listEditedValues(draft) {
 async function storeChange(transaction, context, previous, draft) {
     const threshold = requireFound(
         await transaction.queryOne(sql`
-            UPDATE thresholds SET (${EDITED_COLUMNS}) = (${listEditedValues(draft)}) WHERE id = ${previous.id}
+            UPDATE thresholds SET (${EDITED_COLUMNS}) = (${listEditedValues(draft)}), version = version + 1
+            WHERE id = ${previous.id}
             RETURNING ${COLUMNS}`),
     );
     await recordChange(transaction, context, 'threshold.update', { before: previous, after: threshold });

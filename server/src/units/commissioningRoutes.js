@@ -1,9 +1,11 @@
 import { Router } from 'express';
 import { pick } from 'lodash-es';
-import { requirePermission } from '../access/authorisation.js';
+import { requirePermission, requireReadPermission } from '../access/authorisation.js';
 import { createSinglePage } from '../database/pagination.js';
+import { getAccessibleSite } from '../sites/siteQueries.js';
 import { getAuthorisedUnits } from './authoriseUnits.js';
 import { describeMaintenanceChange, updateMaintenance } from './maintenance.js';
+import { previewZoneChange } from './previewZoneChange.js';
 import { getOrganisationUnit, listUnitsById } from './unitQueries.js';
 import { updateUnits } from './updateUnits.js';
 
@@ -18,6 +20,12 @@ export function createCommissioningRouter() {
         });
         await updateUnits(context, siteId, body.units);
         response.json(createSinglePage(await listUnitsById(context, unitIds)));
+    });
+
+    router.post('/sites/:siteId/zones/preview', async ({ context, params, body }, response) => {
+        const site = await getAccessibleSite(context, params.siteId);
+        requireReadPermission(context, 'unit.update');
+        response.json(await previewZoneChange(context, site.id, body));
     });
 
     router.put('/units/:unitId/maintenance', async ({ context, params, body }, response) => {

@@ -44,6 +44,11 @@ export async function resolveTargets(database, siteId, draft) {
     return { ...draft, zones: uniq(draft.zones.map(resolveZone)) };
 }
 
+export function listUnitLabels(database, siteId) {
+    return database.query(sql`
+        SELECT id, site_id, name, zone FROM units WHERE site_id = ${siteId} AND gateway_id IS NOT NULL`);
+}
+
 /** A zone that a policy or a threshold targets exists, and keeps its spelling, while no unit is in it. */
 export async function listSiteZones(database, siteId) {
     const rows = await database.query(sql`

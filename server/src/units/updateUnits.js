@@ -7,15 +7,14 @@ import { listSitePolicies } from '../policies/policyQueries.js';
 import { filterUnitPolicies, isSatisfiable } from '../policies/rules.js';
 import { lockSite } from '../sites/siteQueries.js';
 import { renameThresholdZones } from '../thresholds/thresholds.js';
-import { listSiteZones } from './targets.js';
+import { listSiteZones, listUnitLabels } from './targets.js';
 import { createZoneResolver, findZoneRenames, normaliseLabel, renameZones } from './zones.js';
 
 /** Applies `changes`, each `{ id, name?, zone? }`, to units of one site. Only real changes are audited. */
 export function updateUnits(context, siteId, changes) {
     return context.database.runTransaction(async (transaction) => {
         await lockSite(transaction, siteId);
-        const units = await transaction.query(sql`
-            SELECT id, site_id, name, zone FROM units WHERE site_id = ${siteId} AND gateway_id IS NOT NULL`);
+        const units = await listUnitLabels(transaction, siteId);
         const uniqueChanges = Object.values(keyBy(changes, 'id'));
         const zones = await listSiteZones(transaction, siteId);
 

@@ -108,6 +108,7 @@ export const ACCESS_TABLE = {
         ['GET /units/{unitId}/parameters', SERVICE],
         ['GET /units/{unitId}/parameter-history', SERVICE, { input: { code: 'F21' } }],
         ['PATCH /sites/{siteId}/units', OPERATORS, { input: ({ unitId }) => ({ units: [{ id: unitId, name: 'Lobby' }] }) }],
+        ['POST /sites/{siteId}/zones/preview', OPERATORS, { input: ({ unitId }) => ({ unit_ids: [unitId], zone: 'Depot' }), isRead: true }],
         ['PUT /units/{unitId}/maintenance', OPERATORS, { input: { minutes: 60 } }],
         ['DELETE /units/{unitId}/maintenance', OPERATORS],
         ['POST /units/{unitId}/decommission', ADMIN, { status: 409 }],

@@ -141,3 +141,24 @@ test('refuses a unit of another site', async () => {
 
     expect(response.status).toBe(404);
 });
+
+test('refuses an edit that started from an outdated version', async () => {
+    const { manager, threshold } = await createThresholdFixture();
+    const edit = { ...SERVER_ROOM_THRESHOLD, version: threshold.version };
+    await manager.put(`/thresholds/${threshold.id}`, { ...edit, temperature: 30 }).expect(200);
+
+    const { body } = await manager.put(`/thresholds/${threshold.id}`, edit).expect(409);
+
+    expect(body.code).toBe('edit_conflict');
+});
+
+test('accepts an edit without a version over a newer edit', async () => {
+    const { manager, threshold } = await createThresholdFixture();
+    await manager
+        .put(`/thresholds/${threshold.id}`, { ...SERVER_ROOM_THRESHOLD, temperature: 30 })
+        .expect(200);
+
+    const { body } = await manager.put(`/thresholds/${threshold.id}`, SERVER_ROOM_THRESHOLD).expect(200);
+
+    expect(body).toMatchObject({ temperature: 28, version: 3 });
+});

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createThreshold } from '../diagnostics/fixtures.js';
 import { createSiteFixture, getUnit, listAuditEntries } from '../support/fixtures.js';
 import { createPolicy } from '../support/policyFixtures.js';
@@ -17,9 +17,14 @@ async function createZonedSite() {
             })
             .expect(200);
     await setZones('Offices', 'Offices', 'Depot');
-    const policy = await createPolicy(manager, site, { zones: ['Offices'] });
+    const policy = await createPolicy(manager, site, { name: 'Limits', zones: ['Offices'] });
     const getPolicyZones = async () => (await manager.get(`/policies/${policy.id}`)).body.zones;
-    return { ...fixture, setZones, getPolicyZones };
+    const previewZone = (unitCount, zone) =>
+        technician.post(`/sites/${site.id}/zones/preview`, {
+            unit_ids: units.slice(0, unitCount).map(({ id }) => id),
+            zone,
+        });
+    return { ...fixture, setZones, getPolicyZones, previewZone };
 }
 
 test("keeps a renamed zone's units under its policy", async () => {
@@ -70,4 +75,44 @@ test.each([
     await setZones(...zones);
 
     expect(await getPolicyZones()).toEqual(['Offices']);
+});
+
+describe('the preview', () => {
+    test.each([
+        ['a new name for a whole zone', 2, 'Studios', 'Offices', []],
+        ['a new name for part of a zone', 1, 'Studios', null, ['Limits']],
+        ['a whole zone joining another', 2, 'depot', null, ['Limits']],
+        ['one new name for two zones', 3, 'Studios', null, ['Limits']],
+        ['a removed zone', 2, '', null, ['Limits']],
+        ['the same zone in another case', 1, 'offices', null, []],
+    ])('tells the effect of %s', async (_, unitCount, zone, renamed_zone, exited_rule_names) => {
+        const { previewZone } = await createZonedSite();
+
+        const { body } = await previewZone(unitCount, zone).expect(200);
+
+        expect(body).toEqual({ renamed_zone, exited_rule_names });
+    });
+
+    test('leaves out a threshold that also targets the new zone', async () => {
+        const { manager, site, previewZone } = await createZonedSite();
+        await createThreshold(manager, site, { name: 'One zone', scope: 'zones', zones: ['Offices'] });
+        await createThreshold(manager, site, {
+            name: 'Both zones',
+            scope: 'zones',
+            zones: ['Offices', 'Depot'],
+        });
+
+        const { body } = await previewZone(1, 'depot').expect(200);
+
+        expect(body.exited_rule_names).toEqual(['Limits', 'One zone']);
+    });
+
+    test("gives 404 for another site's unit", async () => {
+        const { technician, site } = await createZonedSite();
+        const { unit } = await createSiteFixture(server);
+
+        await technician
+            .post(`/sites/${site.id}/zones/preview`, { unit_ids: [unit.id], zone: 'Depot' })
+            .expect(404);
+    });
 });
