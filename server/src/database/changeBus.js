@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { chunk, identity } from 'lodash-es';
 import pg from 'pg';
@@ -10,11 +11,11 @@ const MAX_QUERY_TIMEOUT_MS = 10_000;
 // A NOTIFY payload must stay under 8,000 bytes.
 const MAX_IDS_PER_PAYLOAD = 190;
 
-/** Collects changes, merging those of one topic and site. A change is `{ topic, org_id, site_id?, ids? }`. */
+/** Collects changes, merging those of one topic and site. A change is `{ topic, org_id, site_id, ids }`. */
 export function createChangeSet() {
     const changesByKey = new Map();
 
-    function add({ topic, org_id = null, site_id = null, ids = [] }) {
+    function add({ topic, org_id, site_id, ids }) {
         const key = getChangeKey({ topic, org_id, site_id });
         if (!changesByKey.has(key)) {
             changesByKey.set(key, { topic, org_id, site_id, ids: new Set() });
@@ -39,7 +40,7 @@ function getChangeKey({ topic, org_id, site_id }) {
 }
 
 /**
- * Carries committed changes to every server process, this one included, by LISTEN and NOTIFY. It sends on its own
+ * Carries committed changes to this process at once, and to every other by LISTEN and NOTIFY. It sends on its own
  * connection, because NOTIFY inside a writing transaction serialises all commits on one lock.
  *
  * Emits `change` for each change, and `gap` after a reconnect, when changes may have been missed.
@@ -47,6 +48,7 @@ function getChangeKey({ topic, org_id, site_id }) {
 export function createChangeBus({ databaseUrl, timeoutMs = Infinity, logger }) {
     const queryTimeoutMs = Math.min(timeoutMs, MAX_QUERY_TIMEOUT_MS);
     const events = new EventEmitter();
+    const senderId = randomUUID();
     const unsentChanges = createChangeSet();
     const sendTask = createSerialTask(sendChanges, logFailure);
     const checkTask = createSerialTask(checkConnection, logFailure);
@@ -62,7 +64,7 @@ export function createChangeBus({ databaseUrl, timeoutMs = Infinity, logger }) {
     async function connect() {
         const newClient = new pg.Client(getConnectionOptions(databaseUrl, queryTimeoutMs));
         newClient.on('error', logFailure);
-        newClient.on('notification', ({ payload }) => events.emit('change', JSON.parse(payload)));
+        newClient.on('notification', handleNotification);
         try {
             await newClient.connect();
             await newClient.query(`SET synchronous_commit = off; LISTEN ${CHANNEL}`);
@@ -72,6 +74,13 @@ export function createChangeBus({ databaseUrl, timeoutMs = Infinity, logger }) {
         }
         newClient.once('end', scheduleReconnect);
         client = newClient;
+    }
+
+    function handleNotification({ payload }) {
+        const { sender_id, ...change } = JSON.parse(payload);
+        if (sender_id !== senderId) {
+            events.emit('change', change);
+        }
     }
 
     function scheduleReconnect() {
@@ -103,10 +112,11 @@ export function createChangeBus({ databaseUrl, timeoutMs = Infinity, logger }) {
         if (changes.length === 0) {
             return;
         }
+        const payloads = changes.flatMap((change) => splitChange({ ...change, sender_id: senderId }));
         try {
             await sendingClient.query(
                 `SELECT count(pg_notify('${CHANNEL}', payload::text)) FROM json_array_elements($1) AS payload`,
-                [JSON.stringify(changes.flatMap(splitChange))],
+                [JSON.stringify(payloads)],
             );
         } catch (error) {
             changes.forEach(unsentChanges.add);
@@ -131,7 +141,9 @@ export function createChangeBus({ databaseUrl, timeoutMs = Infinity, logger }) {
         checkTimer = setInterval(checkTask.run, queryTimeoutMs);
     }
 
-    function publish(change) {
+    function publish({ topic, org_id = null, site_id = null, ids = [] }) {
+        const change = { topic, org_id, site_id, ids };
+        events.emit('change', change);
         unsentChanges.add(change);
         sendTask.run();
     }

@@ -18,6 +18,11 @@ export function castArray(values, elementType) {
     return sql`${parameter}::${raw(elementType)}[]`;
 }
 
+/** Formats a timestamptz as `toISOString` would, which spares a frequent query the way through `Date`. */
+export function formatTimestamp(column) {
+    return sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 /** Matches `column` against ids. The subquery hides their number, or PostgreSQL would plan each execution anew. */
 export function matchIds(column, ids, idType = 'uuid') {
     return sql`${column} = ANY(ARRAY(SELECT unnest(${castArray(ids, idType)})))`;

@@ -1,6 +1,7 @@
 import { isEqual } from 'lodash-es';
 import { takeDispatchableCommands } from '../commands/dispatchCommands.js';
-import { sendFrame } from '../http/socketServer.js';
+import { closeSocketAfterError, sendFrame } from '../http/socketServer.js';
+import { createSessionWriter } from '../ingest/sessionWriter.js';
 import { listSubscribedAddresses } from '../parameters/subscriptions.js';
 import { createSerialTask } from '../serialTask.js';
 
@@ -8,6 +9,9 @@ import { createSerialTask } from '../serialTask.js';
 export function createGatewayConnection(runtime, endpoint, { socket, session }) {
     const { sessionRuntime, ingestQueue, registerConnection } = endpoint;
     const send = (message) => sendFrame(socket, JSON.stringify(message));
+    const writer = createSessionWriter(ingestQueue, session, (error) =>
+        closeSocketAfterError(socket, error, runtime.logger),
+    );
     let isHandshakeComplete = false;
     let subscribedAddresses = [];
 
@@ -50,8 +54,8 @@ export function createGatewayConnection(runtime, endpoint, { socket, session }) 
 
     async function dispose() {
         unregisterConnection();
-        await Promise.all([dispatchTask.waitUntilIdle(), subscriptionTask.waitUntilIdle()]);
+        await Promise.all([writer.dispose(), dispatchTask.waitUntilIdle(), subscriptionTask.waitUntilIdle()]);
     }
 
-    return { runtime, sessionRuntime, ingestQueue, session, send, startOutboundTasks, dispose };
+    return { runtime, sessionRuntime, writer, session, send, startOutboundTasks, dispose };
 }

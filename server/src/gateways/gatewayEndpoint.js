@@ -1,11 +1,10 @@
 import { CLOSE_CODES, createMessageParser, MAX_FRAME_BYTES } from 'plenum-bridge/protocol';
 import sql from 'sql-template-tag';
 import { listGatewaysWithPendingCommands } from '../commands/dispatchCommands.js';
-import { Problem } from '../http/problems.js';
 import { closeSocket, createSocketServer } from '../http/socketServer.js';
 import { createSerialTask } from '../serialTask.js';
 import { SECOND_MS } from '../time.js';
-import { authenticateGateway } from './credentials.js';
+import { createAdmissionQueue } from './admission.js';
 import { serveGateway } from './serveGateway.js';
 
 // The bridge peaks at about 200 frames a second, when it replays its backlog while it polls parameters.
@@ -14,14 +13,12 @@ const SOCKET_LIMITS = {
     frameRateLimit: { frameCount: 2000, windowSeconds: 5 },
 };
 
-// Past this backlog a new connection is refused and retries later, so that those admitted finish within their timeouts.
-export const MAX_WAITING_SESSION_QUERIES = 300;
-
 /** Accepts bridges at /gateway, and routes changes from any process to the connections that this one holds. */
 export function createGatewayEndpoint(runtime, { changeBus, ingestQueue, sessionDatabase }) {
     const { database, logger } = runtime;
     const sessionRuntime = { ...runtime, database: sessionDatabase };
     const socketServer = createSocketServer(runtime, SOCKET_LIMITS);
+    const admitGateway = createAdmissionQueue(sessionDatabase);
     const parseMessage = createMessageParser('BridgeMessage');
     // A gateway has two connections only until the older one is closed.
     const connectionsByGatewayId = new Map();
@@ -98,10 +95,7 @@ export function createGatewayEndpoint(runtime, { changeBus, ingestQueue, session
     }
 
     async function handleUpgrade(request, socket, head) {
-        if (sessionDatabase.pool.waitingCount >= MAX_WAITING_SESSION_QUERIES) {
-            throw new Problem('database_unavailable');
-        }
-        const credentials = await authenticateGateway(sessionDatabase, request.headers.authorization);
+        const credentials = await admitGateway(request.headers.authorization);
         socketServer.accept({ request, socket, head }, (webSocket, frames) =>
             serveGateway(
                 runtime,

@@ -13,30 +13,32 @@ const MESSAGE_HANDLERS = {
         throw new ProtocolError('handshake was already received');
     },
 
-    async heartbeat({ ingestQueue, session }) {
-        await ingestQueue.write({ session });
+    async heartbeat({ writer }) {
+        await writer.write();
     },
 
-    async inventory({ sessionRuntime, ingestQueue, session }, { units }) {
+    async inventory({ sessionRuntime, writer, session }, { units }) {
+        // An inventory replaces the session's states, which a write in progress would still update.
+        await writer.flush();
         if (session.gateway.org_id !== null) {
             await storeInventory(sessionRuntime, session, units);
         }
-        await ingestQueue.write({ session });
+        await writer.write();
     },
 
     async report(connection, message) {
-        const { ingestQueue, session, send } = connection;
-        await ingestQueue.write({ session, report: correctReportTime(connection, message) });
+        const { writer, send } = connection;
+        await writer.write({ report: correctReportTime(connection, message) });
         send({ type: 'report_ack', sequence: message.sequence });
     },
 
-    async parameter_report({ ingestQueue, session }, parameterReport) {
-        await ingestQueue.write({ session, parameterReport });
+    async parameter_report({ writer }, message) {
+        await writer.bufferParameterReport(message);
     },
 
     async command_result(connection, { report, ...result }) {
-        const { ingestQueue, session, send } = connection;
-        await ingestQueue.write({ session, result, report: report && correctReportTime(connection, report) });
+        const { writer, send } = connection;
+        await writer.write({ result, report: report && correctReportTime(connection, report) });
         send({ type: 'command_result_ack', id: result.id });
         if (report) {
             send({ type: 'report_ack', sequence: report.sequence });
@@ -45,7 +47,7 @@ const MESSAGE_HANDLERS = {
 };
 
 /**
- * Runs one bridge's connection until it closes. Each message is committed before the next is read, which keeps them
+ * Runs one bridge's connection until it closes. Each message is handled before the next is read, which keeps them
  * in order, gives every gateway an equal share of ingest, and pushes back on one that sends too fast.
  */
 export async function serveGateway(runtime, endpoint, { credentials, socket, frames }) {
@@ -84,8 +86,8 @@ function requireSupportedHandshake(message) {
     }
 }
 
-async function acknowledgeHandshake({ runtime, ingestQueue, session, send, startOutboundTasks }) {
-    await ingestQueue.write({ session });
+async function acknowledgeHandshake({ runtime, writer, session, send, startOutboundTasks }) {
+    await writer.write();
     send({
         type: 'handshake_ack',
         server_time: runtime.clock.getCurrentTime().getTime(),

@@ -30,6 +30,15 @@ export function closeSocket(socket, closeCode, reason) {
     socket.resume();
 }
 
+export function closeSocketAfterError(socket, error, logger) {
+    if (error instanceof CloseError) {
+        closeSocket(socket, error.closeCode, error.message);
+    } else if (socket.readyState === socket.OPEN) {
+        logger.error({ err: error }, 'connection handler failed');
+        closeSocket(socket, STANDARD_CLOSE_CODES.internalError, 'internal error');
+    }
+}
+
 /** Sends a serialised message, or closes a socket whose peer has stopped reading. */
 export function sendFrame(socket, frame) {
     if (socket.bufferedAmount > MAX_UNSENT_BYTES) {
@@ -72,12 +81,7 @@ export function createSocketServer({ config, logger }, { maxFrameBytes, frameRat
         try {
             await handleConnection(socket, readFrames(socket));
         } catch (error) {
-            if (error instanceof CloseError) {
-                closeSocket(socket, error.closeCode, error.message);
-            } else if (socket.readyState === socket.OPEN) {
-                logger.error({ err: error }, 'connection handler failed');
-                closeSocket(socket, STANDARD_CLOSE_CODES.internalError, 'internal error');
-            }
+            closeSocketAfterError(socket, error, logger);
         } finally {
             clearTimeout(firstFrameTimer);
         }

@@ -4,7 +4,7 @@ import { applyReading, isStale } from './unitState.js';
  * Works out what one queued item changes, without touching its session.
  * A transition is `{ gateway, previous, current }`, the states of one unit before and after.
  */
-export function planUpdate({ session, report, result, parameterReport }, currentTimeMs) {
+export function planUpdate({ session, report, result, parameterValuesByUnitId }, currentTimeMs) {
     const isCurrentReport = report !== undefined && !report.backlog && report.sequence > session.lastSequence;
     const readings = new Map(
         isCurrentReport ? report.readings.map((reading) => [reading.address, reading]) : [],
@@ -38,7 +38,7 @@ export function planUpdate({ session, report, result, parameterReport }, current
         session,
         report,
         result,
-        parameterReport,
+        parameterValuesByUnitId,
         transitions,
         lastSequence: isCurrentReport ? report.sequence : session.lastSequence,
         unitSummary: {

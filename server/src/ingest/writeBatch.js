@@ -30,11 +30,7 @@ export async function writeBatch({ database, clock }, items) {
             transitions.map((transition) => transition.current),
         );
         await updateReadingAlerts(transaction, transitions, currentTime);
-        await storeParameterValues(
-            transaction,
-            updates.filter((update) => update.parameterReport),
-            currentTime,
-        );
+        await storeParameterValues(transaction, updates, currentTime);
         await recordExternalChanges(transaction, transitions, currentTime);
         await storeCommandResults(
             transaction,

@@ -4,7 +4,7 @@ import { listCommandsById } from '../commands/commandQueries.js';
 import { listGatewaysById } from '../gateways/gatewayQueries.js';
 import { sendFrame } from '../http/socketServer.js';
 import { listParametersById } from '../parameters/parameterQueries.js';
-import { listUnitsById } from '../units/unitQueries.js';
+import { listSerialisedUnitsById } from '../units/unitQueries.js';
 import { authoriseConnections, sendMessage } from './liveConnection.js';
 
 const isSiteSubscribed = (connection, siteId) => connection.siteIds?.includes(siteId) ?? true;
@@ -13,7 +13,11 @@ const isSiteSubscribed = (connection, siteId) => connection.siteIds?.includes(si
 // `filterRows` narrows a site's rows for one recipient. A change of any other topic is sent as `invalidate`.
 const ROW_TOPICS = {
     gateways: { loadRows: listGatewaysById, isSubscribed: isSiteSubscribed },
-    units: { loadRows: listUnitsById, isSubscribed: isSiteSubscribed },
+    units: {
+        loadRows: listSerialisedUnitsById,
+        isSubscribed: isSiteSubscribed,
+        serialiseRows: ([siteRow]) => siteRow.items,
+    },
     parameters: {
         loadRows: listParametersById,
         isSubscribed: (connection, siteId) =>
@@ -87,7 +91,7 @@ async function loadRowsBySite(runtime, topic, changes) {
 }
 
 function sendRows(topic, rows, recipients) {
-    const { filterRows } = ROW_TOPICS[topic];
+    const { filterRows, serialiseRows = JSON.stringify } = ROW_TOPICS[topic];
     if (filterRows) {
         for (const recipient of recipients) {
             const items = filterRows(rows, recipient);
@@ -96,7 +100,7 @@ function sendRows(topic, rows, recipients) {
             }
         }
     } else if (rows.length > 0) {
-        const frame = JSON.stringify({ type: topic, items: rows });
+        const frame = `{"type":"${topic}","items":${serialiseRows(rows)}}`;
         recipients.forEach(({ connection }) => sendFrame(connection.socket, frame));
     }
 }

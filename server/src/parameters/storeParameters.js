@@ -54,14 +54,15 @@ export async function storeParameterDefinitions(transaction, gateway, unitDefini
     }
 }
 
-/** Stores the values of `parameter_report` messages. Unknown addresses and codes are ignored. */
-export async function storeParameterValues(transaction, messages, currentTime) {
-    const rows = messages.flatMap(({ session, parameterReport }) => {
-        const unitId = session.unitStates.get(parameterReport.address)?.unit_id;
-        return unitId
-            ? [{ unit_id: unitId, site_id: session.gateway.site_id, values: parameterReport.values }]
-            : [];
-    });
+/** Stores the parameter values of an ingest batch. Unknown codes are ignored. */
+export async function storeParameterValues(transaction, updates, currentTime) {
+    const rows = updates.flatMap(({ session, parameterValuesByUnitId }) =>
+        [...parameterValuesByUnitId].map(([unit_id, values]) => ({
+            unit_id,
+            site_id: session.gateway.site_id,
+            values,
+        })),
+    );
     if (rows.length === 0) {
         return;
     }

@@ -29,7 +29,9 @@ export async function describePolicies(runtime, policies) {
 /** Resolves to the API's `UnitPolicies`. */
 export async function describeUnitPolicies(runtime, unit) {
     const policies = (await loadUnitPolicies(runtime.database, [unit])).get(unit.id);
-    const startTime = new Date(Math.max(runtime.clock.getCurrentTime(), unit.maintenance_until ?? 0));
+    const startTime = new Date(
+        Math.max(runtime.clock.getCurrentTime(), new Date(unit.maintenance_until ?? 0)),
+    );
     const [scheduledActions, autoOffActions] = await Promise.all([
         listScheduledActions(runtime, policies, startTime),
         listAutoOffActions(runtime, policies, unit.id),

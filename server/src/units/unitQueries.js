@@ -1,22 +1,22 @@
 import sql, { join } from 'sql-template-tag';
 import { matchAccessibleRows, requireSiteAccess } from '../access/authorisation.js';
 import { joinOpenAlertCounts } from '../alerts/alertQueries.js';
-import { matchIds, prepare } from '../database/statements.js';
+import { formatTimestamp, matchIds, prepare } from '../database/statements.js';
 import { requireFound } from '../http/problems.js';
 
 /**
  * The one query behind the API's `Unit`. The join with gateways leaves out decommissioned units. Arrays come as
- * JSON, because the parser of PostgreSQL's array text leaves long-lived garbage for every row.
+ * JSON, because the parser of PostgreSQL's array text leaves long-lived garbage for every row. Times are ISO strings.
  */
 function buildUnitQuery(clauses) {
     return sql`
         SELECT units.id, units.org_id, units.site_id, gateway_id, address, units.name, zone, brand,
             to_json(modes) AS modes, to_json(fan_speeds) AS fan_speeds, setpoint_min, setpoint_max, setpoint_step,
             power, mode, setpoint, room_temp, fan, error_code, filter_dirty, open_alert_count, worst_alert_severity,
-            maintenance_until,
+            ${formatTimestamp(sql`maintenance_until`)} AS maintenance_until,
             (SELECT coalesce(users.name, email) FROM users WHERE users.id = maintenance_by) AS maintenance_by_name,
             gateways.online AND reachable AS online, gateways.online AS gateway_online,
-            observed_at AS last_seen, updated_at,
+            ${formatTimestamp(sql`observed_at`)} AS last_seen, ${formatTimestamp(sql`updated_at`)} AS updated_at,
             date_part('epoch', statement_timestamp()) AS revision
         FROM units
         JOIN unit_states ON unit_states.unit_id = units.id
@@ -42,8 +42,20 @@ export async function getAccessibleUnit(context, unitId) {
     return unit;
 }
 
+function buildUnitsByIdQuery(unitIds) {
+    return buildUnitQuery(sql`WHERE ${matchIds(sql`units.id`, unitIds)}`);
+}
+
 export function listUnitsById({ database }, unitIds) {
-    return database.query(prepare(buildUnitQuery(sql`WHERE ${matchIds(sql`units.id`, unitIds)}`)));
+    return database.query(prepare(buildUnitsByIdQuery(unitIds)));
+}
+
+/** Resolves to a row for each site, with its units as the JSON text `items`, which /live forwards without parsing. */
+export function listSerialisedUnitsById({ database }, unitIds) {
+    return database.query(
+        prepare(sql`
+        SELECT site_id, json_agg(unit)::text AS items FROM (${buildUnitsByIdQuery(unitIds)}) AS unit GROUP BY site_id`),
+    );
 }
 
 export function listSiteUnits(runtime, siteId) {

@@ -1,12 +1,24 @@
-import { expect, test } from 'vitest';
-import { createGatewayEndpoint, MAX_WAITING_SESSION_QUERIES } from '../../src/gateways/gatewayEndpoint.js';
-import { setUpTestServer } from '../support/testServer.js';
+import { times } from 'lodash-es';
+import { afterEach, expect, test, vi } from 'vitest';
+import { ADMISSION_TIMEOUT_MS, createAdmissionQueue } from '../../src/gateways/admission.js';
 
-const server = setUpTestServer();
+const GATEWAY = { id: 'gateway' };
 
-test('refuses a connection with 503 while too many sessions wait for the database', async () => {
-    const sessionDatabase = { pool: { waitingCount: MAX_WAITING_SESSION_QUERIES } };
-    const endpoint = createGatewayEndpoint(server, { sessionDatabase });
+afterEach(() => vi.useRealTimers());
 
-    await expect(endpoint.handleUpgrade({ headers: {} })).rejects.toMatchObject({ body: { status: 503 } });
+/** Connects a fleet to a database that answers nothing for `stallMs`, and resolves to the last gateway's admission. */
+function admitLastOfFleet(stallMs) {
+    vi.useFakeTimers();
+    const recovery = new Promise((resolve) => setTimeout(resolve, stallMs, GATEWAY));
+    const admitGateway = createAdmissionQueue({ queryOne: () => recovery });
+    const admissions = times(100, () => admitGateway());
+    return Promise.allSettled([...admissions, vi.runAllTimersAsync()]).then(() => admissions.at(-1));
+}
+
+test('admits a gateway that has waited for its turn', async () => {
+    await expect(admitLastOfFleet(ADMISSION_TIMEOUT_MS - 1)).resolves.toEqual(GATEWAY);
+});
+
+test('refuses a gateway with 503 once it has waited past the timeout', async () => {
+    await expect(admitLastOfFleet(ADMISSION_TIMEOUT_MS + 1)).rejects.toMatchObject({ body: { status: 503 } });
 });
