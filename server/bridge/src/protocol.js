@@ -18,14 +18,21 @@ export const CLOSE_CODES = {
 
 export class ProtocolError extends Error {}
 
+let sharedAjv;
+
+function createAjv() {
+    const schema = parseYaml(readFileSync(new URL('../protocol.schema.yaml', import.meta.url), 'utf8'));
+    return new Ajv({ discriminator: true, allowUnionTypes: true }).addSchema(schema, 'protocol');
+}
+
 /**
  * Returns a function that parses and validates one frame, and throws ProtocolError for an invalid one.
  * @param {'BridgeMessage' | 'ServerMessage'} schemaName
  */
 export function createMessageParser(schemaName) {
-    const schema = parseYaml(readFileSync(new URL('../protocol.schema.yaml', import.meta.url), 'utf8'));
-    const ajv = new Ajv({ discriminator: true, allowUnionTypes: true, schemas: [schema] });
-    const validateMessage = ajv.getSchema(`${schema.$id}#/$defs/${schemaName}`);
+    // Ajv caches what it compiles, so only the first parser of a process pays for the schema.
+    const ajv = (sharedAjv ??= createAjv());
+    const validateMessage = ajv.getSchema(`protocol#/$defs/${schemaName}`);
 
     return function parseMessage(frame) {
         let message;
