@@ -1,5 +1,4 @@
-import { randomBytes } from 'node:crypto';
-import { createEmptyDatabase, dropDatabase } from '../../server/dev/databases.js';
+import { createEmptyDatabase, dropDatabase, generateTestDatabaseName } from '../../server/dev/databases.js';
 import { startDemo } from '../../server/dev/demo/startDemo.js';
 import { startDevServer } from '../../server/dev/devServer.js';
 import { createLogger } from '../../server/src/logger.js';
@@ -15,10 +14,6 @@ const BRIDGE_TIMING = {
 
 // Shorter than the 2 min after which a gateway is offline.
 const MAX_CLOCK_STEP_MS = 90_000;
-
-export function generateDatabaseName() {
-    return `plenum_test_${randomBytes(6).toString('hex')}`;
-}
 
 /** Runs like the system clock, plus an offset. */
 function createOffsetClock() {
@@ -58,7 +53,7 @@ export async function withBackend(databaseUrl, callback) {
 }
 
 export async function withDatabaseCopy(templateName, callback) {
-    const databaseName = generateDatabaseName();
+    const databaseName = generateTestDatabaseName();
     const databaseUrl = await createEmptyDatabase(databaseName, templateName);
     try {
         await callback(databaseUrl);

@@ -1,12 +1,12 @@
-import { createEmptyDatabase, dropDatabase } from '../../server/dev/databases.js';
+import { createEmptyDatabase, dropDatabase, generateTestDatabaseName } from '../../server/dev/databases.js';
 import { seedDemo } from '../../server/dev/demo/seedDemo.js';
 import { migrateDatabase } from '../../server/src/database/migrations.js';
-import { generateDatabaseName, withBackend } from './backend.js';
+import { withBackend } from './backend.js';
 import { exportPreview } from './preview.js';
 
 /** Exports the app, and prepares the template database that each test copies. */
 export default async function prepareRun(config) {
-    const templateName = generateDatabaseName();
+    const templateName = generateTestDatabaseName();
     const dropTemplate = () => dropDatabase(templateName);
     const databaseUrl = await createEmptyDatabase(templateName);
     try {

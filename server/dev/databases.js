@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { readEnvironment } from '../src/config.js';
 import { runWithClient } from '../src/database/migrations.js';
@@ -12,6 +13,10 @@ function getAdminDatabaseUrl() {
 async function runAdminQuery(text, values) {
     const { rows } = await runWithClient(getAdminDatabaseUrl(), (client) => client.query(text, values));
     return rows;
+}
+
+export function generateTestDatabaseName() {
+    return `plenum_test_${randomBytes(6).toString('hex')}`;
 }
 
 export function getDatabaseUrl(databaseName) {

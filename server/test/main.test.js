@@ -82,13 +82,21 @@ test('provision:gateway --json prints a serial, a claim code and a secret', asyn
     });
 });
 
-test("closes a provisioned gateway's connection and exits with 0 on SIGTERM", async () => {
+test("closes a provisioned gateway's connection on SIGTERM", async () => {
     const [server, credentials] = await Promise.all([startServer(), provisionGateway()]);
     const connection = await openGatewaySocket(server, credentials);
 
     server.child.kill('SIGTERM');
 
     expect(await connection.closed).toMatchObject({ code: 1001 });
+});
+
+test('exits with 0 on SIGTERM while a gateway is connected', async () => {
+    const [server, credentials] = await Promise.all([startServer(), provisionGateway()]);
+    await openGatewaySocket(server, credentials);
+
+    server.child.kill('SIGTERM');
+
     expect(await server.exit).toMatchObject({ exitCode: 0 });
 });
 

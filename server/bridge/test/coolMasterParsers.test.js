@@ -16,11 +16,11 @@ const STATUS_LINES = [
 ];
 const parseBridgeMessage = createMessageParser('BridgeMessage');
 
-/** `line` with a range after its first `keptLength` characters replaced by arbitrary text. */
-function createDamagedLineArbitrary(line, keptLength = 0) {
+/** `line` with a range after its first `prefixLength` characters replaced by arbitrary text. */
+function createDamagedLineArbitrary(line, prefixLength = 0) {
     return fc
         .tuple(
-            fc.integer({ min: keptLength, max: line.length }),
+            fc.integer({ min: prefixLength, max: line.length }),
             fc.nat(8),
             fc.string({ unit: 'binary', maxLength: 70 }),
         )

@@ -123,8 +123,8 @@ test("counts on above the server's last sequence", async () => {
     expect(server.listMessages('report')[0].sequence).toBe(500_001);
 });
 
-test('drops the backlog and sends no units while unclaimed', async () => {
-    const { server, bridge } = await startSystem({
+test('sends no units while unclaimed', async () => {
+    const { server } = await startSystem({
         serverBehavior: { isClaimed: false },
         timing: { heartbeatIntervalMs: 50 },
     });
@@ -132,6 +132,16 @@ test('drops the backlog and sends no units while unclaimed', async () => {
     await server.waitForMessageCount('heartbeat', 3);
 
     expect(new Set(server.messages.map(({ type }) => type))).toEqual(new Set(['handshake', 'heartbeat']));
+});
+
+test('drops the backlog while unclaimed', async () => {
+    const { server, bridge } = await startSystem({
+        serverBehavior: { isClaimed: false },
+        timing: { heartbeatIntervalMs: 50 },
+    });
+
+    await server.waitForMessageCount('heartbeat', 3);
+
     expect(bridge.reportBuffer.listSequences()).toEqual([]);
 });
 

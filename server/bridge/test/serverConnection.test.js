@@ -64,10 +64,15 @@ test('skips a message of an unknown type', async () => {
     expect(result.outcome).toBe('applied');
 });
 
-test('spreads reconnections and caps their delay below 30 s', () => {
+test('caps the reconnection delay below 30 s', () => {
     const delays = listDelays({ attemptCount: 2000 });
 
     expect(Math.max(...delays)).toBeLessThan(30_000);
+});
+
+test('adds jitter to the reconnection delay', () => {
+    const delays = listDelays({ attemptCount: 2000 });
+
     expect(new Set(delays).size).toBeGreaterThan(1);
 });
 

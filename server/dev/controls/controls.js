@@ -31,7 +31,7 @@ function parseFaultCode(text) {
     return text.toLowerCase() === 'off' ? null : text.toUpperCase();
 }
 
-const WALL_SETTING_PARSERS = {
+const EXTERNAL_CHANGE_PARSERS = {
     power: (text) => ({ power: parseChoice(text, SWITCH_VALUES) }),
     mode: (text) => ({ mode: parseWord(text, ['cool', 'heat', 'fan', 'dry', 'auto']) }),
     setpoint: (text) => ({ setpoint: parseNumber(text, 10, 35) }),
@@ -59,7 +59,7 @@ const CONTROLS = {
         parameters: ['UNIT', 'power|mode|setpoint|fan', 'VALUE'],
         description: 'Change a setting at the wall controller',
         run: (demo, unit, setting, value) =>
-            demo.updateUnit(unit, parseChoice(setting, WALL_SETTING_PARSERS)(value)),
+            demo.updateUnit(unit, parseChoice(setting, EXTERNAL_CHANGE_PARSERS)(value)),
     },
     capacity: {
         parameters: ['UNIT', 'PERCENT'],

@@ -59,8 +59,8 @@ function getNoise(seed) {
 function planDay(unit, { daysAgo, weekday }) {
     const weather = Math.sin(daysAgo / 4) + Math.cos(daysAgo / 23) + getNoise(daysAgo + 1) - 0.5;
     const weekendFactor = unit.is_in_hotel ? 1.2 : 0.25;
-    const usualHours = (5 + 8 * getNoise(unit.index)) * (weekday >= 6 ? weekendFactor : 1);
-    const hours = usualHours * (0.8 + 0.4 * getNoise(unit.index * 100 + daysAgo)) * (1 + 0.08 * weather);
+    const baselineHours = (5 + 8 * getNoise(unit.index)) * (weekday >= 6 ? weekendFactor : 1);
+    const hours = baselineHours * (0.8 + 0.4 * getNoise(unit.index * 100 + daysAgo)) * (1 + 0.08 * weather);
     const isContinuous = CONTINUOUS_UNIT_NAMES.includes(unit.name);
     const setpointOffset = isContinuous
         ? 0

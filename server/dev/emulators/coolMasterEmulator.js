@@ -24,7 +24,7 @@ export async function startCoolMasterEmulator({
     const device = { equipment, temperatureScale, brandCode, replyDelayMs: 0 };
     const writeCommands = [];
 
-    async function answerCommand(socket, commandLine) {
+    async function handleCommand(socket, commandLine) {
         if (commandLine && !READ_COMMAND_PATTERN.test(commandLine)) {
             writeCommands.push(commandLine);
             writeCommands.splice(0, writeCommands.length - MAX_RECORDED_COMMANDS);
@@ -38,13 +38,13 @@ export async function startCoolMasterEmulator({
 
     function handleConnection(socket) {
         let partialLine = '';
-        let lastAnswer = Promise.resolve();
+        let lastReply = Promise.resolve();
         socket.setEncoding('utf8').write(PROMPT);
         socket.on('data', (text) => {
             const commandLines = (partialLine + text).split(/\r\n|\r|\n/);
             partialLine = commandLines.pop();
             for (const commandLine of commandLines) {
-                lastAnswer = lastAnswer.then(() => answerCommand(socket, commandLine));
+                lastReply = lastReply.then(() => handleCommand(socket, commandLine));
             }
         });
     }

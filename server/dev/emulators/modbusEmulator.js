@@ -67,7 +67,7 @@ function encodeValues(functionCode, values) {
     return Buffer.from([functionCode, bytes.length, ...bytes]);
 }
 
-function answerRequest(equipment, request) {
+function handleRequest(equipment, request) {
     const [functionCode] = request;
     const createException = (exceptionCode) => Buffer.from([functionCode | 0x80, exceptionCode]);
     if (!Object.values(FUNCTIONS).includes(functionCode) || request.length !== 5) {
@@ -103,7 +103,7 @@ function handleConnection(equipment, socket) {
         received = Buffer.concat([received, bytes]);
         while (received.length >= HEADER_LENGTH && received.length >= getFrameLength()) {
             const header = Buffer.from(received.subarray(0, HEADER_LENGTH));
-            const reply = answerRequest(equipment, received.subarray(HEADER_LENGTH, getFrameLength()));
+            const reply = handleRequest(equipment, received.subarray(HEADER_LENGTH, getFrameLength()));
             received = received.subarray(getFrameLength());
             header.writeUInt16BE(reply.length + 1, 4);
             socket.write(Buffer.concat([header, reply]));

@@ -59,16 +59,16 @@ export function getDiscreteValues(unit) {
 export function getServiceWords(unit, virtualAddress, time) {
     const oscillation = getOscillation(time, virtualAddress);
     const room = unit.roomTemperature ?? 0;
-    const shortage = 1 - unit.capacity;
+    const capacityLoss = 1 - unit.capacity;
     const [liquidPipe, gasPipe, valveOpening] = {
         cool: [
             7.5 + oscillation,
-            12.5 + oscillation * 1.5 + shortage * 10,
-            420 + oscillation * 70 + shortage * 1500,
+            12.5 + oscillation * 1.5 + capacityLoss * 10,
+            420 + oscillation * 70 + capacityLoss * 1500,
         ],
         heat: [
-            37 + oscillation - shortage * 10,
-            58 + oscillation * 2 - shortage * 15,
+            37 + oscillation - capacityLoss * 10,
+            58 + oscillation * 2 - capacityLoss * 15,
             1500 + oscillation * 120,
         ],
         null: [room - 1.5 + oscillation * 0.3, room - 0.8 + oscillation * 0.3, 0],

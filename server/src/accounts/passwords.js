@@ -36,15 +36,15 @@ export async function changePassword(context, { current_password, new_password }
         if (lockedUser.password_hash !== credentials.password_hash) {
             throw createWrongPasswordProblem();
         }
-        await replacePassword(transaction, user, { passwordHash, keptSessionId: sessionId });
+        await replacePassword(transaction, user, { passwordHash, retainedSessionId: sessionId });
     });
 }
 
-/** Ends the user's sessions, except `keptSessionId`, and withdraws their reset codes. */
-export async function replacePassword(transaction, user, { passwordHash, keptSessionId = null }) {
+/** Ends the user's sessions, except `retainedSessionId`, and withdraws their reset codes. */
+export async function replacePassword(transaction, user, { passwordHash, retainedSessionId = null }) {
     await transaction.query(sql`UPDATE users SET password_hash = ${passwordHash} WHERE id = ${user.id}`);
     await transaction.query(sql`
-        DELETE FROM sessions WHERE user_id = ${user.id} AND id IS DISTINCT FROM ${keptSessionId}`);
+        DELETE FROM sessions WHERE user_id = ${user.id} AND id IS DISTINCT FROM ${retainedSessionId}`);
     await deleteCodes(transaction, user.email, 'password_reset');
 }
 

@@ -7,7 +7,7 @@ const UNIT_ALERT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 // Both sweeps lock the gateway's row, so that a report, a move or a release cannot overtake the alert.
 
-/** A gateway's silence counts from `last_seen`, or from the end of the server's own downtime if that is later. */
+/** A gateway's time without contact counts from `last_seen`, or from the end of the server's own downtime if that is later. */
 export async function updateGatewayAlerts({ database, availabilityMonitor }) {
     const { availableSince, currentTime } = await availabilityMonitor.recordHeartbeat();
     const cutoffTime = addMilliseconds(currentTime, -GATEWAY_ALERT_TIMEOUT_MS);
@@ -31,7 +31,7 @@ export async function updateGatewayAlerts({ database, availabilityMonitor }) {
     });
 }
 
-/** A unit's silence counts only while its gateway is reporting, so an outage of either end is not blamed on it. */
+/** A unit's unreachable time counts only while its gateway is reporting, so an outage of either end is not blamed on it. */
 export async function updateUnreachableUnitAlerts({ database, availabilityMonitor }) {
     const { availableSince, currentTime } = await availabilityMonitor.recordHeartbeat();
 

@@ -5,20 +5,20 @@ const DURATION_BUCKETS = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 1, 5, 30];
 /** The metrics of one process. No label holds an id, so the number of series does not grow with the data. */
 export function createMetrics() {
     const registry = new Registry();
-    const describe = (name, help, labelNames = []) => ({
+    const createOptions = (name, help, labelNames = []) => ({
         name: `plenum_${name}`,
         help,
         labelNames,
         registers: [registry],
     });
-    const createCounter = (...description) => new Counter(describe(...description));
+    const createCounter = (...description) => new Counter(createOptions(...description));
     const createHistogram = (...description) =>
-        new Histogram({ ...describe(...description), buckets: DURATION_BUCKETS });
+        new Histogram({ ...createOptions(...description), buckets: DURATION_BUCKETS });
 
     /** `listSamples` runs at each scrape, and returns pairs of labels and value. */
     function addGauge(name, help, labelNames, listSamples) {
         return new Gauge({
-            ...describe(name, help, labelNames),
+            ...createOptions(name, help, labelNames),
             collect() {
                 listSamples().forEach(([labels, value]) => this.set(labels, value));
             },

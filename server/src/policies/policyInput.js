@@ -30,8 +30,8 @@ export function pickPolicyFields({ config, ...policy }) {
  */
 export function parsePolicy(input, { site, previous, currentTime }) {
     const enabled = input.enabled ?? previous?.enabled ?? true;
-    const staysEnabled = previous?.enabled && previous.type === input.type;
-    const enabledAt = staysEnabled ? previous.enabled_at : currentTime;
+    const isAlreadyEnabled = previous?.enabled && previous.type === input.type;
+    const enabledAt = isAlreadyEnabled ? previous.enabled_at : currentTime;
     return {
         id: previous?.id,
         site_id: site.id,

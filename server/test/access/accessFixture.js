@@ -29,7 +29,10 @@ export async function createAccessFixture(server) {
         createAdmin(server),
         ...[addAlert, addCommands, addException, addInvite, addPolicy].map((addTarget) => addTarget(fixture)),
     ]);
-    const impostor = createApiClient(server, { accessToken: otherAdmin.accessToken, orgId: site.org_id });
+    const crossOrganisationClient = createApiClient(server, {
+        accessToken: otherAdmin.accessToken,
+        orgId: site.org_id,
+    });
 
     return {
         ...fixture,
@@ -46,7 +49,11 @@ export async function createAccessFixture(server) {
         ),
         callers: [
             { name: 'no token', access: 'none', client: createApiClient(server) },
-            { name: 'other admin naming this organisation', access: 'account', client: impostor },
+            {
+                name: 'other admin naming this organisation',
+                access: 'account',
+                client: crossOrganisationClient,
+            },
             { name: 'other admin', access: 'other_organisation', role: 'admin', client: otherAdmin },
             {
                 name: 'technician elsewhere',

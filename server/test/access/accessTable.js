@@ -14,7 +14,7 @@ import {
     SCHEDULE_EXCEPTION,
 } from './accessFixture.js';
 
-const EVERYONE = ['viewer', 'technician', 'manager', 'admin'];
+const ALL_ROLES = ['viewer', 'technician', 'manager', 'admin'];
 const OPERATORS = ['technician', 'manager', 'admin'];
 const SERVICE = ['technician', 'admin'];
 const MANAGEMENT = ['manager', 'admin'];
@@ -25,8 +25,8 @@ const SITE = { name: 'Annex', timezone: 'Europe/Berlin' };
 const MEMBER = { role: 'viewer', site_ids: [] };
 const DAYS = { from: '2026-03-01', to: '2026-03-02' };
 
-const atSite = (fields) => (ids) => ({ site_id: ids.siteId, ...fields });
-const atUnit = (ids) => ({ unit_id: ids.unitId });
+const createSiteInput = (fields) => (ids) => ({ site_id: ids.siteId, ...fields });
+const getUnitInput = (ids) => ({ unit_id: ids.unitId });
 
 /**
  * Who may call each operation. A row is `[operation, roles, options]`, under the scope of the request:
@@ -45,42 +45,42 @@ const atUnit = (ids) => ({ unit_id: ids.unitId });
 // prettier-ignore
 export const ACCESS_TABLE = {
     public: [
-        ['GET /health', EVERYONE],
-        ['POST /auth/signup', EVERYONE, { input: () => ({ email: createEmail(), password: PASSWORD }) }],
-        ['POST /auth/signin', EVERYONE, { input: ({ email }) => ({ email, password: PASSWORD }) }],
-        ['POST /auth/refresh', EVERYONE, { input: ({ refresh_token }) => ({ refresh_token }), arrange: addSession }],
-        ['POST /auth/forgot-password', EVERYONE, { input: () => ({ email: createEmail() }) }],
-        ['POST /auth/reset-password', EVERYONE, { input: { reset_id: randomUUID(), code: WRONG_CODE, new_password: NEW_PASSWORD }, status: 400 }],
+        ['GET /health', ALL_ROLES],
+        ['POST /auth/signup', ALL_ROLES, { input: () => ({ email: createEmail(), password: PASSWORD }) }],
+        ['POST /auth/signin', ALL_ROLES, { input: ({ email }) => ({ email, password: PASSWORD }) }],
+        ['POST /auth/refresh', ALL_ROLES, { input: ({ refresh_token }) => ({ refresh_token }), arrange: addSession }],
+        ['POST /auth/forgot-password', ALL_ROLES, { input: () => ({ email: createEmail() }) }],
+        ['POST /auth/reset-password', ALL_ROLES, { input: { reset_id: randomUUID(), code: WRONG_CODE, new_password: NEW_PASSWORD }, status: 400 }],
     ],
     account: [
-        ['POST /auth/signout', EVERYONE],
-        ['GET /me', EVERYONE],
-        ['PATCH /me', EVERYONE, { input: { name: 'Night shift' } }],
-        ['DELETE /me', EVERYONE, { input: (ids, caller) => ({ organisations: [{ id: caller.orgId ?? ids.orgId, name: 'North Campus' }] }) }],
-        ['PUT /me/password', EVERYONE, { input: { current_password: PASSWORD, new_password: NEW_PASSWORD } }],
-        ['POST /me/email/send-code', EVERYONE],
-        ['POST /me/email/confirm', EVERYONE, { input: { code: WRONG_CODE }, status: 400 }],
-        ['GET /me/sole-admin-organisations', EVERYONE],
-        ['GET /me/notifications', EVERYONE],
-        ['PUT /me/notifications', EVERYONE, { input: { email_min_severity: 'critical' } }],
-        ['POST /me/notifications/test', EVERYONE],
-        ['PUT /me/push-token', EVERYONE, { input: () => ({ token: randomUUID(), platform: 'ios', min_severity: 'critical' }) }],
-        ['POST /organisations', EVERYONE, { input: { name: 'South Campus' } }],
-        ['POST /invites/accept', EVERYONE, { input: { code: WRONG_CODE }, status: 400 }],
+        ['POST /auth/signout', ALL_ROLES],
+        ['GET /me', ALL_ROLES],
+        ['PATCH /me', ALL_ROLES, { input: { name: 'Night shift' } }],
+        ['DELETE /me', ALL_ROLES, { input: (ids, caller) => ({ organisations: [{ id: caller.orgId ?? ids.orgId, name: 'North Campus' }] }) }],
+        ['PUT /me/password', ALL_ROLES, { input: { current_password: PASSWORD, new_password: NEW_PASSWORD } }],
+        ['POST /me/email/send-code', ALL_ROLES],
+        ['POST /me/email/confirm', ALL_ROLES, { input: { code: WRONG_CODE }, status: 400 }],
+        ['GET /me/sole-admin-organisations', ALL_ROLES],
+        ['GET /me/notifications', ALL_ROLES],
+        ['PUT /me/notifications', ALL_ROLES, { input: { email_min_severity: 'critical' } }],
+        ['POST /me/notifications/test', ALL_ROLES],
+        ['PUT /me/push-token', ALL_ROLES, { input: () => ({ token: randomUUID(), platform: 'ios', min_severity: 'critical' }) }],
+        ['POST /organisations', ALL_ROLES, { input: { name: 'South Campus' } }],
+        ['POST /invites/accept', ALL_ROLES, { input: { code: WRONG_CODE }, status: 400 }],
     ],
     organisation: [
         ['PUT /organisation', ADMIN, { input: { name: 'South Campus' } }],
         ['DELETE /organisation', ADMIN, { input: { name: 'North Campus' } }],
-        ['POST /organisation/leave', EVERYONE, { arrange: addSecondAdmins }],
+        ['POST /organisation/leave', ALL_ROLES, { arrange: addSecondAdmins }],
         ['GET /users', ADMIN],
         ['POST /users', ADMIN, { input: () => ({ email: createEmail(), ...MEMBER }) }],
-        ['GET /sites', EVERYONE],
+        ['GET /sites', ALL_ROLES],
         ['POST /sites', ADMIN, { input: SITE }],
-        ['GET /units', EVERYONE, { input: { search: 'L1' } }],
-        ['GET /alerts', EVERYONE],
-        ['GET /alerts/count', EVERYONE],
-        ['GET /alerts/trend', EVERYONE, { input: DAYS }],
-        ['GET /policies', EVERYONE],
+        ['GET /units', ALL_ROLES, { input: { search: 'L1' } }],
+        ['GET /alerts', ALL_ROLES],
+        ['GET /alerts/count', ALL_ROLES],
+        ['GET /alerts/trend', ALL_ROLES, { input: DAYS }],
+        ['GET /policies', ALL_ROLES],
         ['GET /audit', MANAGEMENT],
         ['GET /audit.csv', MANAGEMENT],
         ['GET /audit/filters', MANAGEMENT],
@@ -91,10 +91,10 @@ export const ACCESS_TABLE = {
         ['POST /users/{memberId}/resend', ADMIN],
     ],
     site: [
-        ['GET /sites/{siteId}', EVERYONE],
+        ['GET /sites/{siteId}', ALL_ROLES],
         ['PUT /sites/{siteId}', ADMIN, { input: SITE }],
         ['DELETE /sites/{siteId}', ADMIN, { status: 409 }],
-        ['GET /sites/{siteId}/report', EVERYONE, { input: { month: '2026-03' } }],
+        ['GET /sites/{siteId}/report', ALL_ROLES, { input: { month: '2026-03' } }],
 
         ['POST /gateways/claim', ADMIN, { input: ({ label, siteId }) => ({ ...label, site_id: siteId }), arrange: addUnclaimedGateway }],
         ['GET /gateways/{gatewayId}', ADMIN],
@@ -103,8 +103,8 @@ export const ACCESS_TABLE = {
         ['POST /gateways/{gatewayId}/move', ADMIN, { input: ({ otherSiteId }) => ({ site_id: otherSiteId }) }],
         ['POST /gateways/{gatewayId}/replace', ADMIN, { input: ({ label }) => label, arrange: addUnclaimedGateway }],
 
-        ['GET /units/{unitId}', EVERYONE],
-        ['GET /units/{unitId}/history', EVERYONE],
+        ['GET /units/{unitId}', ALL_ROLES],
+        ['GET /units/{unitId}/history', ALL_ROLES],
         ['GET /units/{unitId}/parameters', SERVICE],
         ['GET /units/{unitId}/parameter-history', SERVICE, { input: { code: 'F21' } }],
         ['PATCH /sites/{siteId}/units', OPERATORS, { input: ({ unitId }) => ({ units: [{ id: unitId, name: 'Lobby' }] }) }],
@@ -115,39 +115,39 @@ export const ACCESS_TABLE = {
 
         ['POST /units/{unitId}/commands', OPERATORS, { input: { kind: 'setpoint', value: '23' } }],
         ['POST /units/{unitId}/commands', SERVICE, { input: { kind: 'parameter', param_code: 'F21', value: '500' } }],
-        ['GET /commands/{commandId}', EVERYONE],
+        ['GET /commands/{commandId}', ALL_ROLES],
         ['POST /sites/{siteId}/command-groups', OPERATORS, { input: ({ unitId }) => ({ unit_ids: [unitId], kind: 'power', value: 'off' }) }],
-        ['GET /command-groups/{groupId}', EVERYONE],
+        ['GET /command-groups/{groupId}', ALL_ROLES],
 
-        ['GET /alerts', EVERYONE, { input: atSite() }],
-        ['GET /alerts', EVERYONE, { input: atUnit }],
-        ['GET /alerts/count', EVERYONE, { input: atSite() }],
-        ['GET /alerts/trend', EVERYONE, { input: atSite(DAYS) }],
-        ['GET /alerts/{alertId}', EVERYONE],
+        ['GET /alerts', ALL_ROLES, { input: createSiteInput() }],
+        ['GET /alerts', ALL_ROLES, { input: getUnitInput }],
+        ['GET /alerts/count', ALL_ROLES, { input: createSiteInput() }],
+        ['GET /alerts/trend', ALL_ROLES, { input: createSiteInput(DAYS) }],
+        ['GET /alerts/{alertId}', ALL_ROLES],
         ['POST /alerts/{alertId}/ack', MANAGEMENT, { input: {}, arrange: addAlert }],
 
-        ['GET /policies', EVERYONE, { input: atSite() }],
-        ['POST /policies', MANAGEMENT, { input: atSite({ ...LIMITS, scope: 'site' }) }],
+        ['GET /policies', ALL_ROLES, { input: createSiteInput() }],
+        ['POST /policies', MANAGEMENT, { input: createSiteInput({ ...LIMITS, scope: 'site' }) }],
         ['PUT /policies', MANAGEMENT, { input: ({ policyId }) => ({ ...LIMITS, id: policyId }) }],
-        ['POST /policies/preview', MANAGEMENT, { input: atSite({ type: 'auto_off', config: { minutes: 30 }, scope: 'site' }), isRead: true }],
-        ['GET /policies/{policyId}', EVERYONE],
+        ['POST /policies/preview', MANAGEMENT, { input: createSiteInput({ type: 'auto_off', config: { minutes: 30 }, scope: 'site' }), isRead: true }],
+        ['GET /policies/{policyId}', ALL_ROLES],
         ['PUT /policies/{policyId}', MANAGEMENT, { input: LIMITS }],
         ['DELETE /policies/{policyId}', MANAGEMENT, { arrange: addPolicy }],
-        ['GET /sites/{siteId}/schedule-exceptions', EVERYONE],
+        ['GET /sites/{siteId}/schedule-exceptions', ALL_ROLES],
         ['POST /sites/{siteId}/schedule-exceptions', MANAGEMENT, { input: SCHEDULE_EXCEPTION }],
         ['DELETE /schedule-exceptions/{exceptionId}', MANAGEMENT, { arrange: addException }],
-        ['GET /sites/{siteId}/thresholds', EVERYONE],
+        ['GET /sites/{siteId}/thresholds', ALL_ROLES],
         ['POST /sites/{siteId}/thresholds', MANAGEMENT, { input: SERVER_ROOM_THRESHOLD }],
         ['PUT /thresholds/{thresholdId}', MANAGEMENT, { input: SERVER_ROOM_THRESHOLD, arrange: addThreshold }],
         ['DELETE /thresholds/{thresholdId}', MANAGEMENT, { arrange: addThreshold }],
 
-        ['GET /usage', EVERYONE, { input: atSite() }],
-        ['GET /usage', EVERYONE, { input: atUnit }],
-        ['GET /usage.csv', EVERYONE, { input: atSite() }],
-        ['GET /usage/samples', EVERYONE, { input: atUnit }],
+        ['GET /usage', ALL_ROLES, { input: createSiteInput() }],
+        ['GET /usage', ALL_ROLES, { input: getUnitInput }],
+        ['GET /usage.csv', ALL_ROLES, { input: createSiteInput() }],
+        ['GET /usage/samples', ALL_ROLES, { input: getUnitInput }],
 
-        ['GET /audit', MANAGEMENT, { input: atSite() }],
-        ['GET /audit', MANAGEMENT, { input: atUnit }],
-        ['GET /audit.csv', MANAGEMENT, { input: atSite() }],
+        ['GET /audit', MANAGEMENT, { input: createSiteInput() }],
+        ['GET /audit', MANAGEMENT, { input: getUnitInput }],
+        ['GET /audit.csv', MANAGEMENT, { input: createSiteInput() }],
     ],
 };

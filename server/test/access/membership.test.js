@@ -59,21 +59,34 @@ test('treats empty site_ids as no sites', async () => {
     expect((await manager.get('/sites')).body.items).toEqual([]);
 });
 
-test("refuses and audits a viewer's command", async () => {
-    const { admin, viewer, unit } = await createSiteFixture(server);
+test("refuses a viewer's command", async () => {
+    const { viewer, unit } = await createSiteFixture(server);
 
     await viewer.post(`/units/${unit.id}/commands`, POWER_OFF).expect(403);
+});
+
+test("audits a viewer's command as denied", async () => {
+    const { admin, viewer, unit } = await createSiteFixture(server);
+
+    await viewer.post(`/units/${unit.id}/commands`, POWER_OFF);
 
     expect(await listAuditEntries(admin, 'command.power')).toMatchObject([
         { user_id: viewer.user.id, result: 'denied', before: { power: true }, after: { power: false } },
     ]);
 });
 
-test('hides and audits a write at an unassigned site', async () => {
-    const { admin, site, unit } = await createSiteFixture(server);
+test('gives 404 for a write at an unassigned site', async () => {
+    const { site, unit } = await createSiteFixture(server);
     const manager = await createMember(server, site.org_id, 'manager', []);
 
     await manager.post(`/units/${unit.id}/commands`, POWER_OFF).expect(404);
+});
+
+test('audits a write at an unassigned site as denied', async () => {
+    const { admin, site, unit } = await createSiteFixture(server);
+    const manager = await createMember(server, site.org_id, 'manager', []);
+
+    await manager.post(`/units/${unit.id}/commands`, POWER_OFF);
 
     expect(await listAuditEntries(admin, 'command.power')).toMatchObject([{ result: 'denied' }]);
 });

@@ -67,12 +67,19 @@ test('audits that the member has left', async () => {
     ]);
 });
 
-test("refuses a deleted user's token and password", async () => {
+test("refuses a deleted user's token", async () => {
     const client = await createUser(server);
 
     await client.delete('/me').expect(204);
 
     await client.get('/me').expect(401);
+});
+
+test("refuses a deleted user's password", async () => {
+    const client = await createUser(server);
+
+    await client.delete('/me').expect(204);
+
     await signIn(server, client.user.email).expect(401);
 });
 

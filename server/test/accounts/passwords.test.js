@@ -43,25 +43,38 @@ describe('password reset', () => {
         await signIn(server, email, PASSWORD).expect(401);
     });
 
-    test('ends all sessions and starts a new one', async () => {
+    test('ends all sessions', async () => {
         const { client, reset } = await createResetFixture();
+
+        await resetPassword(reset).expect(200);
+
+        await client.get('/me').expect(401);
+    });
+
+    test('starts a new session', async () => {
+        const { reset } = await createResetFixture();
 
         const { body } = await resetPassword(reset).expect(200);
 
-        await client.get('/me').expect(401);
         await createApiClient(server, { accessToken: body.access_token }).get('/me').expect(200);
     });
 
-    test('answers alike for an unknown address, and mails nothing', async () => {
+    test('answers alike for an unknown address', async () => {
         const { reset } = await createResetFixture();
-        const unknownEmail = createEmail();
 
-        const { body } = await postPasswordResetRequest(unknownEmail).expect(202);
+        const { body } = await postPasswordResetRequest(createEmail()).expect(202);
         const unknownResponse = await resetPassword({ ...body, code: WRONG_CODE });
         const knownResponse = await resetPassword({ ...reset, code: WRONG_CODE });
-        await waitForJobs(server);
 
         expect(unknownResponse.body).toEqual(knownResponse.body);
+    });
+
+    test('mails nothing to an unknown address', async () => {
+        const unknownEmail = createEmail();
+
+        await postPasswordResetRequest(unknownEmail).expect(202);
+        await waitForJobs(server);
+
         expect(server.mailServer.messages.map((message) => message.to)).not.toContain(unknownEmail);
     });
 

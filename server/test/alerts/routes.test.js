@@ -22,9 +22,9 @@ async function createAlertFixture(options) {
 }
 
 test('records the user, the time and the note of an acknowledgement', async () => {
-    const { manager, viewer, acknowledge } = await createAlertFixture();
+    const { manager, viewer, acknowledgeAlert } = await createAlertFixture();
 
-    await acknowledge(manager, { note: ' Engineer booked ' }).expect(200);
+    await acknowledgeAlert(manager, { note: ' Engineer booked ' }).expect(200);
 
     expect(await listAlerts(viewer)).toMatchObject([
         {
@@ -38,60 +38,66 @@ test('records the user, the time and the note of an acknowledgement', async () =
 });
 
 test("takes the note under the alert's own field name", async () => {
-    const { manager, acknowledge } = await createAlertFixture();
+    const { manager, acknowledgeAlert } = await createAlertFixture();
 
-    const response = await acknowledge(manager, { ack_note: 'Engineer booked' });
+    const response = await acknowledgeAlert(manager, { ack_note: 'Engineer booked' });
 
     expect(response.body.ack_note).toBe('Engineer booked');
 });
 
 test.each([undefined, {}, { note: '  ' }])('acknowledges without a note for the body %o', async (body) => {
-    const { manager, acknowledge } = await createAlertFixture();
+    const { manager, acknowledgeAlert } = await createAlertFixture();
 
-    const response = await acknowledge(manager, body);
+    const response = await acknowledgeAlert(manager, body);
 
     expect(response.body).toMatchObject({ state: 'acknowledged', ack_note: null });
 });
 
 test('audits an acknowledgement once when it is repeated', async () => {
-    const { manager, unit, acknowledge } = await createAlertFixture();
+    const { manager, unit, acknowledgeAlert } = await createAlertFixture();
 
-    await acknowledge(manager, { note: 'On it' }).expect(200);
-    await acknowledge(manager, { note: 'On it' }).expect(200);
+    await acknowledgeAlert(manager, { note: 'On it' }).expect(200);
+    await acknowledgeAlert(manager, { note: 'On it' }).expect(200);
 
     expect(await listAuditEntries(manager, 'alert.acknowledge')).toMatchObject([
         { unit_id: unit.id, result: 'ok', after: { note: 'On it' } },
     ]);
 });
 
-test.each(['viewer', 'technician'])('denies and audits an acknowledgement by a %s', async (role) => {
+test.each(['viewer', 'technician'])('refuses an acknowledgement by a %s', async (role) => {
     const fixture = await createAlertFixture();
 
-    await fixture.acknowledge(fixture[role], {}).expect(403);
+    await fixture.acknowledgeAlert(fixture[role], {}).expect(403);
+});
+
+test.each(['viewer', 'technician'])("audits a %s's acknowledgement as denied", async (role) => {
+    const fixture = await createAlertFixture();
+
+    await fixture.acknowledgeAlert(fixture[role], {});
 
     expect(await listAuditEntries(fixture.admin, 'alert.acknowledge')).toMatchObject([{ result: 'denied' }]);
 });
 
 test('lets one of two simultaneous acknowledgements stand', async () => {
-    const { admin, manager, acknowledge } = await createAlertFixture();
+    const { admin, manager, acknowledgeAlert } = await createAlertFixture();
 
-    const responses = await Promise.all([acknowledge(admin, {}), acknowledge(manager, {})]);
+    const responses = await Promise.all([acknowledgeAlert(admin, {}), acknowledgeAlert(manager, {})]);
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
 });
 
 test('refuses to acknowledge a cleared alert', async () => {
-    const { manager, bridge, acknowledge } = await createAlertFixture();
+    const { manager, bridge, acknowledgeAlert } = await createAlertFixture();
     await bridge.sendReport([{}]);
 
-    const response = await acknowledge(manager, {});
+    const response = await acknowledgeAlert(manager, {});
 
     expect(response.body.code).toBe('alert_cleared');
 });
 
 test('keeps an acknowledgement without its name once the user is deleted', async () => {
-    const { manager, viewer, acknowledge } = await createAlertFixture();
-    await acknowledge(manager, {});
+    const { manager, viewer, acknowledgeAlert } = await createAlertFixture();
+    await acknowledgeAlert(manager, {});
 
     await server.database.query(sql`DELETE FROM users WHERE id = ${manager.user.id}`);
 
@@ -99,8 +105,8 @@ test('keeps an acknowledgement without its name once the user is deleted', async
 });
 
 test('lists the events of a reopened alert in order', async () => {
-    const { manager, alert, bridge, acknowledge } = await createAlertFixture();
-    await acknowledge(manager, {});
+    const { manager, alert, bridge, acknowledgeAlert } = await createAlertFixture();
+    await acknowledgeAlert(manager, {});
     for (const error_code of [null, 'U4']) {
         server.clock.advance(MINUTE_MS);
         await bridge.sendReport([{ error_code }]);
@@ -176,12 +182,12 @@ test.each([
 test('hides an alert from a member of other sites', async () => {
     const { admin, site, alert } = await createAlertFixture();
     const otherSite = await createSite(admin);
-    const outsider = await createMember(server, site.org_id, 'manager', [otherSite.id]);
+    const otherSiteManager = await createMember(server, site.org_id, 'manager', [otherSite.id]);
 
-    expect(await listAlerts(outsider)).toEqual([]);
-    await outsider.get('/alerts', { site_id: site.id }).expect(404);
-    await outsider.get(`/alerts/${alert.id}`).expect(404);
-    await outsider.post(`/alerts/${alert.id}/ack`, {}).expect(404);
+    expect(await listAlerts(otherSiteManager)).toEqual([]);
+    await otherSiteManager.get('/alerts', { site_id: site.id }).expect(404);
+    await otherSiteManager.get(`/alerts/${alert.id}`).expect(404);
+    await otherSiteManager.post(`/alerts/${alert.id}/ack`, {}).expect(404);
 });
 
 test('hides an alert from another organisation', async () => {

@@ -129,13 +129,13 @@ test("offers a manager the users who can act or have acted at the manager's site
     const admin = await createAdmin(server);
     const site = await createSite(admin);
     const manager = await createMember(server, admin.orgId, 'manager', [site.id]);
-    const formerTechnician = await createMember(server, admin.orgId, 'technician', []);
+    const removedTechnician = await createMember(server, admin.orgId, 'technician', []);
     await createMember(server, admin.orgId, 'viewer', []);
-    await writeEntries(site, [{ actor_type: 'user', user_id: formerTechnician.user.id }]);
+    await writeEntries(site, [{ actor_type: 'user', user_id: removedTechnician.user.id }]);
 
     const { body } = await manager.get('/audit/filters').expect(200);
 
-    const expectedEmails = [admin, manager, formerTechnician].map(({ user }) => user.email);
+    const expectedEmails = [admin, manager, removedTechnician].map(({ user }) => user.email);
     expect(body.users.map((user) => user.email).sort()).toEqual(expectedEmails.sort());
 });
 

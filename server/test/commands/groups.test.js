@@ -168,12 +168,20 @@ test("audits a viewer's group command as denied", async () => {
     expect(await listAuditEntries(admin, 'command.power')).toMatchObject([{ result: 'denied' }]);
 });
 
-test("gives 404 and audits a denial for a unit outside the member's sites", async () => {
+test("gives 404 for a unit outside the member's sites", async () => {
     const { admin, manager, unit } = await createSiteFixture(server);
     const otherSite = await createSite(admin, { name: 'Annex' });
     const other = await createClaimedGateway(server, admin, otherSite);
 
     await postCommandGroup(manager, [unit, other.unit], 'power', 'off').expect(404);
+});
+
+test("audits a denial at the site of a unit outside the member's sites", async () => {
+    const { admin, manager, unit } = await createSiteFixture(server);
+    const otherSite = await createSite(admin, { name: 'Annex' });
+    const other = await createClaimedGateway(server, admin, otherSite);
+
+    await postCommandGroup(manager, [unit, other.unit], 'power', 'off');
 
     expect(await listAuditEntries(admin, 'command.power')).toMatchObject([
         { result: 'denied', site_id: otherSite.id },

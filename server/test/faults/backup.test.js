@@ -1,7 +1,6 @@
-import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { createEmptyDatabase, dropDatabase } from '../../dev/databases.js';
+import { createEmptyDatabase, dropDatabase, generateTestDatabaseName } from '../../dev/databases.js';
 import { HOUR_MS } from '../../src/time.js';
 import { createApiClient } from '../support/apiClient.js';
 import { startProcess } from '../support/childProcess.js';
@@ -25,7 +24,7 @@ async function runPostgresTool(name, args) {
 /** Uses the commands of docs/deployment.md, and resolves to the copy's URL. */
 async function dumpAndRestore(sourceUrl) {
     const dumpFile = path.join(createTemporaryDirectory(), 'plenum.dump');
-    const databaseName = `plenum_test_restored_${randomBytes(6).toString('hex')}`;
+    const databaseName = generateTestDatabaseName();
     const databaseUrl = await createEmptyDatabase(databaseName);
     onTestFinished(() => dropDatabase(databaseName));
 

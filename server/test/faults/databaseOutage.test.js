@@ -24,21 +24,21 @@ beforeAll(async () => {
     server = await deployment.startServer({ DATABASE_URL: proxy.url, DATABASE_TIMEOUT_MS: 2000 });
 });
 
-// Closes the connections that a test left silent, so that the next test does not draw one from a pool.
+// Closes the connections that a test left half-open, so that the next test does not draw one from a pool.
 afterEach(async () => {
-    await cutDatabase();
+    await disconnectDatabase();
     await proxy.restore();
     await pollUntilRecovered(getHealthStatus).toBe(200);
 });
 
-afterAll(() => proxy.cut());
+afterAll(() => proxy.refuseConnections());
 
 async function getHealthStatus() {
     return (await createApiClient(server).get('/health')).status;
 }
 
-async function cutDatabase() {
-    proxy.cut();
+async function disconnectDatabase() {
+    proxy.refuseConnections();
     await pollUntilRecovered(getHealthStatus).toBe(503);
 }
 
@@ -51,7 +51,7 @@ describe('while PostgreSQL refuses connections', () => {
     test('answers a signed-in request with 503', async () => {
         const admin = await createAdmin(server);
 
-        await cutDatabase();
+        await disconnectDatabase();
 
         expect((await admin.get('/sites')).body).toMatchObject({ status: 503, code: 'database_unavailable' });
     });
@@ -59,7 +59,7 @@ describe('while PostgreSQL refuses connections', () => {
     test('answers a sign-in with 503', async () => {
         const { user } = await createUser(server);
 
-        await cutDatabase();
+        await disconnectDatabase();
 
         await createApiClient(server)
             .post('/auth/signin', { email: user.email, password: PASSWORD })
@@ -67,7 +67,7 @@ describe('while PostgreSQL refuses connections', () => {
     });
 
     test('answers a token refresh with 503', async () => {
-        await cutDatabase();
+        await disconnectDatabase();
 
         await createApiClient(server).post('/auth/refresh', { refresh_token: 'token' }).expect(503);
     });
@@ -75,14 +75,14 @@ describe('while PostgreSQL refuses connections', () => {
     test("answers a gateway's upgrade with 503", async () => {
         const gateway = await provisionGateway(server.database);
 
-        await cutDatabase();
+        await disconnectDatabase();
 
         await expect(openGatewaySocket(server, gateway)).rejects.toThrow('503');
     });
 
     test('closes /live with 1011, which does not end the session', async () => {
         const admin = await createAdmin(server);
-        await cutDatabase();
+        await disconnectDatabase();
 
         const live = await openSocket(server, '/live');
         live.send({ type: 'authenticate', access_token: admin.accessToken });
@@ -98,7 +98,7 @@ describe('after PostgreSQL has refused connections', () => {
         emulator.updateUnit(unit.address, { roomTemperature: 29 });
         await waitUntilBlocked();
 
-        await cutDatabase();
+        await disconnectDatabase();
         unblock();
         await proxy.restore();
 
@@ -110,7 +110,7 @@ describe('after PostgreSQL has refused connections', () => {
         const { admin, unit, emulator } = fixture;
         await startSlowCommand(fixture);
 
-        await cutDatabase();
+        await disconnectDatabase();
         await pollUntilRecovered(() => emulator.getUnit(unit.address).power).toBe(false);
         await proxy.restore();
 
@@ -121,11 +121,11 @@ describe('after PostgreSQL has refused connections', () => {
     });
 });
 
-describe('when the connections to PostgreSQL go silent', () => {
+describe('when the connections to PostgreSQL are half-open', () => {
     test('answers a request with 503 after DATABASE_TIMEOUT_MS', async () => {
         const admin = await createAdmin(server);
 
-        proxy.silence();
+        proxy.dropTraffic();
 
         await admin.get('/sites').expect(503);
     });
@@ -136,7 +136,7 @@ describe('when the connections to PostgreSQL go silent', () => {
         emulator.updateUnit(unit.address, { roomTemperature: 29 });
         await waitUntilBlocked();
 
-        proxy.silence();
+        proxy.dropTraffic();
         unblock();
         await proxy.restore();
 
@@ -147,7 +147,7 @@ describe('when the connections to PostgreSQL go silent', () => {
         await pollUntilRecovered(() => server.getMetric('plenum_change_bus_connected')).toBe(1);
         const live = await connectLive(server, await createAdmin(server), { site_ids: [] });
 
-        proxy.silence();
+        proxy.dropTraffic();
         await proxy.restore();
 
         expect(await live.closed).toMatchObject({ code: 1012 });
@@ -158,7 +158,7 @@ describe('when the connections to PostgreSQL go silent', () => {
         const requestReset = () =>
             createApiClient(server).post('/auth/forgot-password', { email: user.email });
 
-        proxy.silence();
+        proxy.dropTraffic();
         await proxy.restore();
 
         await pollUntilRecovered(async () => (await requestReset()).ok).toBe(true);

@@ -76,7 +76,7 @@ export function setUpDeployment() {
     return deployment;
 }
 
-export async function waitUntilOnline({ database }, gateway) {
+async function waitUntilOnline({ database }, gateway) {
     const getGateway = () => database.queryOne(sql`SELECT online FROM gateways WHERE id = ${gateway.id}`);
     await pollUntilRecovered(getGateway).toEqual({ online: true });
 }

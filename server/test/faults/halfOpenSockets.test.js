@@ -15,7 +15,7 @@ beforeAll(async () => {
 
 async function startProxy() {
     const proxy = await startTcpProxy(server.url);
-    onTestFinished(proxy.cut);
+    onTestFinished(proxy.refuseConnections);
     return proxy;
 }
 
@@ -25,7 +25,7 @@ test("drops a gateway's half-open socket", async () => {
     const proxy = await startProxy();
     await connectFakeBridge({ ...server, url: proxy.url }, await provisionGateway(server.database));
 
-    proxy.silence();
+    proxy.dropTraffic();
 
     await pollUntilRecovered(() => countConnections('/gateway')).toBe(0);
 });
@@ -34,7 +34,7 @@ test("drops a phone's half-open socket", async () => {
     const proxy = await startProxy();
     await connectLive(proxy, await createAdmin(server), { site_ids: [] });
 
-    proxy.silence();
+    proxy.dropTraffic();
 
     await pollUntilRecovered(() => countConnections('/live')).toBe(0);
 });
@@ -46,7 +46,7 @@ test('stores a reading that the bridge first sent into a half-open socket', asyn
         bridgeTiming: { pingIntervalMs: 500 },
     });
 
-    proxy.silence();
+    proxy.dropTraffic();
     await proxy.restore();
     emulator.updateUnit(unit.address, { roomTemperature: 29 });
 

@@ -20,7 +20,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-    [relayProxy, smtpProxy].forEach((proxy) => proxy.cut());
+    [relayProxy, smtpProxy].forEach((proxy) => proxy.refuseConnections());
     await relay.stop();
 });
 
@@ -33,7 +33,7 @@ async function waitForFailedJob(taskName) {
 
 test.concurrent('sends a mail that was requested while SMTP was down', async () => {
     const { user, post } = await createUser(server);
-    smtpProxy.cut();
+    smtpProxy.refuseConnections();
 
     await post('/auth/forgot-password', { email: user.email });
     await waitForFailedJob('sendPasswordResetMail');
@@ -46,7 +46,7 @@ test.concurrent('sends a push that was requested while the relay was down', asyn
     // An unconfirmed address gets no test mail.
     const member = await createUser(server, { isEmailConfirmed: false });
     const token = await registerDevice(member);
-    relayProxy.cut();
+    relayProxy.refuseConnections();
 
     await member.post('/me/notifications/test');
     await waitForFailedJob('sendTestPush');

@@ -17,8 +17,8 @@ async function createMoveFixture() {
     const fixture = await createSiteFixture(server);
     const { admin, gateway } = fixture;
     const newSite = await createSite(admin, { name: 'Annex' });
-    const move = (site = newSite) => admin.post(`/gateways/${gateway.id}/move`, { site_id: site.id });
-    return { ...fixture, newSite, move };
+    const moveGateway = (site = newSite) => admin.post(`/gateways/${gateway.id}/move`, { site_id: site.id });
+    return { ...fixture, newSite, moveGateway };
 }
 
 async function getOperatingHours(member, site) {
@@ -27,44 +27,44 @@ async function getOperatingHours(member, site) {
 }
 
 test('takes the units to the new site', async () => {
-    const { admin, site, newSite, unit, move } = await createMoveFixture();
+    const { admin, site, newSite, unit, moveGateway } = await createMoveFixture();
 
-    await move().expect(200);
+    await moveGateway().expect(200);
 
     expect(await getSiteDetail(admin, site)).toMatchObject({ gateways: [], units: [] });
     expect((await getSiteDetail(admin, newSite)).units).toMatchObject([{ id: unit.id }]);
 });
 
 test("ends the access of the old site's members", async () => {
-    const { manager, unit, move } = await createMoveFixture();
+    const { manager, unit, moveGateway } = await createMoveFixture();
 
-    await move();
+    await moveGateway();
 
     expect((await manager.get(`/units/${unit.id}`)).status).toBe(404);
 });
 
 test('makes the bridge reconnect', async () => {
-    const { bridge, move } = await createMoveFixture();
+    const { bridge, moveGateway } = await createMoveFixture();
 
-    await move();
+    await moveGateway();
 
     expect((await bridge.closed).code).toBe(CLOSE_CODES.sessionEnded);
 });
 
 test("takes the units out of the old site's policies", async () => {
-    const { admin, site, unit, move } = await createMoveFixture();
+    const { admin, site, unit, moveGateway } = await createMoveFixture();
     const policy = await createPolicy(admin, site, { unit_ids: [unit.id] });
 
-    await move();
+    await moveGateway();
 
     expect((await admin.get(`/policies/${policy.id}`)).body.unit_ids).toEqual([]);
 });
 
 test('leaves past usage with the old site, the open bucket included', async () => {
-    const { admin, site, newSite, gateway, bridge, move } = await createMoveFixture();
+    const { admin, site, newSite, gateway, bridge, moveGateway } = await createMoveFixture();
     await reportForMinutes(server, bridge, 6);
 
-    await move();
+    await moveGateway();
     await reportForMinutes(server, await connectWithUnits(server, gateway), 12);
 
     expect(await getOperatingHours(admin, site)).toBeCloseTo(0.1);
@@ -72,38 +72,47 @@ test('leaves past usage with the old site, the open bucket included', async () =
 });
 
 test("keeps the new site's zone out of the old site's statistics", async () => {
-    const { admin, viewer, site, newSite, bridge, unit, move } = await createMoveFixture();
+    const { admin, viewer, site, newSite, bridge, unit, moveGateway } = await createMoveFixture();
     await reportForMinutes(server, bridge, 2);
-    await move();
+    await moveGateway();
 
     await admin.patch(`/sites/${newSite.id}/units`, { units: [{ id: unit.id, zone: 'Vault' }] }).expect(200);
 
     expect((await getUsage(viewer, { site_id: site.id })).units).toMatchObject([{ zone: null }]);
 });
 
-test('leaves an alert with the old site, and raises a lasting fault again at the new one', async () => {
-    const { admin, site, newSite, gateway, bridge, move } = await createMoveFixture();
+test('leaves a cleared alert with the old site', async () => {
+    const { admin, site, gateway, bridge, moveGateway } = await createMoveFixture();
     await bridge.sendReport([{ error_code: 'E5' }]);
 
-    await move();
+    await moveGateway();
     await connectWithUnits(server, gateway, [{ address: 'L1.100', error_code: 'E5' }]);
 
     expect(await listAlerts(admin, { site_id: site.id })).toMatchObject([{ state: 'cleared' }]);
+});
+
+test('raises a lasting fault again at the new site', async () => {
+    const { admin, newSite, gateway, bridge, moveGateway } = await createMoveFixture();
+    await bridge.sendReport([{ error_code: 'E5' }]);
+
+    await moveGateway();
+    await connectWithUnits(server, gateway, [{ address: 'L1.100', error_code: 'E5' }]);
+
     expect(await listAlerts(admin, { site_id: newSite.id })).toMatchObject([{ state: 'open' }]);
 });
 
 test('fails open commands', async () => {
-    const { admin, unit, move } = await createMoveFixture();
+    const { admin, unit, moveGateway } = await createMoveFixture();
     const getCommand = await openCommand(admin, unit);
 
-    await move();
+    await moveGateway();
 
     expect(await getCommand()).toMatchObject({ state: 'failed', reason: 'the gateway was moved' });
 });
 
 test("fails a command that the old site's policy queued during the move", async () => {
-    const { admin, gateway, unit, move } = await createMoveFixture();
-    await move();
+    const { admin, gateway, unit, moveGateway } = await createMoveFixture();
+    await moveGateway();
     await connectFakeBridge(server, gateway);
     // The unit's row was read before the move.
     const request = { unit, kind: 'power', value: 'off', is_bulk: true, policy_name: 'Nights' };
@@ -116,18 +125,18 @@ test("fails a command that the old site's policy queued during the move", async 
 });
 
 test('counts the units of an offline gateway at the new site', async () => {
-    const { admin, newSite, move } = await createMoveFixture();
+    const { admin, newSite, moveGateway } = await createMoveFixture();
     await server.advanceTime(3 * MINUTE_MS);
 
-    await move();
+    await moveGateway();
 
     expect(await getSiteSummary(admin, newSite)).toMatchObject({ unit_count: 1, online_unit_count: 0 });
 });
 
 test('audits the move at both sites', async () => {
-    const { admin, site, newSite, move } = await createMoveFixture();
+    const { admin, site, newSite, moveGateway } = await createMoveFixture();
 
-    await move();
+    await moveGateway();
 
     const change = { before: { site_name: 'Library' }, after: { site_name: 'Annex' } };
     expect(await listAuditEntries(admin, 'gateway.move')).toMatchObject([
@@ -137,27 +146,27 @@ test('audits the move at both sites', async () => {
 });
 
 test('announces the move for both sites', async () => {
-    const { admin, site, newSite, move } = await createMoveFixture();
+    const { admin, site, newSite, moveGateway } = await createMoveFixture();
     const live = await connectLive(server, admin, { site_ids: [] });
     const takeInvalidation = ({ id }) =>
         live.takeMessage('invalidate', ({ topic, site_id }) => topic === 'sites' && site_id === id);
 
-    await move();
+    await moveGateway();
 
     await expect(Promise.all([site, newSite].map(takeInvalidation))).resolves.toHaveLength(2);
 });
 
 test('refuses the site that the gateway is at', async () => {
-    const { site, move } = await createMoveFixture();
+    const { site, moveGateway } = await createMoveFixture();
 
-    const response = await move(site);
+    const response = await moveGateway(site);
 
     expect(response.body.errors).toMatchObject([{ field: 'site_id' }]);
 });
 
 test("refuses another organisation's site", async () => {
-    const { move } = await createMoveFixture();
+    const { moveGateway } = await createMoveFixture();
     const foreignSite = await createSite(await createAdmin(server));
 
-    expect((await move(foreignSite)).status).toBe(404);
+    expect((await moveGateway(foreignSite)).status).toBe(404);
 });

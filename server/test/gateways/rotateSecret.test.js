@@ -22,12 +22,19 @@ function runCommand(serial) {
     });
 }
 
-test('the command ends the connection, and prints a secret that connects', async () => {
+test('the command ends the connection', async () => {
     const { gateway, bridge } = await createSiteFixture(server);
+
+    await runCommand(gateway.serial);
+
+    expect((await bridge.closed).code).toBe(CLOSE_CODES.sessionEnded);
+});
+
+test('the command prints a secret that connects', async () => {
+    const { gateway } = await createSiteFixture(server);
 
     const { stdout } = await runCommand(gateway.serial.toLowerCase());
 
-    expect((await bridge.closed).code).toBe(CLOSE_CODES.sessionEnded);
     expect((await connectFakeBridge(server, JSON.parse(stdout))).claimed).toBe(true);
 });
 

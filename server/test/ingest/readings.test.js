@@ -45,9 +45,9 @@ test('keeps the last sequence across connections of one stream', async () => {
 test('accepts sequence 1 from a new stream', async () => {
     const { viewer, unit, gateway, bridge } = await createSiteFixture(server);
     await bridge.sendReport([{ setpoint: 24 }], { sequence: 10 });
-    const wipedBridge = await connectFakeBridge(server, gateway);
+    const resetBridge = await connectFakeBridge(server, gateway);
 
-    await wipedBridge.sendReport([{ setpoint: 22 }], { sequence: 1 });
+    await resetBridge.sendReport([{ setpoint: 22 }], { sequence: 1 });
 
     expect((await getUnit(viewer, unit)).setpoint).toBe(22);
 });

@@ -20,8 +20,8 @@ async function createInviteFixture() {
     const admin = await createAdmin(server);
     const invite = await createInvite(server, admin);
     const invitee = await createUser(server, { email: invite.email, isEmailConfirmed: false });
-    const accept = (code) => invitee.post('/invites/accept', { code });
-    return { admin, invitee, accept, ...invite };
+    const acceptInvite = (code) => invitee.post('/invites/accept', { code });
+    return { admin, invitee, acceptInvite, ...invite };
 }
 
 function inviteViewer(admin, email, siteIds = []) {
@@ -121,10 +121,10 @@ test('does not accept an expired invite at sign-in', async () => {
 });
 
 test('accepts the other invites to the address with one code', async () => {
-    const { email, code, invitee, accept } = await createInviteFixture();
+    const { email, code, invitee, acceptInvite } = await createInviteFixture();
     await createInvite(server, await createAdmin(server), { email });
 
-    await accept(code).expect(200);
+    await acceptInvite(code).expect(200);
 
     expect((await getProfile(invitee)).memberships).toHaveLength(2);
 });
@@ -139,20 +139,20 @@ test('refuses the code from an account with another address', async () => {
 });
 
 test('tolerates case, spaces, dashes and look-alike letters in the code', async () => {
-    const { code, accept } = await createInviteFixture();
+    const { code, acceptInvite } = await createInviteFixture();
     const typedCode = [...code.toLowerCase()]
         .join(' ')
         .replace('-', '–')
         .replaceAll('0', 'o')
         .replaceAll('1', 'l');
 
-    await accept(typedCode).expect(200);
+    await acceptInvite(typedCode).expect(200);
 });
 
 test('takes a code once, also from two requests at once', async () => {
-    const { code, accept } = await createInviteFixture();
+    const { code, acceptInvite } = await createInviteFixture();
 
-    const responses = await Promise.all([accept(code), accept(code)]);
+    const responses = await Promise.all([acceptInvite(code), acceptInvite(code)]);
 
     expect(responses.map((response) => response.status).sort()).toEqual([200, 400]);
 });
@@ -161,52 +161,52 @@ test.each([
     [4, 200],
     [5, 400],
 ])('after %i wrong attempts, answers the right code with %i', async (attemptCount, expectedStatus) => {
-    const { code, accept } = await createInviteFixture();
-    await Promise.all(times(attemptCount, () => accept(WRONG_CODE).expect(400)));
+    const { code, acceptInvite } = await createInviteFixture();
+    await Promise.all(times(attemptCount, () => acceptInvite(WRONG_CODE).expect(400)));
 
-    await accept(code).expect(expectedStatus);
+    await acceptInvite(code).expect(expectedStatus);
 });
 
 test.each([
     [7 * DAY_MS - 1, 200],
     [7 * DAY_MS, 400],
 ])('after %i ms, answers the code with %i', async (elapsedMs, expectedStatus) => {
-    const { code, accept } = await createInviteFixture();
+    const { code, acceptInvite } = await createInviteFixture();
     server.clock.advance(elapsedMs);
 
-    await accept(code).expect(expectedStatus);
+    await acceptInvite(code).expect(expectedStatus);
 });
 
 test('renews an expired invite by resending it', async () => {
-    const { admin, member, email, accept } = await createInviteFixture();
+    const { admin, member, email, acceptInvite } = await createInviteFixture();
     await server.advanceTime(8 * DAY_MS);
 
     await admin.post(`/users/${member.id}/resend`).expect(200);
 
-    await accept(await takeMailedCode(server, email)).expect(200);
+    await acceptInvite(await takeMailedCode(server, email)).expect(200);
 });
 
 test('withdraws the previous code on resending', async () => {
-    const { admin, member, code, accept } = await createInviteFixture();
+    const { admin, member, code, acceptInvite } = await createInviteFixture();
 
     await admin.post(`/users/${member.id}/resend`).expect(200);
 
-    await accept(code).expect(400);
+    await acceptInvite(code).expect(400);
 });
 
 test('refuses to resend an accepted invite', async () => {
-    const { admin, member, code, accept } = await createInviteFixture();
-    await accept(code).expect(200);
+    const { admin, member, code, acceptInvite } = await createInviteFixture();
+    await acceptInvite(code).expect(200);
 
     await admin.post(`/users/${member.id}/resend`).expect(409);
 });
 
 test('withdraws the code of a revoked invite', async () => {
-    const { admin, member, code, accept } = await createInviteFixture();
+    const { admin, member, code, acceptInvite } = await createInviteFixture();
 
     await admin.delete(`/users/${member.id}`).expect(204);
 
-    await accept(code).expect(400);
+    await acceptInvite(code).expect(400);
 });
 
 test('refuses a second invite to the same address in another case', async () => {
@@ -231,9 +231,9 @@ test('limits the mails to one address', async () => {
 });
 
 test('audits the invite and its acceptance by member id', async () => {
-    const { admin, member, invitee, code, accept } = await createInviteFixture();
+    const { admin, member, invitee, code, acceptInvite } = await createInviteFixture();
 
-    await accept(code).expect(200);
+    await acceptInvite(code).expect(200);
 
     expect((await listAuditEntries(admin)).slice(0, 2)).toMatchObject([
         { action: 'member.join', user_id: invitee.user.id, after: { member_id: member.id } },

@@ -98,10 +98,16 @@ test('lets a removed member be invited again', async () => {
     await member.get('/sites').expect(200);
 });
 
-test("refuses and audits a manager's own promotion", async () => {
-    const { admin, member } = await createTeam('manager');
+test("refuses a manager's own promotion", async () => {
+    const { member } = await createTeam('manager');
 
     await member.put(`/users/${member.memberId}`, { role: 'admin', site_ids: [] }).expect(403);
+});
+
+test("audits a manager's own promotion as denied", async () => {
+    const { admin, member } = await createTeam('manager');
+
+    await member.put(`/users/${member.memberId}`, { role: 'admin', site_ids: [] });
 
     expect(await listAuditEntries(admin, 'member.update')).toMatchObject([
         { result: 'denied', after: { role: 'admin' } },

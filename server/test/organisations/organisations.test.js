@@ -21,12 +21,19 @@ function deleteOrganisation(client, name = 'North Campus') {
     return client.delete('/organisation', { name });
 }
 
-test('renames the organisation and audits both names', async () => {
+test('renames the organisation', async () => {
     const admin = await createAdmin(server);
 
     await admin.put('/organisation', { name: 'South Campus' }).expect(200);
 
     expect((await getProfile(admin)).memberships).toMatchObject([{ org_name: 'South Campus' }]);
+});
+
+test('audits a new name with before and after', async () => {
+    const admin = await createAdmin(server);
+
+    await admin.put('/organisation', { name: 'South Campus' }).expect(200);
+
     expect(await listAuditEntries(admin, 'organisation.update')).toMatchObject([
         { before: { name: 'North Campus' }, after: { name: 'South Campus' } },
     ]);
@@ -43,7 +50,7 @@ test("leaves a deleted organisation's id in no table", async () => {
 });
 
 test('cascades the deletion to every table with an org_id, except gateways', async () => {
-    const survivingTables = await server.database.query(sql`
+    const remainingTables = await server.database.query(sql`
         WITH RECURSIVE cascaded (table_id) AS (
             SELECT 'organisations'::regclass::oid
             UNION
@@ -53,7 +60,7 @@ test('cascades the deletion to every table with an org_id, except gateways', asy
         WHERE attname = 'org_id' AND relkind IN ('r', 'p') AND NOT relispartition
             AND pg_class.oid NOT IN (SELECT table_id FROM cascaded)`);
 
-    expect(survivingTables).toEqual([{ name: 'gateways' }]);
+    expect(remainingTables).toEqual([{ name: 'gateways' }]);
 });
 
 test("keeps the accounts of a deleted organisation's members", async () => {
@@ -98,11 +105,18 @@ test('refuses deletion while there is another active admin', async () => {
     expect(response.body.code).toBe('other_admins');
 });
 
-test("refuses and audits a manager's deletion", async () => {
+test("refuses a manager's deletion", async () => {
     const admin = await createAdmin(server);
     const manager = await createMember(server, admin.orgId, 'manager', []);
 
     await deleteOrganisation(manager).expect(403);
+});
+
+test("audits a manager's deletion as denied", async () => {
+    const admin = await createAdmin(server);
+    const manager = await createMember(server, admin.orgId, 'manager', []);
+
+    await deleteOrganisation(manager);
 
     expect(await listAuditEntries(admin, 'organisation.delete')).toMatchObject([{ result: 'denied' }]);
 });

@@ -99,10 +99,16 @@ test('audits an applied write with before and after', async () => {
     ]);
 });
 
-test("refuses and audits a manager's write", async () => {
-    const { admin, manager, unit } = await createParameterFixture(server);
+test("refuses a manager's write", async () => {
+    const { manager, unit } = await createParameterFixture(server);
 
     await writeParameter(manager, unit, FILTER_INTERVAL, '3000').expect(403);
+});
+
+test("audits a manager's write as denied", async () => {
+    const { admin, manager, unit } = await createParameterFixture(server);
+
+    await writeParameter(manager, unit, FILTER_INTERVAL, '3000');
 
     expect(await listAuditEntries(admin, 'command.parameter')).toMatchObject([{ result: 'denied' }]);
 });

@@ -35,10 +35,16 @@ test('hides the policies of other sites', async () => {
     await manager.delete(`/policies/${policy.id}`).expect(404);
 });
 
-test.each(['viewer', 'technician'])('refuses a policy from a %s and audits the attempt', async (role) => {
+test.each(['viewer', 'technician'])('refuses a policy from a %s', async (role) => {
     const fixture = await createSiteFixture(server);
 
     await postPolicy(fixture[role], fixture.site).expect(403);
+});
+
+test.each(['viewer', 'technician'])("audits a %s's policy as denied", async (role) => {
+    const fixture = await createSiteFixture(server);
+
+    await postPolicy(fixture[role], fixture.site);
 
     expect(await listAuditEntries(fixture.admin, 'policy.create')).toMatchObject([{ result: 'denied' }]);
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { PROTOCOL_VERSION } from 'plenum-bridge/protocol';
 import { openSocket } from './socketClient.js';
 
-export function createUnitDefinition(overrides) {
+function createUnitDefinition(overrides) {
     return {
         address: 'L1.100',
         modes: ['cool', 'heat', 'fan', 'dry', 'auto'],

@@ -22,7 +22,7 @@ export async function createPolicy(member, site, overrides) {
     return response.body;
 }
 
-export const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
+const EVERY_DAY = [1, 2, 3, 4, 5, 6, 7];
 
 /** Creates "Opening hours" for the whole site. An entry runs every day unless it lists `weekdays`. */
 export function createSchedule(member, site, entries, overrides) {

@@ -6,26 +6,26 @@ export async function startTcpProxy(targetUrl, defaultPort) {
     const url = new URL(targetUrl);
     const target = { host: url.hostname.replace(/^\[|\]$/g, ''), port: Number(url.port || defaultPort) };
     const sockets = new Set();
-    const silentSockets = new WeakSet();
-    let isSilent = false;
+    const blackholedSockets = new WeakSet();
+    let isDroppingTraffic = false;
 
     function trackSocket(socket) {
         sockets.add(socket);
         socket.on('error', () => socket.destroy()).on('close', () => sockets.delete(socket));
     }
 
-    function forward(source, destination) {
+    function forwardTraffic(source, destination) {
         source.pipe(destination);
-        source.on('close', () => silentSockets.has(source) || destination.end());
+        source.on('close', () => blackholedSockets.has(source) || destination.end());
     }
 
     const server = net.createServer({ noDelay: true, allowHalfOpen: true }, (client) => {
         trackSocket(client);
-        if (!isSilent) {
+        if (!isDroppingTraffic) {
             const upstream = net.connect({ ...target, noDelay: true, allowHalfOpen: true });
             trackSocket(upstream);
-            forward(client, upstream);
-            forward(upstream, client);
+            forwardTraffic(client, upstream);
+            forwardTraffic(upstream, client);
         }
     });
     await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -33,27 +33,27 @@ export async function startTcpProxy(targetUrl, defaultPort) {
     url.host = `127.0.0.1:${port}`;
 
     /** Closes every connection, and refuses new ones. */
-    function cut() {
+    function refuseConnections() {
         server.close();
         sockets.forEach((socket) => socket.destroy());
     }
 
     /** Drops all traffic without closing anything, and without passing on a close, as a lost route does. */
-    function silence() {
-        isSilent = true;
+    function dropTraffic() {
+        isDroppingTraffic = true;
         for (const socket of sockets) {
-            silentSockets.add(socket);
+            blackholedSockets.add(socket);
             socket.unpipe().resume();
         }
     }
 
-    /** Forwards new connections again. The silenced ones stay silent. */
+    /** Forwards new connections again. The blackholed ones keep dropping traffic. */
     async function restore() {
-        isSilent = false;
+        isDroppingTraffic = false;
         if (!server.listening) {
             await once(server.listen(port, '127.0.0.1'), 'listening');
         }
     }
 
-    return { url: url.href.replace(/\/$/, ''), cut, silence, restore };
+    return { url: url.href.replace(/\/$/, ''), refuseConnections, dropTraffic, restore };
 }

@@ -2,7 +2,7 @@ import { dirname } from 'node:path';
 import { ConfigurationError } from '../../yamlFiles.js';
 import { listBuiltInProfiles, loadProfile } from './profiles.js';
 
-function normalizeOption(value) {
+function normaliseOption(value) {
     return String(value).trim().toLowerCase();
 }
 
@@ -12,7 +12,7 @@ function resolveSetting({ options, min = 0, max = 65535, optional }, value) {
         return optional ? {} : { problem: 'is required' };
     }
     if (options) {
-        const option = options.find((candidate) => normalizeOption(candidate) === normalizeOption(value));
+        const option = options.find((candidate) => normaliseOption(candidate) === normaliseOption(value));
         return option === undefined ? { problem: `must be one of ${options.join(', ')}` } : { value: option };
     }
     return Number.isInteger(value) && value >= min && value <= max
@@ -27,13 +27,15 @@ function resolveSetting({ options, min = 0, max = 65535, optional }, value) {
 export function resolveUnits(configuration, file) {
     const profiles = new Map();
 
-    function fail(problem) {
+    function throwConfigurationError(problem) {
         throw new ConfigurationError(file, [problem]);
     }
 
     function getProfile(key, reference) {
         if (!listBuiltInProfiles().includes(reference) && !/\.ya?ml$/.test(reference)) {
-            fail(`${key} must be one of ${listBuiltInProfiles().join(', ')}, or the path of a .yaml file`);
+            throwConfigurationError(
+                `${key} must be one of ${listBuiltInProfiles().join(', ')}, or the path of a .yaml file`,
+            );
         }
         if (!profiles.has(reference)) {
             profiles.set(reference, loadProfile(reference, dirname(file)));
@@ -43,12 +45,14 @@ export function resolveUnits(configuration, file) {
 
     function resolveSettings(key, profile, unitSettings = {}) {
         for (const name of Object.keys(unitSettings).filter((candidate) => !profile.settings[candidate])) {
-            fail(`${key}.settings.${name} is not a setting of the profile ${profile.model}`);
+            throwConfigurationError(
+                `${key}.settings.${name} is not a setting of the profile ${profile.model}`,
+            );
         }
         const entries = Object.entries(profile.settings).map(([name, setting]) => {
-            const givenValue = unitSettings[name] ?? configuration.settings?.[name] ?? setting.default;
-            const { value, problem } = resolveSetting(setting, givenValue);
-            return problem ? fail(`${key}.settings.${name} ${problem}`) : [name, value];
+            const configuredValue = unitSettings[name] ?? configuration.settings?.[name] ?? setting.default;
+            const { value, problem } = resolveSetting(setting, configuredValue);
+            return problem ? throwConfigurationError(`${key}.settings.${name} ${problem}`) : [name, value];
         });
         return Object.fromEntries(entries);
     }
@@ -59,7 +63,8 @@ export function resolveUnits(configuration, file) {
             unit.profile ? `${key}.profile` : 'profile',
             unit.profile ?? configuration.profile,
         );
-        const slaveId = unit.slave_id ?? configuration.slave_id ?? fail(`${key}.slave_id is required`);
+        const slaveId =
+            unit.slave_id ?? configuration.slave_id ?? throwConfigurationError(`${key}.slave_id is required`);
         const settings = resolveSettings(key, profile, unit.settings);
         const address = unit.address ?? [slaveId, settings[profile.address_setting] ?? []].flat().join('.');
         const setpointStep = unit.setpoint_step ?? configuration.setpoint_step;
@@ -68,12 +73,12 @@ export function resolveUnits(configuration, file) {
 
     for (const name of Object.keys(configuration.settings ?? {})) {
         if (!units.some((unit) => unit.profile.settings[name])) {
-            fail(`settings.${name} is not a setting of any unit's profile`);
+            throwConfigurationError(`settings.${name} is not a setting of any unit's profile`);
         }
     }
     units.forEach(({ address }, index) => {
         if (units.findIndex((unit) => unit.address === address) < index) {
-            fail(`units.${index}.address ${address} is already used by another unit`);
+            throwConfigurationError(`units.${index}.address ${address} is already used by another unit`);
         }
     });
     return units;
