@@ -55,7 +55,7 @@ test("registers a token with the phone's platform", async () => {
     });
 });
 
-test('reports the tap that launched the app, and then forgets it', () => {
+test('reports the tap that launched the app', () => {
     const data = { alert_id: '1' };
     Notifications.getLastNotificationResponse.mockReturnValue({
         notification: { request: { content: { data } } },
@@ -65,5 +65,15 @@ test('reports the tap that launched the app, and then forgets it', () => {
     createExpoPushService().onNotification(handler);
 
     expect(handler).toHaveBeenCalledWith({ data, isTapped: true });
+});
+
+test('clears the tap that launched the app after reporting it', () => {
+    const data = { alert_id: '1' };
+    Notifications.getLastNotificationResponse.mockReturnValue({
+        notification: { request: { content: { data } } },
+    });
+
+    createExpoPushService().onNotification(jest.fn());
+
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
 });

@@ -73,7 +73,7 @@ test('offers only the modes that a selected unit has', async () => {
     expect(screen.queryByRole('radio', { name: 'Heat' })).toBeNull();
 });
 
-test('sums up the results and names the denying policy', async () => {
+test('sums up the results', async () => {
     await renderSelectedSite((app) => {
         app.fakeApi.state.groupRefusals.set(findUnit(app, 'Lobby').id, DENIAL);
         findUnit(app, 'Spa').online = false;
@@ -82,6 +82,15 @@ test('sums up the results and names the denying policy', async () => {
     await switchAllOff();
 
     expectSummary('1 applied, 1 denied, 1 offline');
+});
+
+test('names the denying policy', async () => {
+    await renderSelectedSite((app) => {
+        app.fakeApi.state.groupRefusals.set(findUnit(app, 'Lobby').id, DENIAL);
+    });
+
+    await switchAllOff();
+
     expect(screen.getByText('Not allowed by the policy “Offices”')).toBeOnTheScreen();
 });
 

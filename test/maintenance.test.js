@@ -33,11 +33,22 @@ test('starts for the chosen duration', async () => {
     expect(screen.getByText(/^Maintenance until/)).toBeOnTheScreen();
 });
 
-test('shows a viewer who set it and the warning, with no way to end it', async () => {
+test('shows a viewer who set it', async () => {
     await renderSite({ role: 'viewer', route: getUnitRoute, arrange: startMaintenance });
 
     expect(screen.getByText('Set by technician@example.com')).toBeOnTheScreen();
+});
+
+test('warns that it is not electrical isolation', async () => {
+    await renderSite({ role: 'viewer', route: getUnitRoute, arrange: startMaintenance });
+
     expect(screen.getByText(/are paused.*not electrical isolation/)).toBeOnTheScreen();
+});
+
+test('offers a viewer no way to end it', async () => {
+    await renderSite({ role: 'viewer', route: getUnitRoute, arrange: startMaintenance });
+
+    expect(screen.getByText('Set by technician@example.com')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'End maintenance' })).toBeNull();
 });
 

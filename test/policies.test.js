@@ -130,7 +130,7 @@ describe('the Policies tab', () => {
 });
 
 describe('holidays', () => {
-    function renderHolidays(options) {
+    function renderScheduleExceptions(options) {
         return renderApp({
             role: 'manager',
             route: ({ site }) => `/sites/${site.id}/holidays`,
@@ -147,13 +147,13 @@ describe('holidays', () => {
     }
 
     test('lists a holiday with its dates', async () => {
-        await renderHolidays();
+        await renderScheduleExceptions();
 
         expect(screen.getByText('24–26 Dec 2099 · 3 days')).toBeOnTheScreen();
     });
 
     test('adds a holiday of one day', async () => {
-        const { fakeApi, site } = await renderHolidays({ arrange: undefined });
+        const { fakeApi, site } = await renderScheduleExceptions({ arrange: undefined });
         const today = getCalendarDate(Date.now(), site.timezone);
 
         await pressButton('Add a holiday');
@@ -168,7 +168,7 @@ describe('holidays', () => {
     });
 
     test('deletes a holiday after a confirmation', async () => {
-        await renderHolidays();
+        await renderScheduleExceptions();
 
         await pressButton('Delete Winter closure');
         await pressButton('Delete');
@@ -177,7 +177,7 @@ describe('holidays', () => {
     });
 
     test('offers a viewer no change', async () => {
-        await renderHolidays({ role: 'viewer' });
+        await renderScheduleExceptions({ role: 'viewer' });
 
         expect(screen.queryByRole('button', { name: /Add|Delete/ })).toBeNull();
     });

@@ -37,7 +37,7 @@ describe('a resource', () => {
         expect(screen.getByText('Site Harbour Hotel')).toBeOnTheScreen();
     });
 
-    test('keeps its data and offers a retry when a reload fails', async () => {
+    test('keeps its data when a reload fails', async () => {
         const { fakeApi } = await renderProbe();
         fakeApi.failRoute(SITE_ROUTE, PROBLEMS.internal);
 
@@ -45,6 +45,15 @@ describe('a resource', () => {
         await advanceTime(2_000);
 
         expect(screen.getByText('Site Harbour Hotel')).toBeOnTheScreen();
+    });
+
+    test('offers a retry when a reload fails', async () => {
+        const { fakeApi } = await renderProbe();
+        fakeApi.failRoute(SITE_ROUTE, PROBLEMS.internal);
+
+        fakeApi.live.publish({ type: 'invalidate', topic: 'sites', site_id: null });
+        await advanceTime(2_000);
+
         expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
     });
 

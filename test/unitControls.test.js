@@ -17,7 +17,7 @@ function renderUnit(unitFields, options) {
     });
 }
 
-function tap(role, name) {
+function pressControl(role, name) {
     fireEvent.press(screen.getByRole(role, { name }));
 }
 
@@ -43,7 +43,7 @@ describe('command life cycle', () => {
     test('shows "Applied" and the new setpoint once the unit has taken it', async () => {
         await renderUnit();
 
-        tap('button', 'Decrease setpoint');
+        pressControl('button', 'Decrease setpoint');
         await advanceTime(2_000);
 
         expect(screen.getByText('Applied')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ describe('command life cycle', () => {
     test('shows an expired command as failed', async () => {
         disconnectGateway(await renderUnit());
 
-        tap('switch', 'Power');
+        pressControl('switch', 'Power');
         await advanceTime(32_000);
 
         expect(screen.getByText('Failed: no reply from the gateway')).toBeOnTheScreen();
@@ -95,7 +95,7 @@ describe('command life cycle', () => {
         const { fakeApi } = await renderUnit();
         act(() => fakeApi.live.setAvailable(false));
 
-        tap('radio', 'Fan high');
+        pressControl('radio', 'Fan high');
         await advanceTime(7_000);
 
         expect(screen.getByText('Applied')).toBeOnTheScreen();
@@ -120,9 +120,9 @@ describe('command life cycle', () => {
     test('sends quick changes in the order of the taps', async () => {
         const app = await renderUnit({ power: false });
 
-        tap('switch', 'Power');
-        tap('button', 'Decrease setpoint');
-        tap('radio', 'Heat');
+        pressControl('switch', 'Power');
+        pressControl('button', 'Decrease setpoint');
+        pressControl('radio', 'Heat');
         await advanceTime(2_000);
 
         expect(getSentCommands(app)).toEqual(['power on', 'setpoint 23.5', 'mode heat']);
@@ -133,9 +133,9 @@ describe('setpoint', () => {
     test('makes one command of quick taps', async () => {
         const app = await renderUnit();
 
-        tap('button', 'Increase setpoint');
-        tap('button', 'Increase setpoint');
-        tap('button', 'Increase setpoint');
+        pressControl('button', 'Increase setpoint');
+        pressControl('button', 'Increase setpoint');
+        pressControl('button', 'Increase setpoint');
         await advanceTime(2_000);
 
         expect(getSentCommands(app)).toEqual(['setpoint 25.5']);
@@ -144,7 +144,7 @@ describe('setpoint', () => {
     test('sends a chosen value when the user leaves at once', async () => {
         const app = await renderUnit();
 
-        tap('button', 'Increase setpoint');
+        pressControl('button', 'Increase setpoint');
         await pressButton('Back');
 
         expect(getSentCommands(app)).toEqual(['setpoint 24.5']);
@@ -199,7 +199,7 @@ describe('setpoint', () => {
         const app = await renderUnit();
         await act(async () => app.runtime.settingsStore.getState().setTemperatureUnit('F'));
 
-        tap('button', 'Decrease setpoint');
+        pressControl('button', 'Decrease setpoint');
         await advanceTime(2_000);
 
         expect(getSentCommands(app)).toEqual(['setpoint 23.5']);

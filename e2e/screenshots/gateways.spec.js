@@ -49,10 +49,10 @@ test('retiring a unit', async ({ page, backend, signIn, capture }) => {
     const unit = await backend.getUnit('Gym');
     await backend.updateUnit(unit.name, { reachable: false });
     await signIn('admin', `/units/${unit.id}`);
-    const retireButton = getControl(page, /^Retire unit/);
-    await expect(retireButton).toBeVisible();
-    await capture('unreachable-unit', { scrollTo: retireButton });
+    const decommissionButton = getControl(page, /^Retire unit/);
+    await expect(decommissionButton).toBeVisible();
+    await capture('unreachable-unit', { scrollTo: decommissionButton });
 
-    await retireButton.click();
+    await decommissionButton.click();
     await capture('retire');
 });

@@ -22,8 +22,8 @@ function getHint({ isAdmin, sites, siteIds }) {
     if (siteIds.length === 0) {
         return 'They see nothing until you assign a site.';
     }
-    const isListUseful = siteIds.length > 1 && siteIds.length <= MAX_LISTED_SITE_COUNT;
-    const listedSites = sites && isListUseful ? sites.filter((site) => siteIds.includes(site.id)) : [];
+    const isListShown = siteIds.length > 1 && siteIds.length <= MAX_LISTED_SITE_COUNT;
+    const listedSites = sites && isListShown ? sites.filter((site) => siteIds.includes(site.id)) : [];
     return listedSites.map((site) => site.name).join(', ');
 }
 

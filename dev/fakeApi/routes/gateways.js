@@ -4,14 +4,14 @@ import { findOrFail, ProblemError } from '../replies';
 const CODE_INVALID = { status: 400, code: 'code_invalid', title: 'Code invalid' };
 const ALREADY_CLAIMED = { status: 409, code: 'already_claimed', title: 'Already claimed' };
 
-function normalizeCode(text) {
+function normaliseCode(text) {
     return text.replace(/[\s-]/g, '').toUpperCase();
 }
 
 export function getClaimableSerial(state, label) {
-    const serial = normalizeCode(label.serial);
+    const serial = normaliseCode(label.serial);
     const device = state.unclaimedGateways.find((candidate) => candidate.serial === serial);
-    if (device?.claim_code !== normalizeCode(label.claim_code)) {
+    if (device?.claim_code !== normaliseCode(label.claim_code)) {
         throw new ProblemError(CODE_INVALID);
     }
     if (state.gateways.some((gateway) => gateway.serial === serial)) {
