@@ -56,5 +56,7 @@ module.exports = defineConfig([
         languageOptions: { globals: globals.node },
         rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
     },
+    // No file imports these entry points, so none is part of a cycle, and each reaches most of the other files.
+    { files: ['**/*.{test,spec}.{js,jsx}', 'app/**'], rules: { 'import/no-cycle': 'off' } },
     { files: ['test/**'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
 ]);

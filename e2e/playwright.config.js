@@ -10,6 +10,8 @@ export default defineConfig({
     // The server runs exactly as written, without Playwright's Babel transform.
     build: { external: ['**/server/**'] },
     fullyParallel: true,
+    // The default is half of the cores, which is one worker on a two-core machine.
+    workers: 2,
     forbidOnly: Boolean(process.env.CI),
     reporter: 'list',
     timeout: 120_000,
