@@ -27,7 +27,7 @@ module.exports = defineConfig([
     globalIgnores(['**/dist/', '**/.expo/', 'test-results/', 'services/api/schema.d.ts']),
     expoConfig,
     {
-        // Expo's defaults try 35 extensions for every import, and forget each answer after 30 s.
+        // Expo's defaults try 35 extensions for every import, and cache each result for only 30 s.
         settings: {
             'import/resolver': { node: { extensions: ['.js', '.jsx'] } },
             'import/cache': { lifetime: Infinity },

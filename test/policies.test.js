@@ -129,7 +129,7 @@ describe('the Policies tab', () => {
     });
 });
 
-describe('holidays', () => {
+describe('schedule exceptions', () => {
     function renderScheduleExceptions(options) {
         return renderApp({
             role: 'manager',
@@ -146,13 +146,13 @@ describe('holidays', () => {
         });
     }
 
-    test('lists a holiday with its dates', async () => {
+    test('lists an exception with its dates', async () => {
         await renderScheduleExceptions();
 
         expect(screen.getByText('24–26 Dec 2099 · 3 days')).toBeOnTheScreen();
     });
 
-    test('adds a holiday of one day', async () => {
+    test('adds an exception of one day', async () => {
         const { fakeApi, site } = await renderScheduleExceptions({ arrange: undefined });
         const today = getCalendarDate(Date.now(), site.timezone);
 
@@ -167,7 +167,7 @@ describe('holidays', () => {
         ]);
     });
 
-    test('deletes a holiday after a confirmation', async () => {
+    test('deletes an exception after a confirmation', async () => {
         await renderScheduleExceptions();
 
         await pressButton('Delete Winter closure');

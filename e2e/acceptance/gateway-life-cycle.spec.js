@@ -22,7 +22,7 @@ test('a replacement gateway takes over a unit, which then obeys commands', async
     expect(newGateway.emulator.getUnit(unit.address).setpoint).toBe(23.5);
 });
 
-test('a retired unit stays away when the bridge reconnects', async ({
+test('a decommissioned unit is not added again when the bridge reconnects', async ({
     page,
     backend,
     site,

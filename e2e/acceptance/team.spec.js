@@ -72,7 +72,7 @@ test('a contractor adds a further organisation and switches back', async ({ page
     await expect(getText(page, site.name)).toBeVisible();
 });
 
-test('a sole admin hands over the organisation, then deletes their account', async ({
+test('a sole admin can delete their account after promoting another member', async ({
     page,
     backend,
     site,

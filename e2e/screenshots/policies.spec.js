@@ -44,7 +44,7 @@ test('list and limits', async ({ page, context, backend, signIn, capture }) => {
     await capture('offline');
 });
 
-test('schedule and holidays', async ({ page, backend, signIn, capture }) => {
+test('schedule and schedule exceptions', async ({ page, backend, signIn, capture }) => {
     await signIn('admin', await getPoliciesRoute(backend, 'Central Library'));
     await getText(page, 'Opening hours').click();
     await expect(getText(page, 'Week')).toBeVisible();

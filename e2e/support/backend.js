@@ -1,6 +1,7 @@
 import { createEmptyDatabase, dropDatabase, generateTestDatabaseName } from '../../server/dev/databases.js';
 import { startDemo } from '../../server/dev/demo/startDemo.js';
 import { startDevServer } from '../../server/dev/devServer.js';
+import { createOffsetClock } from '../../server/dev/offsetClock.js';
 import { createLogger } from '../../server/src/logger.js';
 
 const BRIDGE_TIMING = {
@@ -14,15 +15,6 @@ const BRIDGE_TIMING = {
 
 // Shorter than the 2 min after which a gateway is offline.
 const MAX_CLOCK_STEP_MS = 90_000;
-
-/** Runs like the system clock, plus an offset. */
-function createOffsetClock() {
-    let offsetMs = 0;
-    return {
-        getCurrentTime: () => new Date(Date.now() + offsetMs),
-        advance: (milliseconds) => (offsetMs += milliseconds),
-    };
-}
 
 /** Moves the clock in steps and lets the gateways report in between, so that only stopped ones go offline. */
 export async function advanceBackendTime({ server, waitForReports }, milliseconds) {

@@ -81,7 +81,7 @@ test('copies the status first when the holding register already has the target',
     ]);
 });
 
-test('copies a mode that changed at the wall before it writes the setpoint', async () => {
+test('copies an externally changed mode before it writes the setpoint', async () => {
     const { driver, peer } = await pollDaikin({ holding: { 2051: [0x3761, 0x0001, 220] } });
 
     await driver.writeControl(ADDRESS, 'setpoint', '24');

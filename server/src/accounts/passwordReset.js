@@ -12,7 +12,7 @@ import { lockUser, normaliseEmail } from './users.js';
 
 /**
  * Resolves to the request's id, which is random for an unknown address. Attempts count against one request, so a
- * stranger can neither use up nor replace the code that the address's owner asked for.
+ * third party can neither use up nor replace the code that the address's owner asked for.
  */
 export async function requestPasswordReset(context, input, ipAddress) {
     const email = normaliseEmail(input.email);

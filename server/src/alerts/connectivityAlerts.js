@@ -5,7 +5,7 @@ import { clearAlerts, raiseAlerts } from './alerts.js';
 export const GATEWAY_ALERT_TIMEOUT_MS = 5 * MINUTE_MS;
 const UNIT_ALERT_TIMEOUT_MS = 10 * MINUTE_MS;
 
-// Both sweeps lock the gateway's row, so that a report, a move or a release cannot overtake the alert.
+// Both sweeps lock the gateway's row, so that a report, a move or an unclaim cannot race with the alert.
 
 /** A gateway's time without contact counts from `last_seen`, or from the end of the server's own downtime if that is later. */
 export async function updateGatewayAlerts({ database, availabilityMonitor }) {
@@ -31,7 +31,7 @@ export async function updateGatewayAlerts({ database, availabilityMonitor }) {
     });
 }
 
-/** A unit's unreachable time counts only while its gateway is reporting, so an outage of either end is not blamed on it. */
+/** A unit's unreachable time counts only while its gateway is reporting, which excludes outages of either end. */
 export async function updateUnreachableUnitAlerts({ database, availabilityMonitor }) {
     const { availableSince, currentTime } = await availabilityMonitor.recordHeartbeat();
 

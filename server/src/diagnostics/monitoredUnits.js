@@ -9,7 +9,7 @@ export function matchFreshStates(currentTime) {
 }
 
 /**
- * Raises a sweep's conditions under their gateways' row locks, so that a move or a release cannot overtake an alert.
+ * Raises a sweep's conditions under their gateways' row locks, so that a move or an unclaim cannot race with an alert.
  * A locked gateway is left to the next sweep. The locks hold up ingest, so call this last in the transaction.
  */
 export async function raiseUnitAlerts(transaction, conditions, currentTime) {

@@ -5,7 +5,7 @@ import { hashToken } from '../secrets.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../time.js';
 import { Problem } from './problems.js';
 
-// No limit is keyed by e-mail address alone, so a stranger's failures cannot lock a user out.
+// No limit is keyed by e-mail address alone, so a third party's failures cannot lock a user out.
 const RATE_LIMITS = {
     signUpPerIp: { attemptCount: 100, windowMs: HOUR_MS },
     signInPerIp: { attemptCount: 100, windowMs: 15 * MINUTE_MS },

@@ -104,7 +104,7 @@ describe('password reset', () => {
         await resetPassword(reset).expect(200);
     });
 
-    test("keeps the owner's code valid despite a stranger's requests and failures", async () => {
+    test("keeps the owner's code valid despite a third party's requests and failures", async () => {
         const { email, reset } = await createResetFixture();
         const { body } = await postPasswordResetRequest(email).expect(202);
         await Promise.all(times(6, () => resetPassword({ ...body, code: WRONG_CODE }).expect(400)));
@@ -130,7 +130,7 @@ describe('password reset', () => {
         await resetPassword({ ...body, code: WRONG_CODE }, ipHeader).expect(429);
     });
 
-    test('gives the account and its invite to the owner of an address that a stranger signed up with', async () => {
+    test('gives the account and its invite to the owner of an address that a third party signed up with', async () => {
         const admin = await createAdmin(server);
         const { email } = await createInvite(server, admin);
         const unconfirmedUser = await createUser(server, { email, isEmailConfirmed: false });

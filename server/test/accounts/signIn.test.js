@@ -84,7 +84,7 @@ test('limits failed sign-ins from one IP address', async () => {
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
 });
 
-test("lets a user sign in despite a stranger's failures", async () => {
+test("lets a user sign in despite a third party's failures", async () => {
     const { user } = await createUser(server);
     await failSignInTenTimes(user.email, '192.0.2.2');
 

@@ -7,7 +7,7 @@ import { setUpTestServer, startTestServer } from '../support/testServer.js';
 const server = setUpTestServer();
 const UNREACHABLE = [{ reachable: false }];
 
-test('raises nothing for a gateway that has been silent for less than 5 min', async () => {
+test('raises nothing for a gateway that has not reported for less than 5 min', async () => {
     const { viewer } = await createSiteFixture(server);
 
     await server.advanceTime(5 * MINUTE_MS - SECOND_MS);
@@ -91,7 +91,7 @@ test('clears the warning when the unit answers', async () => {
     expect(await listAlerts(viewer)).toMatchObject([{ state: 'cleared' }]);
 });
 
-test("does not count a gateway's outage as its unit's silence", async () => {
+test("does not count a gateway's outage as its unit's unreachable time", async () => {
     const { viewer, unit, bridge } = await createSiteFixture(server);
     await server.advanceTime(HOUR_MS);
 

@@ -31,7 +31,7 @@ async function createRestartFixture() {
     return { server, gateway, viewer: createApiClient(server, viewer) };
 }
 
-test('does not blame a gateway for the time in which no server ran', async () => {
+test('raises no gateway alert for the time in which no server ran', async () => {
     const { server, viewer } = await createRestartFixture();
 
     await server.advanceTime(4 * MINUTE_MS);
@@ -39,7 +39,7 @@ test('does not blame a gateway for the time in which no server ran', async () =>
     expect(await listAlerts(viewer)).toEqual([]);
 });
 
-test('raises the alert for a gateway that stays away for 5 min after a restart', async () => {
+test('raises the alert for a gateway that stays offline for 5 min after a restart', async () => {
     const { server, viewer } = await createRestartFixture();
 
     await server.advanceTime(5 * MINUTE_MS);
@@ -47,7 +47,7 @@ test('raises the alert for a gateway that stays away for 5 min after a restart',
     expect(await listAlerts(viewer)).toMatchObject([{ kind: 'gateway_offline' }]);
 });
 
-test('does not blame a unit for the time in which no server ran', async () => {
+test('raises no unit alert for the time in which no server ran', async () => {
     const { server, viewer, gateway } = await createRestartFixture();
     const bridge = await connectFakeBridge(server, gateway);
 
@@ -67,7 +67,7 @@ test('does not count the start of a further process as downtime', async () => {
     expect(await listAlerts(viewer)).toMatchObject([{ kind: 'gateway_offline' }]);
 });
 
-test('does not blame a gateway for the time in which the database refused writes', async () => {
+test('raises no gateway alert for the time in which the database refused writes', async () => {
     const server = await startFirstServer();
     onTestFinished(server.stop);
     const { viewer } = await createSiteFixture(server);

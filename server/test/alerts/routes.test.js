@@ -78,7 +78,7 @@ test.each(['viewer', 'technician'])("audits a %s's acknowledgement as denied", a
     expect(await listAuditEntries(fixture.admin, 'alert.acknowledge')).toMatchObject([{ result: 'denied' }]);
 });
 
-test('lets one of two simultaneous acknowledgements stand', async () => {
+test('accepts only one of two simultaneous acknowledgements', async () => {
     const { admin, manager, acknowledgeAlert } = await createAlertFixture();
 
     const responses = await Promise.all([acknowledgeAlert(admin, {}), acknowledgeAlert(manager, {})]);

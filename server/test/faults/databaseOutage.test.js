@@ -24,7 +24,7 @@ beforeAll(async () => {
     server = await deployment.startServer({ DATABASE_URL: proxy.url, DATABASE_TIMEOUT_MS: 2000 });
 });
 
-// Closes the connections that a test left half-open, so that the next test does not draw one from a pool.
+// Closes the connections that a test left half-open, so that the next test does not acquire one from a pool.
 afterEach(async () => {
     await disconnectDatabase();
     await proxy.restore();

@@ -1,6 +1,7 @@
 import { times } from 'lodash-es';
 import { MAX_FRAME_BYTES, MAX_UNITS_PER_GATEWAY } from 'plenum-bridge/protocol';
 import { beforeAll, expect, test } from 'vitest';
+import { createOffsetClock } from '../../dev/offsetClock.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/time.js';
 import { createReading } from '../support/fakeBridge.js';
 import { createAdmin, createSiteFixture, createUnclaimedGateway, getUnit } from '../support/fixtures.js';
@@ -23,11 +24,6 @@ function floodWithHeartbeats(bridge) {
     server.child.kill('SIGSTOP');
     times(FLOOD_FRAME_COUNT, () => bridge.send({ type: 'heartbeat' }));
     server.child.kill('SIGCONT');
-}
-
-function createOffsetClock(offsetMs) {
-    const clock = { offsetMs, getCurrentTime: () => new Date(Date.now() + clock.offsetMs) };
-    return clock;
 }
 
 test('closes a gateway that floods, naming the limit', async () => {
@@ -83,10 +79,10 @@ test("dates a reading by the server's clock when the bridge's is a year behind",
 });
 
 test("stores readings again after the bridge's clock has jumped", async () => {
-    const clock = createOffsetClock(0);
+    const clock = createOffsetClock();
     const { admin, unit, emulator } = await createBridgeFixture(server, { clock });
 
-    clock.offsetMs = DAY_MS;
+    clock.advance(DAY_MS);
     emulator.updateUnit(unit.address, { roomTemperature: 29 });
 
     await pollUntilRecovered(() => getUnit(admin, unit)).toMatchObject({ room_temp: 29 });

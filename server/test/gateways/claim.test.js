@@ -101,7 +101,7 @@ test('says that a gateway is offline only after a correct code', async () => {
     expect((await claim(gateway)).body.title).toBe('Gateway offline');
 });
 
-test('lets one of two simultaneous claims win', async () => {
+test('accepts only one of two simultaneous claims', async () => {
     const claimants = await Promise.all(times(2, createClaimant));
     const { gateway } = await createUnclaimedGateway(server);
 

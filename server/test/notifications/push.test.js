@@ -154,7 +154,7 @@ test('drops a retry once the member has lost the site', async () => {
     expect(relay.takeNotifications(token)).toEqual([]);
 });
 
-test('forgets a token that the relay reports dead', async () => {
+test('deletes a token that the relay reports as unregistered', async () => {
     const { bridge, token } = await createPushFixture();
     relay.setTokenError(token, 'Unregistered');
     await reportAndDeliver(server, bridge, [{ error_code: 'U4' }]);

@@ -22,7 +22,7 @@ async function createPolicyFixture(policyOverrides, options) {
     return { ...fixture, policy: await createPolicy(fixture.manager, fixture.site, policyOverrides) };
 }
 
-/** Someone sets `reading` at the wall controller, and a minute passes. */
+/** Reports `reading` as an external change, and advances the clock by a minute. */
 async function holdReading(bridge, reading) {
     await bridge.sendReport([reading]);
     await reportMinutesThenSweep(server, bridge, 1, [reading]);

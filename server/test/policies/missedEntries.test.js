@@ -61,7 +61,7 @@ test('runs only the latest of two missed entries', async () => {
     expect(await listSkipReasons(manager)).toEqual(['it was missed, and a later entry has come due']);
 });
 
-test('skips a missed entry when the unit was changed at the wall', async () => {
+test('skips a missed entry after an external change of the unit', async () => {
     const { manager, unit, bridge } = await createScheduleFixture(server, [OFF_AT_NOON]);
     await runSweepsAt('12:00');
 

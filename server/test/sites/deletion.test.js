@@ -24,7 +24,7 @@ async function createMovedUnitFixture() {
     return { ...fixture, newSite };
 }
 
-test("keeps a unit's usage at its earlier site when the site that released it is deleted", async () => {
+test("keeps a unit's usage at its earlier site when the site that unclaimed it is deleted", async () => {
     const { admin, site, newSite, gateway, unit } = await createMovedUnitFixture();
     await admin.delete(`/gateways/${gateway.id}`).expect(204);
 
