@@ -69,6 +69,32 @@ test('keeps an old acknowledged alert in the Open tab', async () => {
     expect(screen.getByText('Filter needs cleaning')).toBeOnTheScreen();
 });
 
+test('charts the number of alerts per day', async () => {
+    await renderWithAlerts({ alerts: [FILTER_ALERT] });
+
+    expect(screen.getByLabelText(/^2 alerts raised, .* The most on one day was 2/)).toBeOnTheScreen();
+});
+
+test("shows a site's open alert count and worst severity on its card", async () => {
+    await renderWithAlerts({ route: '/', alerts: [FILTER_ALERT] });
+
+    expect(screen.getByRole('button', { name: /^Harbour Hotel/ })).toHaveTextContent(
+        /Critical.*2 open alerts/,
+    );
+});
+
+test('filters by site', async () => {
+    await renderWithAlerts({
+        arrange: ({ fakeApi, site }) => fakeApi.state.sites.push(createSite(site.org_id, { name: 'Annex' })),
+    });
+
+    await pressButton('All sites');
+    await pressButton(/^Annex/, 'radio');
+    await advanceTime(1_500);
+
+    expect(screen.queryByText(FAULT_TITLE)).toBeNull();
+});
+
 test('filters by severity', async () => {
     await renderWithAlerts({ alerts: [FILTER_ALERT] });
 

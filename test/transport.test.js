@@ -22,3 +22,17 @@ test("disables NetInfo's third-party reachability request", () => {
     const [configuration] = NetInfo.configure.mock.lastCall;
     expect(configuration.reachabilityShouldRun()).toBe(false);
 });
+
+test.each([
+    [false, false],
+    [true, true],
+    [null, true],
+])("reports NetInfo's isConnected of %p as hasNetwork %p", (isConnected, expected) => {
+    const listener = jest.fn();
+    createProductionServices('https://plenum.example.com').subscribeToNetwork(listener);
+    const [notifyChange] = NetInfo.addEventListener.mock.lastCall;
+
+    notifyChange({ isConnected });
+
+    expect(listener).toHaveBeenLastCalledWith(expected);
+});

@@ -109,6 +109,19 @@ test("changes a member's role", async () => {
     expect(screen.getByRole('button', { name: /viewer@example.com/ })).toHaveTextContent(/Manager/);
 });
 
+test("changes a member's sites", async () => {
+    await openMember('viewer', ({ fakeApi, site }) =>
+        fakeApi.state.sites.push(createSite(site.org_id, { name: 'Annex' })),
+    );
+    await pressButton(/^Sites/);
+    await pressButton(/^Annex/, 'checkbox');
+    await pressButton('Done');
+
+    await pressButton('Save changes');
+
+    expect(screen.getByRole('button', { name: /viewer@example.com/ })).toHaveTextContent(/2 sites/);
+});
+
 test('removes a member after a confirmation', async () => {
     await openMember('viewer');
 
