@@ -25,14 +25,22 @@ export function createSessionStore(storage) {
         organisationId: null,
         /** Why the last session ended: 'expired', 'signed_out', or null if none has since launch. */
         endReason: null,
+        /** The organisation whose membership was the user's last and has ended since launch, or null. */
+        formerOrganisationName: null,
         /** The route to open after the next sign-in. */
         intendedRoute: null,
 
         /** Keeps the selected organisation if `profile` still has it, and selects the first one otherwise. */
         setProfile: (profile) =>
-            set(({ organisationId }) => {
-                const membership = findMembership(profile, organisationId) ?? profile.memberships[0];
-                return { profile, organisationId: membership?.org_id ?? null, endReason: null };
+            set((session) => {
+                const membership = findMembership(profile, session.organisationId) ?? profile.memberships[0];
+                const previousName = selectMembership(session)?.org_name ?? session.formerOrganisationName;
+                return {
+                    profile,
+                    organisationId: membership?.org_id ?? null,
+                    formerOrganisationName: membership ? null : previousName,
+                    endReason: null,
+                };
             }),
 
         selectOrganisation: (organisationId) => set({ organisationId }),
@@ -47,7 +55,12 @@ export function createSessionStore(storage) {
 
         // `organisationId` outlives an expiry, because the intended route belongs to that organisation.
         clearProfile: (endReason) =>
-            set({ profile: null, endReason, ...(endReason !== 'expired' && { organisationId: null }) }),
+            set({
+                profile: null,
+                formerOrganisationName: null,
+                endReason,
+                ...(endReason !== 'expired' && { organisationId: null }),
+            }),
     });
 
     return createStore(

@@ -91,6 +91,14 @@ test('suggests the next number and the same zone after "Save and next"', async (
     expect(screen.getByLabelText('Zone')).toHaveDisplayValue('First floor');
 });
 
+test('offers no next unit after a series that reaches the last', async () => {
+    await renderFirstUnnamedUnit();
+
+    await fillField('Units to name', '4');
+
+    expect(screen.queryByRole('button', { name: 'Save and next' })).toBeNull();
+});
+
 test('refuses a series longer than the remaining units', async () => {
     await renderFirstUnnamedUnit();
 

@@ -105,6 +105,14 @@ describe('units by zone', () => {
         expect(group.units.map((unit) => unit.name)).toEqual(['Room 9', 'Room 10']);
     });
 
+    test('orders floors from the ground up', () => {
+        const zones = ['Ground floor', 'First floor', 'second floor', '3rd floor', 'Fourth floor', 'Annex'];
+
+        const groups = groupUnitsByZone([...zones].sort().map((zone) => ({ name: 'Unit', zone })));
+
+        expect(groups.map((group) => group.zone)).toEqual(zones);
+    });
+
     test('puts units without a zone last', () => {
         const groups = groupUnitsByZone([null, 'Spa', 'Annex'].map((zone) => ({ name: 'Unit', zone })));
 

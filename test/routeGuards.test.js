@@ -89,6 +89,16 @@ test('losing the only membership leads to Create Organisation', async () => {
     expect(app.getPathname()).toBe('/create-organisation');
 });
 
+test('losing the only membership is explained', async () => {
+    const app = await renderApp({ route: '/settings' });
+    const [{ org_name }] = app.user.memberships.splice(0);
+
+    app.fakeApi.live.closeAll(4403);
+    await advanceTime(2_000);
+
+    expect(screen.getByText(`You are no longer a member of ${org_name}.`)).toBeOnTheScreen();
+});
+
 test('an unknown route leads back to Sites', async () => {
     const app = await renderApp({ route: '/no/such/route' });
 

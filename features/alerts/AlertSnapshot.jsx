@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
+import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { formatTemperature } from '../../utils/temperature';
@@ -31,6 +32,7 @@ function SnapshotParameters({ parameters }) {
     return (
         <>
             <SectionLabel>Service parameters then</SectionLabel>
+            <Text variant="caption">Read up to 5 min before the alert.</Text>
             <ListGroup>
                 {listedParameters.map((parameter) => (
                     <ListRow

@@ -36,6 +36,7 @@ export function UnitForm({ site, units, previousChange, onContinue }) {
     const gateway = site.gateways.find(({ id }) => id === unit.gateway_id);
     const form = useForm({ defaultValues: suggestValues(unit, previousChange) });
     const seriesLength = Number(useWatch({ control: form.control, name: 'count' })) || 1;
+    const hasNextUnit = seriesLength < units.length;
     const discardGuard = useDiscardGuard(form.formState.isDirty);
 
     const save = useMutation((api, { changes }) => patchUnits(api, site.id, changes), {
@@ -71,10 +72,10 @@ export function UnitForm({ site, units, previousChange, onContinue }) {
                 <View style={styles.buttons}>
                     {renderSaveButton({
                         label: 'Save',
-                        variant: units.length > 1 ? 'secondary' : 'primary',
-                        loading: save.isPending && units.length === 1,
+                        variant: hasNextUnit ? 'secondary' : 'primary',
+                        loading: save.isPending && !hasNextUnit,
                     })}
-                    {units.length > 1 &&
+                    {hasNextUnit &&
                         renderSaveButton({
                             label: 'Save and next',
                             loading: save.isPending,

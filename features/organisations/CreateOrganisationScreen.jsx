@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { BackHeader } from '../../components/BackHeader';
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { spacing } from '../../constants/theme';
@@ -38,6 +39,7 @@ export function CreateOrganisationScreen() {
     const { loadProfile } = useRuntime();
     const membership = useMembership();
     const [isFirstOrganisation] = useState(!membership);
+    const formerOrganisationName = useSession((session) => session.formerOrganisationName);
     const switchOrganisation = useSwitchOrganisation();
     const form = useForm({ defaultValues: { name: '' } });
 
@@ -62,6 +64,9 @@ export function CreateOrganisationScreen() {
             header={!isFirstOrganisation && <BackHeader title="New organisation" />}
             links={isFirstOrganisation && <AccountLinks />}
         >
+            {formerOrganisationName && (
+                <Notice message={`You are no longer a member of ${formerOrganisationName}.`} />
+            )}
             <OrganisationNameField control={form.control} onSubmitEditing={submitForm} />
             <Button
                 label="Create organisation"
