@@ -14,6 +14,8 @@ const SESSION_SETTINGS = [
     'max_parallel_workers_per_gather=0',
     // The default assumes a rotating disk, and prefers a table scan to a covering index.
     'random_page_cost=1.1',
+    // With the default of 4 MB, a sweep over 100,000 units cannot hash them and follows an index instead.
+    'work_mem=16MB',
 ];
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;

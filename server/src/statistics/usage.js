@@ -14,11 +14,10 @@ export async function getUsage(runtime, filter, interval) {
         end_time: periods.at(-1).end_time,
         ...Object.fromEntries(TOTAL_NAMES.map((name) => [name, sumBy(periods, name)])),
     };
-    const getPeriodFigures = (period) =>
-        getFigures(
-            period,
-            sumBy(units, (unit) => getOverlapMs(unit, period)),
-        );
+    // A year of 500 units has 180,000 overlaps, which are several times faster on objects of one small shape.
+    const unitSpans = units.map(pickSpan);
+    const getPeriodFigures = (period) => getFigures(period, sumOverlapsMs(unitSpans, pickSpan(period)));
+    const getExpectedMs = (unit) => getOverlapMs(pickSpan(unit), pickSpan(wholeRange));
 
     return {
         from: filter.from,
@@ -26,13 +25,13 @@ export async function getUsage(runtime, filter, interval) {
         totals: getPeriodFigures(wholeRange),
         periods: periods.map((period) => ({ from: period.from, to: period.to, ...getPeriodFigures(period) })),
         units: units
-            .filter((unit) => unit.observed_ms > 0 || getOverlapMs(unit, wholeRange) > 0)
+            .filter((unit) => unit.observed_ms > 0 || getExpectedMs(unit) > 0)
             .map((unit) => ({
                 unit_id: unit.id,
                 name: unit.name,
                 zone: unit.zone,
                 is_active: unit.is_active,
-                ...getFigures(unit, getOverlapMs(unit, wholeRange)),
+                ...getFigures(unit, getExpectedMs(unit)),
             })),
     };
 }
@@ -58,6 +57,14 @@ export async function listUnitHistory(runtime, unitId) {
         const totals = bucketsByStart[startTime] ?? EMPTY_TOTALS;
         return { time: new Date(startTime), ...getMinutes(totals), ...getAverages(totals) };
     });
+}
+
+function pickSpan({ start_time, end_time }) {
+    return { start_time, end_time };
+}
+
+function sumOverlapsMs(spans, period) {
+    return spans.reduce((totalMs, span) => totalMs + getOverlapMs(span, period), 0);
 }
 
 function getOverlapMs(first, second) {

@@ -53,31 +53,27 @@ export function listUnitTotals({ database, clock }, filter) {
     const matchRows = sql`site_id = ${site.id} ${matchUnit(sql`unit_id`, unitId)}`;
     const wholeMonthsStart = sql`(date_trunc('month', (${from}::date - 1)::timestamp) + interval '1 month')::date`;
     const wholeMonthsEnd = sql`date_trunc('month', (${to}::date + 1)::timestamp)::date`;
+    const selectDays = (firstDay, lastDay) => sql`
+        SELECT unit_id, NULL, NULL, ${TOTAL_SUMS}, true FROM unit_usage_days
+        WHERE ${matchRows} AND day BETWEEN ${firstDay} AND ${lastDay}
+        GROUP BY unit_id`;
 
     return database.query(sql`
-        WITH open_days AS (${selectOpenDays(filter)}), spans AS (
-            SELECT unit_id, min(first_bucket_start) AS first_bucket_start, max(last_bucket_start) AS last_bucket_start
-            FROM (
-                SELECT unit_id, first_bucket_start, last_bucket_start FROM unit_usage_months WHERE ${matchRows}
-                UNION ALL
-                SELECT unit_id, bucket_start, bucket_start FROM open_days
-            ) AS buckets
-            GROUP BY unit_id
+        WITH parts AS (
+            SELECT unit_id, first_bucket_start, last_bucket_start, ${TOTAL_COLUMNS},
+                month >= ${wholeMonthsStart} AND month < ${wholeMonthsEnd} AS is_in_range
+            FROM unit_usage_months WHERE ${matchRows}
+            UNION ALL
+            ${selectDays(from, sql`least(${to}, ${wholeMonthsStart} - 1)`)}
+            UNION ALL
+            ${selectDays(sql`greatest(${wholeMonthsStart}, ${wholeMonthsEnd})`, to)}
+            UNION ALL
+            SELECT unit_id, bucket_start, bucket_start, ${TOTAL_COLUMNS}, day BETWEEN ${from} AND ${to}
+            FROM (${selectOpenDays(filter)}) AS open_days
         ), totals AS (
-            SELECT unit_id, ${TOTAL_SUMS}
-            FROM (
-                SELECT unit_id, ${TOTAL_COLUMNS} FROM unit_usage_months
-                WHERE ${matchRows} AND month >= ${wholeMonthsStart} AND month < ${wholeMonthsEnd}
-                UNION ALL
-                SELECT unit_id, ${TOTAL_COLUMNS} FROM unit_usage_days
-                WHERE ${matchRows} AND day BETWEEN ${from} AND least(${to}, ${wholeMonthsStart} - 1)
-                UNION ALL
-                SELECT unit_id, ${TOTAL_COLUMNS} FROM unit_usage_days
-                WHERE ${matchRows} AND day BETWEEN greatest(${wholeMonthsStart}, ${wholeMonthsEnd}) AND ${to}
-                UNION ALL
-                SELECT unit_id, ${TOTAL_COLUMNS} FROM open_days WHERE day BETWEEN ${from} AND ${to}
-            ) AS parts
-            GROUP BY unit_id
+            SELECT unit_id, min(first_bucket_start) AS first_bucket_start, max(last_bucket_start) AS last_bucket_start,
+                ${listTotals((name) => `sum(${name}) FILTER (WHERE is_in_range) AS ${name}`)}
+            FROM parts GROUP BY unit_id
         )
         SELECT units.id, units.name, is_active, ${listTotals((name) => `totals.${name}`)},
             CASE WHEN units.site_id = ${site.id} THEN units.zone END AS zone,
@@ -87,10 +83,9 @@ export function listUnitTotals({ database, clock }, filter) {
                 WHEN observed_at >= ${addMilliseconds(currentTime, -OFFLINE_TIMEOUT_MS)} THEN observed_at
                 ELSE ${currentTime}
             END) * 1000 AS end_time
-        FROM spans
-        JOIN units ON units.id = spans.unit_id
+        FROM totals
+        JOIN units ON units.id = totals.unit_id
         LEFT JOIN unit_states ON unit_states.unit_id = units.id
-        LEFT JOIN totals ON totals.unit_id = units.id
         CROSS JOIN LATERAL (SELECT units.site_id = ${site.id} AND gateway_id IS NOT NULL AS is_active) AS status
         ORDER BY totals.on_ms DESC NULLS LAST, lower(units.name), units.id`);
 }

@@ -2,7 +2,8 @@ import { Router } from 'express';
 import { createSinglePage } from '../database/pagination.js';
 import { describeUnitPolicies } from '../policies/describePolicies.js';
 import { getOrganisationSite } from '../sites/siteQueries.js';
-import { getAccessibleUnit, searchUnits } from './unitQueries.js';
+import { searchUnits } from './searchUnits.js';
+import { getAccessibleUnit } from './unitQueries.js';
 
 export function createUnitRouter() {
     const router = Router();

@@ -1,5 +1,5 @@
-import sql, { join } from 'sql-template-tag';
-import { matchAccessibleRows, requireSiteAccess } from '../access/authorisation.js';
+import sql from 'sql-template-tag';
+import { requireSiteAccess } from '../access/authorisation.js';
 import { joinOpenAlertCounts } from '../alerts/alertQueries.js';
 import { formatTimestamp, matchIds, prepare } from '../database/statements.js';
 import { requireFound } from '../http/problems.js';
@@ -60,28 +60,4 @@ export function listSerialisedUnitsById({ database }, unitIds) {
 
 export function listSiteUnits(runtime, siteId) {
     return selectUnits(runtime, sql`WHERE units.site_id = ${siteId} ORDER BY address, units.id`);
-}
-
-/** Finds the units in whose name, zone and address every word of `search` occurs. Matches by name alone come first. */
-export function searchUnits(context, { search, limit }) {
-    const patterns = search.split(/\s+/).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-    const matchWords = (column) =>
-        sql`(${join(
-            patterns.map((pattern) => sql`${column} LIKE lower(${pattern})`),
-            ' AND ',
-        )})`;
-    const matchName = matchWords(sql`search_name`);
-    const selectIds = (condition) => sql`(
-        SELECT id FROM units
-        WHERE ${matchAccessibleRows(context.member, sql`org_id`, sql`site_id`)} AND gateway_id IS NOT NULL
-            AND ${condition}
-        ORDER BY search_name, id LIMIT ${limit}
-    )`;
-    return selectUnits(
-        context,
-        sql`WHERE units.id = ANY(ARRAY(
-                ${selectIds(matchName)} UNION ALL ${selectIds(sql`${matchWords(sql`search_text`)} AND NOT ${matchName}`)}
-            ))
-            ORDER BY ${matchName} DESC, search_name, units.id LIMIT ${limit}`,
-    );
 }
