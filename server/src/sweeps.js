@@ -69,10 +69,17 @@ export function createSweepScheduler(runtime) {
             (error) => recordFailure(sweep, error),
         ),
     }));
-    let timers = [];
+    const timers = [];
 
+    /** Each sweep has its own phase, or those that read every unit would take all of PostgreSQL's cores at once. */
     function start() {
-        timers = tasks.map((task) => setInterval(task.run, task.intervalMs));
+        tasks.forEach(({ run, intervalMs }, index) => {
+            function startInterval() {
+                timers[index] = setInterval(run, intervalMs);
+                run();
+            }
+            timers[index] = setTimeout(startInterval, (intervalMs * (index + 1)) / tasks.length);
+        });
     }
 
     async function stop() {

@@ -1,5 +1,5 @@
 import sql from 'sql-template-tag';
-import { matchIds, prepare } from '../database/statements.js';
+import { matchIds, prepareStatement } from '../database/statements.js';
 import { Problem } from '../http/problems.js';
 import { generateToken, hashToken } from '../secrets.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS, SECOND_MS } from '../time.js';
@@ -52,7 +52,7 @@ export async function deleteExpiredSessions({ database, clock }) {
 /** Finds the sessions of unexpired access tokens, each with its user and the user's active memberships. */
 export function findSessions({ database, clock }, accessTokenHashes) {
     return database.query(
-        prepare(sql`
+        prepareStatement(sql`
         SELECT sessions.id, access_token_hash,
             json_build_object(
                 'id', users.id, 'email', users.email, 'email_confirmed', email_confirmed, 'name', users.name

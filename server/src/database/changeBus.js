@@ -125,7 +125,7 @@ export function createChangeBus({ databaseUrl, timeoutMs = Infinity, logger }) {
         }
     }
 
-    /** A connection that only listens would never notice that it has gone silent. */
+    /** A connection that only listens would never detect that it is half-open. */
     async function checkConnection() {
         const checkedClient = client;
         try {

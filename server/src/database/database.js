@@ -32,7 +32,7 @@ types.setTypeParser(DATE, String);
 export const CASCADE_QUERY_OPTIONS = { timeoutMs: HOUR_MS };
 
 /**
- * `timeoutMs` bounds both ends of a connection that has gone silent: this process gives up on the query, and
+ * `timeoutMs` bounds both ends of a half-open connection: this process abandons the query, and
  * PostgreSQL rolls back the open transaction, whose locks would otherwise block the next connection.
  */
 export function getConnectionOptions(databaseUrl, timeoutMs) {

@@ -1,5 +1,6 @@
 import { uniq } from 'lodash-es';
 import sql, { raw } from 'sql-template-tag';
+import { prepareStatement } from './statements.js';
 
 // A partitioned table is described by `{ name, partitionMs, retentionMs }`: it is partitioned by range on one
 // timestamptz column, and partitionMs is a whole number of days. Times are epoch milliseconds.
@@ -65,8 +66,10 @@ function getPartitionName(table, startTime) {
 }
 
 async function listPartitionNames(database, table) {
-    const partitions = await database.query(sql`
-        SELECT relname FROM pg_inherits JOIN pg_class ON oid = inhrelid WHERE inhparent = ${table.name}::regclass`);
+    const partitions = await database.query(
+        prepareStatement(sql`
+        SELECT relname FROM pg_inherits JOIN pg_class ON oid = inhrelid WHERE inhparent = ${table.name}::regclass`),
+    );
     return partitions.map((partition) => partition.relname);
 }
 

@@ -8,7 +8,7 @@ const getStatementName = memoize(hashToken);
  * Lets each connection parse and plan a frequent statement once. Its text must have few variants, its best plan must
  * not depend on its values, and it must not return `*`, which a migration would change.
  */
-export function prepare({ text, values }) {
+export function prepareStatement({ text, values }) {
     return { name: getStatementName(text), text, values };
 }
 

@@ -37,7 +37,7 @@ export async function verifyClaimCode(context, input) {
     const gateway = await context.database.queryOne(sql`
         SELECT id, claim_code_hash, boot_id FROM gateways WHERE serial = ${serial}`);
 
-    // The boot id is in the key so that the owner can lift a stranger's block by restarting the bridge.
+    // The boot id is in the key so that the owner can lift a block that another account caused by restarting the bridge.
     const isCodeCorrect = await limitFailedAttempts(
         context,
         { claimPerUser: context.user.id, claimPerSerialAndBoot: `${serial} ${gateway?.boot_id}` },

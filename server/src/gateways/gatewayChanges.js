@@ -4,7 +4,8 @@ import { resolveCommands } from '../commands/resolveCommands.js';
 import { planUpdate } from '../ingest/planUpdate.js';
 import { loadUnitStates } from '../ingest/unitStateTable.js';
 import { removeUnitsFromPolicies } from '../policies/policies.js';
-import { closeOpenBuckets } from '../statistics/storeBuckets.js';
+import { endGapsAtMove } from '../statistics/gaps.js';
+import { closeOpenBuckets, storeBuckets } from '../statistics/storeBuckets.js';
 import { removeUnitsFromThresholds } from '../thresholds/thresholds.js';
 import { getOrganisationGateway } from './gatewayQueries.js';
 import { endGatewaySessions } from './gatewaySession.js';
@@ -42,6 +43,16 @@ export async function detachUnitsFromSite(transaction, context, { gateway, unitI
     await failOpenCommands(transaction, { gateway, unitIds, reason }, currentTime);
     await clearSourceAlerts(transaction, { unitIds }, currentTime);
     await closeOpenBuckets(transaction, unitIds, currentTime);
+}
+
+/** Keeps the backlog that a gateway has yet to send with the site that it is about to leave. */
+export async function splitBacklogAtMove(transaction, gatewayId, currentTime) {
+    const gateway = await transaction.queryOne(sql`
+        SELECT org_id, site_id, claimed_at, moved_at FROM gateways WHERE id = ${gatewayId}`);
+    const states = await loadUnitStates(transaction, gatewayId);
+    const buckets = await endGapsAtMove(transaction, gateway, [...states.values()], currentTime);
+    await storeBuckets(transaction, buckets, currentTime);
+    await transaction.query(sql`UPDATE gateways SET moved_at = ${currentTime} WHERE id = ${gatewayId}`);
 }
 
 /** Ingest writes the summary with each message, which a gateway that is offline does not send. */

@@ -96,7 +96,7 @@ export function createGatewayEndpoint(runtime, { changeBus, ingestQueue, session
 
     async function handleUpgrade(request, socket, head) {
         const credentials = await admitGateway(request.headers.authorization);
-        socketServer.accept({ request, socket, head }, (webSocket, frames) =>
+        socketServer.acceptConnection({ request, socket, head }, (webSocket, frames) =>
             serveGateway(
                 runtime,
                 { sessionRuntime, ingestQueue, parseMessage, registerConnection },

@@ -21,7 +21,7 @@ export function openGatewaySession({ database, clock }, credentials, handshake) 
                 boot_id = ${handshake.boot_id}, stream_id = ${handshake.stream_id},
                 last_sequence = CASE WHEN stream_id = ${handshake.stream_id} THEN last_sequence ELSE 0 END
             WHERE id = ${credentials.id} AND secret_hash = ${credentials.secret_hash}
-            RETURNING id, org_id, site_id, claimed_at, last_sequence, unit_summary`);
+            RETURNING id, org_id, site_id, claimed_at, moved_at, last_sequence, unit_summary`);
         if (!gateway) {
             throw createSessionEndedError();
         }

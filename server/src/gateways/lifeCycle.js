@@ -11,6 +11,7 @@ import {
     failOpenCommands,
     lockGatewayForChange,
     publishSiteEquipment,
+    splitBacklogAtMove,
     updateUnitSummary,
 } from './gatewayChanges.js';
 import { GATEWAY_COLUMNS } from './gatewayQueries.js';
@@ -58,6 +59,7 @@ export function moveGateway(context, gatewayId, newSite) {
             unitIds,
             reason: 'the gateway was moved',
         });
+        await splitBacklogAtMove(transaction, gatewayId, context.clock.getCurrentTime());
 
         await transaction.query(sql`UPDATE units SET site_id = ${newSite.id} WHERE id = ANY(${unitIds})`);
         const movedGateway = await transaction.queryOne(sql`
@@ -113,7 +115,7 @@ async function transferUnits(transaction, unitIds, gateway, currentTime) {
     await transaction.query(sql`UPDATE units SET gateway_id = ${gateway.id} WHERE id = ANY(${unitIds})`);
     await transaction.query(sql`
         UPDATE alerts SET gateway_id = ${gateway.id} WHERE source_id = ANY(${unitIds}) AND cleared_at IS NULL`);
-    // The old gateway's readings must not look live, and the units' silence counts only from now.
+    // The old gateway's readings must not look live, and the units' unreachable time counts only from now.
     await transaction.query(sql`UPDATE unit_states SET reachable = false WHERE unit_id = ANY(${unitIds})`);
     await transaction.query(sql`UPDATE gateways SET online_since = ${currentTime} WHERE id = ${gateway.id}`);
     await updateUnitSummary(transaction, gateway, currentTime);

@@ -56,7 +56,7 @@ export function createApp(runtime, apiDocument) {
     app.use(
         createOpenApiValidator({
             apiSpec: apiDocument,
-            validateApiSpec: Boolean(config.validateResponses),
+            validateApiSpec: false,
             validateRequests: { allErrors: true },
             validateResponses: Boolean(config.validateResponses),
             fileUploader: false,

@@ -49,7 +49,7 @@ export function sendFrame(socket, frame) {
 }
 
 /**
- * A WebSocket server that drops dead and silent peers, stops reading from one whose handler falls behind, and closes
+ * A WebSocket server that drops half-open and idle peers, stops reading from one whose handler falls behind, and closes
  * one that exceeds `frameRateLimit`, which is `{ frameCount, windowSeconds }`.
  */
 export function createSocketServer({ config, logger }, { maxFrameBytes, frameRateLimit }) {
@@ -63,7 +63,7 @@ export function createSocketServer({ config, logger }, { maxFrameBytes, frameRat
     let pingTimer;
 
     /** Upgrades the request, then calls `handleConnection(socket, frames)` with an async iterable of frames. */
-    function accept({ request, socket, head }, handleConnection) {
+    function acceptConnection({ request, socket, head }, handleConnection) {
         server.handleUpgrade(request, socket, head, async (webSocket) => {
             const handler = runHandler(webSocket, handleConnection);
             runningHandlers.add(handler);
@@ -128,7 +128,7 @@ export function createSocketServer({ config, logger }, { maxFrameBytes, frameRat
         await Promise.all([closed, ...runningHandlers]);
     }
 
-    return { accept, start, stop, countSockets: () => server.clients.size };
+    return { acceptConnection, start, stop, countSockets: () => server.clients.size };
 }
 
 /** Ends once the socket is closing. The frames left unread were never acknowledged, so their sender repeats them. */

@@ -1,7 +1,7 @@
 import { createSessionEndedError } from '../gateways/gatewaySession.js';
 import { writeBatch } from './writeBatch.js';
 
-const REPORT_WRITER_COUNT = 3;
+export const REPORT_WRITER_COUNT = 3;
 const RESULT_WRITER_COUNT = 2;
 export const INGEST_WRITER_COUNT = REPORT_WRITER_COUNT + RESULT_WRITER_COUNT;
 const MAX_BATCH_UNITS = 2000;

@@ -40,8 +40,8 @@ export function applyReading(previous, reading, observedAt) {
 export function normaliseUsageValues(reading) {
     return {
         power: reading.power ?? null,
-        setpoint: keepIfPlausible(reading.setpoint, PLAUSIBLE_SETPOINTS),
-        room_temp: keepIfPlausible(reading.room_temp, PLAUSIBLE_ROOM_TEMPERATURES),
+        setpoint: getPlausibleValue(reading.setpoint, PLAUSIBLE_SETPOINTS),
+        room_temp: getPlausibleValue(reading.room_temp, PLAUSIBLE_ROOM_TEMPERATURES),
     };
 }
 
@@ -69,6 +69,6 @@ function hasControlChange(previous, current) {
     );
 }
 
-function keepIfPlausible(temperature, { min, max }) {
+function getPlausibleValue(temperature, { min, max }) {
     return typeof temperature === 'number' && temperature >= min && temperature <= max ? temperature : null;
 }

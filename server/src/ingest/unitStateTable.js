@@ -1,5 +1,5 @@
 import sql, { join, raw } from 'sql-template-tag';
-import { castArray, prepare } from '../database/statements.js';
+import { castArray, prepareStatement } from '../database/statements.js';
 
 // The columns of unit_states that ingest owns. A `time` is a timestamptz there, and epoch milliseconds in memory.
 const COLUMN_TYPES = {
@@ -41,7 +41,7 @@ function listColumns(property) {
 /** Resolves to the states of a gateway's units by address, each with the unit's `definition_hash`. */
 export async function loadUnitStates(transaction, gatewayId) {
     const states = await transaction.query(
-        prepare(sql`
+        prepareStatement(sql`
         SELECT unit_id, address, definition_hash, ${listColumns('selection')}
         FROM units JOIN unit_states ON unit_id = units.id
         WHERE gateway_id = ${gatewayId}`),
@@ -60,7 +60,7 @@ export async function updateUnitStates(transaction, states) {
         );
     // The prepared plan looks each row up by its key. One made for a large batch would scan the whole table.
     await transaction.query(
-        prepare(sql`
+        prepareStatement(sql`
         UPDATE unit_states SET ${listColumns('assignment')}
         FROM unnest(${castColumn({ name: 'unit_id', elementType: 'uuid' })}, ${join(COLUMNS.map(castColumn))})
             AS batch (unit_id, ${listColumns('name')})

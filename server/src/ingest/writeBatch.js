@@ -2,7 +2,7 @@ import { isEqual } from 'lodash-es';
 import sql from 'sql-template-tag';
 import { updateReadingAlerts } from '../alerts/readingAlerts.js';
 import { storeCommandResults } from '../commands/resolveCommands.js';
-import { matchIds, prepare } from '../database/statements.js';
+import { matchIds, prepareStatement } from '../database/statements.js';
 import { publishConnectivityChange } from '../gateways/connectivity.js';
 import { recordExternalChanges } from '../policies/externalChanges.js';
 import { storeUsage } from '../statistics/storeUsage.js';
@@ -59,7 +59,7 @@ async function updateGateways(transaction, updates, currentTime) {
         unit_summary: unitSummary,
     }));
     const previousRows = await transaction.query(
-        prepare(sql`
+        prepareStatement(sql`
         UPDATE gateways
         SET online = true, last_seen = ${currentTime}, last_sequence = batch.last_sequence,
             unit_summary = batch.unit_summary,

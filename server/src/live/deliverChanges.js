@@ -34,15 +34,15 @@ const ROW_TOPICS = {
     },
 };
 
-/** Sends changes to the connections that follow them, loading each row once and checking each membership anew. */
+/** Sends changes to the connections that subscribe to them, loading each row once and checking each membership anew. */
 export async function deliverChanges(runtime, connectionsByOrgId, changes) {
     const orgIdsToRecheck = new Set(
         changes.filter(({ topic }) => topic === 'members').map(({ org_id }) => org_id),
     );
-    const followedChanges = changes
+    const subscribedChanges = changes
         .map((change) => ({
             ...change,
-            connections: listFollowers(
+            connections: listSubscribers(
                 connectionsByOrgId[change.org_id] ?? [],
                 change,
                 orgIdsToRecheck.has(change.org_id),
@@ -52,8 +52,10 @@ export async function deliverChanges(runtime, connectionsByOrgId, changes) {
     const rowTopicNames = Object.keys(ROW_TOPICS);
 
     const [recipients, ...rowsByTopicIndex] = await Promise.all([
-        authoriseConnections(runtime, [...new Set(followedChanges.flatMap((change) => change.connections))]),
-        ...rowTopicNames.map((topic) => loadRowsBySite(runtime, topic, followedChanges)),
+        authoriseConnections(runtime, [
+            ...new Set(subscribedChanges.flatMap((change) => change.connections)),
+        ]),
+        ...rowTopicNames.map((topic) => loadRowsBySite(runtime, topic, subscribedChanges)),
     ]);
     const recipientsByConnection = new Map(recipients.map((recipient) => [recipient.connection, recipient]));
     const listRecipients = (change) =>
@@ -65,18 +67,18 @@ export async function deliverChanges(runtime, connectionsByOrgId, changes) {
             );
 
     rowTopicNames.forEach((topic, topicIndex) => {
-        for (const change of followedChanges.filter((candidate) => candidate.topic === topic)) {
+        for (const change of subscribedChanges.filter((candidate) => candidate.topic === topic)) {
             sendRows(topic, rowsByTopicIndex[topicIndex][change.site_id] ?? [], listRecipients(change));
         }
     });
-    for (const change of followedChanges.filter(({ topic }) => !ROW_TOPICS[topic])) {
+    for (const change of subscribedChanges.filter(({ topic }) => !ROW_TOPICS[topic])) {
         const frame = JSON.stringify({ type: 'invalidate', topic: change.topic, site_id: change.site_id });
         listRecipients(change).forEach(({ connection }) => sendFrame(connection.socket, frame));
     }
 }
 
 /** The last known membership only spares the check of those who would be refused. It admits nobody. */
-function listFollowers(connections, { topic, site_id }, hasMembershipChanged) {
+function listSubscribers(connections, { topic, site_id }, hasMembershipChanged) {
     return connections.filter(
         (connection) =>
             (ROW_TOPICS[topic]?.isSubscribed(connection, site_id) ?? true) &&

@@ -130,7 +130,7 @@ export function createLiveEndpoint(runtime, { changeBus, apiDocument }) {
     }
 
     function handleUpgrade(request, socket, head) {
-        socketServer.accept({ request, socket, head }, servePhone);
+        socketServer.acceptConnection({ request, socket, head }, servePhone);
     }
 
     return { handleUpgrade, start, stop, countSockets: socketServer.countSockets };

@@ -32,6 +32,20 @@ export async function endGaps(transaction, transitions) {
     return gaps.flatMap((gap) => listGapBuckets(gap, gap.end_time));
 }
 
+/**
+ * Ends the gaps of an offline gateway's units as it leaves its site, so that their backlog up to now stays with that
+ * site. Resolves to the buckets that this completes.
+ */
+export function endGapsAtMove(transaction, gateway, states, currentTime) {
+    const current = { observed_at: currentTime.getTime() };
+    return endGaps(
+        transaction,
+        states
+            .filter((state) => isGap(getCountedUntil(gateway, state), current.observed_at))
+            .map((previous) => ({ gateway, previous, current })),
+    );
+}
+
 /** Applies the backlog reports of `updates` to their units' gaps. Resolves to the buckets to add. */
 export async function fillGaps(transaction, updates, currentTime) {
     const entries = updates.flatMap(listBacklogEntries);
@@ -98,8 +112,9 @@ function findUnendedGap({ gateway, state }, currentTime) {
         : undefined;
 }
 
+/** A gap starts no earlier than the gateway's last move, and then without known values. */
 function createGap(gateway, state, endTime) {
-    const startTime = getCountedUntil(gateway, state);
+    const startTime = Math.max(getCountedUntil(gateway, state), gateway.moved_at ?? 0);
     return {
         unit_id: state.unit_id,
         org_id: gateway.org_id,
@@ -107,9 +122,7 @@ function createGap(gateway, state, endTime) {
         start_time: startTime,
         end_time: endTime,
         observed_at: startTime,
-        power: state.power,
-        setpoint: state.setpoint,
-        room_temp: state.room_temp,
+        ...normaliseUsageValues(startTime === state.observed_at ? state : {}),
     };
 }
 

@@ -1,7 +1,7 @@
 import sql from 'sql-template-tag';
 import { requireSiteAccess } from '../access/authorisation.js';
 import { joinOpenAlertCounts } from '../alerts/alertQueries.js';
-import { formatTimestamp, matchIds, prepare } from '../database/statements.js';
+import { formatTimestamp, matchIds, prepareStatement } from '../database/statements.js';
 import { requireFound } from '../http/problems.js';
 
 /**
@@ -32,7 +32,7 @@ export function selectUnits({ database }, clauses) {
 /** Loads a unit for a write, which must then pass `requirePermission`. */
 export async function getOrganisationUnit({ database, member }, unitId) {
     const statement = buildUnitQuery(sql`WHERE units.id = ${unitId} AND units.org_id = ${member.org_id}`);
-    return requireFound(await database.queryOne(prepare(statement)));
+    return requireFound(await database.queryOne(prepareStatement(statement)));
 }
 
 /** Loads a unit for a read. */
@@ -47,13 +47,13 @@ function buildUnitsByIdQuery(unitIds) {
 }
 
 export function listUnitsById({ database }, unitIds) {
-    return database.query(prepare(buildUnitsByIdQuery(unitIds)));
+    return database.query(prepareStatement(buildUnitsByIdQuery(unitIds)));
 }
 
 /** Resolves to a row for each site, with its units as the JSON text `items`, which /live forwards without parsing. */
 export function listSerialisedUnitsById({ database }, unitIds) {
     return database.query(
-        prepare(sql`
+        prepareStatement(sql`
         SELECT site_id, json_agg(unit)::text AS items FROM (${buildUnitsByIdQuery(unitIds)}) AS unit GROUP BY site_id`),
     );
 }

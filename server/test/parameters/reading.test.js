@@ -48,6 +48,24 @@ test('keeps the values that a report leaves out', async () => {
     expect(await listParameters()).toMatchObject([{ value: null }, { value: '2500' }]);
 });
 
+test('stores a parameter report that no other message follows', async () => {
+    const { bridge, unit, listParameters } = await createParameterFixture(server);
+
+    bridge.send({ type: 'parameter_report', address: unit.address, values: { F21: '2500' } });
+
+    await expect.poll(listParameters).toMatchObject([{ value: '2500' }]);
+});
+
+test('keeps the latest value of each code from reports in quick succession', async () => {
+    const fixture = await createParameterFixture(server, [PIPE_TEMPERATURE, FILTER_INTERVAL]);
+    const { bridge, unit } = fixture;
+
+    bridge.send({ type: 'parameter_report', address: unit.address, values: { F21: '2500', TH2: '8.4' } });
+    await fixture.reportValues({ TH2: '9.1' });
+
+    expect(await fixture.listParameters()).toMatchObject([{ value: '9.1' }, { value: '2500' }]);
+});
+
 test('follows a new inventory, keeping the values of the parameters that remain', async () => {
     const { bridge, reportValues, listParameters } = await createParameterFixture(server, [
         PIPE_TEMPERATURE,

@@ -112,6 +112,18 @@ test('ranks a match by name above a match by address', async () => {
     expect(body.items).toMatchObject([{ name: 'Room 100' }]);
 });
 
+test('finds a unit by a word of two characters', async () => {
+    const { viewer, unit } = await createSiteFixture(server, { definition: { name: 'Lobby B2' } });
+
+    expect((await viewer.get('/units', { search: 'b2' })).body.items).toMatchObject([{ id: unit.id }]);
+});
+
+test('treats an underscore in a long search word as text', async () => {
+    const { viewer } = await createSiteFixture(server, { definition: { name: 'Lobby' } });
+
+    expect((await viewer.get('/units', { search: 'lob_y' })).body.items).toEqual([]);
+});
+
 test('treats a percent sign in a search as text', async () => {
     const { viewer } = await createSiteFixture(server);
 

@@ -2,9 +2,9 @@ import { range } from 'lodash-es';
 import { beforeEach, expect, test } from 'vitest';
 import { MINUTE_MS } from '../../src/time.js';
 import { connectFakeBridge } from '../support/fakeBridge.js';
-import { createSiteFixture } from '../support/fixtures.js';
+import { createSite, createSiteFixture } from '../support/fixtures.js';
 import { setUpTestServer } from '../support/testServer.js';
-import { listHistory, listSamples, reportForMinutes } from '../support/usage.js';
+import { getUsage, listHistory, listSamples, reportForMinutes } from '../support/usage.js';
 
 const START_TIME = Date.parse('2026-03-02T09:00:00Z');
 const server = setUpTestServer();
@@ -34,6 +34,21 @@ test('fills an outage from the backlog', async () => {
     await replayMinutes(bridge, range(12, 20), { power: false });
 
     expect(await listSamples(viewer, unit)).toMatchObject([{ on_minutes: 12, observed_minutes: 20 }]);
+});
+
+test('divides the backlog of a gateway that moved while offline between its two sites', async () => {
+    const { admin, site, gateway } = await createSiteFixture(server);
+    const newSite = await createSite(admin, { name: 'Annex' });
+    server.clock.advance(12 * MINUTE_MS);
+    await admin.post(`/gateways/${gateway.id}/move`, { site_id: newSite.id }).expect(200);
+    server.clock.advance(7 * MINUTE_MS);
+    const bridge = await connectFakeBridge(server, gateway);
+    await bridge.sendReport([{}]);
+
+    await replayMinutes(bridge, range(1, 19, 2));
+
+    const usages = await Promise.all([site, newSite].map(({ id }) => getUsage(admin, { site_id: id })));
+    expect(usages.map(({ totals }) => totals.operating_hours)).toEqual([0.2, 0.1]);
 });
 
 test('fills the temperature history from the backlog', async () => {

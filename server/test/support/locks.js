@@ -2,7 +2,7 @@ import sql from 'sql-template-tag';
 import { expect } from 'vitest';
 
 /** Waits until `expectedCount` statements in the test's database are waiting for a lock. */
-async function waitForBlockedStatements({ database }, expectedCount) {
+export async function waitForBlockedStatements({ database }, expectedCount) {
     const listBlockedStatements = () =>
         database.query(sql`
             SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`);
