@@ -32,7 +32,7 @@ function SnapshotParameters({ parameters }) {
     return (
         <>
             <SectionLabel>Service parameters then</SectionLabel>
-            <Text variant="caption">Read up to 5 min before the alert.</Text>
+            <Text variant="caption">Up to 5 min older than the values above.</Text>
             <ListGroup>
                 {listedParameters.map((parameter) => (
                     <ListRow
