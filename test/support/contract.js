@@ -1,11 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import addFormats from 'ajv-formats';
 import Ajv from 'ajv/dist/2020';
 import get from 'lodash/get';
 import once from 'lodash/once';
-import { parse } from 'yaml';
 
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
@@ -13,8 +12,7 @@ const getAjv = once(() => {
     const ajv = addFormats(new Ajv({ strict: false, validateSchema: false }));
     const partNames = readdirSync(path.join(SERVER_DIRECTORY, 'openapi')).map((name) => `openapi/${name}`);
     for (const fileName of ['openapi.yaml', ...partNames]) {
-        const document = parse(readFileSync(path.join(SERVER_DIRECTORY, fileName), 'utf8'));
-        ajv.addSchema(document, `/${fileName}`);
+        ajv.addSchema(require(path.join(SERVER_DIRECTORY, fileName)), `/${fileName}`);
     }
     return ajv;
 });

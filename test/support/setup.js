@@ -1,6 +1,15 @@
+// Registers the unmount after each test.
+import '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { format } from 'node:util';
+
+// Jest raises this to 100, and React's development build captures a stack for each element.
+// jest-expo needs several frames to find the mock of a native module.
+Error.stackTraceLimit = 10;
+
+// The preset wraps this function in a mock, which would record each of React's calls: several for each component.
+performance.now = Date.now;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
     require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
