@@ -22,7 +22,7 @@ function renderSheet(Sheet, props) {
     return onChange;
 }
 
-function press(name, role = 'button') {
+function pressControl(name, role = 'button') {
     fireEvent.press(screen.getByRole(role, { name }));
 }
 
@@ -32,7 +32,7 @@ describe('DateRangeSheet', () => {
     test('applies a preset at once', () => {
         const onChange = renderSheet(DateRangeSheet, props);
 
-        press('7 days');
+        pressControl('7 days');
 
         expect(onChange).toHaveBeenCalledWith({ from: '2026-09-14', to: '2026-09-20' });
     });
@@ -40,9 +40,9 @@ describe('DateRangeSheet', () => {
     test('orders two dates chosen last day first', () => {
         const onChange = renderSheet(DateRangeSheet, props);
 
-        press('12 Sep 2026');
-        press('3 Sep 2026');
-        press('Apply');
+        pressControl('12 Sep 2026');
+        pressControl('3 Sep 2026');
+        pressControl('Apply');
 
         expect(onChange).toHaveBeenCalledWith({ from: '2026-09-03', to: '2026-09-12' });
     });
@@ -56,8 +56,8 @@ describe('DateRangeSheet', () => {
     test('refuses a range longer than maxDayCount', () => {
         renderSheet(DateRangeSheet, { ...props, maxDayCount: 7 });
 
-        press('1 Sep 2026');
-        press('8 Sep 2026');
+        pressControl('1 Sep 2026');
+        pressControl('8 Sep 2026');
 
         expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
     });
@@ -68,9 +68,9 @@ describe('OptionSheet', () => {
         const options = ['Hotel', 'Library', 'Offices'].map((label) => ({ value: label, label }));
         const onChange = renderSheet(OptionSheet, { options, multiple: true, value: ['Hotel'] });
 
-        press('Hotel', 'checkbox');
-        press('Offices', 'checkbox');
-        press('Done');
+        pressControl('Hotel', 'checkbox');
+        pressControl('Offices', 'checkbox');
+        pressControl('Done');
 
         expect(onChange.mock.calls).toEqual([[['Offices']]]);
     });
