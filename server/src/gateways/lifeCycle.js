@@ -5,6 +5,7 @@ import { writeAuditEntry } from '../audit/writeAuditEntries.js';
 import { createFieldProblem, requireFound } from '../http/problems.js';
 import { lockOrganisationAsAdmin } from '../members/adminGuards.js';
 import { getOrganisationSite } from '../sites/siteQueries.js';
+import { recordFormerUnitNames } from '../statistics/formerUnitNames.js';
 import { assignGateway, lockClaimableGateway, verifyClaimCode } from './claimGateway.js';
 import {
     detachUnitsFromSite,
@@ -60,6 +61,7 @@ export function moveGateway(context, gatewayId, newSite) {
             reason: 'the gateway was moved',
         });
         await splitBacklogAtMove(transaction, gatewayId, context.clock.getCurrentTime());
+        await recordFormerUnitNames(transaction, unitIds, newSite.id);
 
         await transaction.query(sql`UPDATE units SET site_id = ${newSite.id} WHERE id = ANY(${unitIds})`);
         const movedGateway = await transaction.queryOne(sql`

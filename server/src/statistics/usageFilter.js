@@ -12,7 +12,7 @@ export async function resolveUsageFilter(context, { site_id, unit_id, from, to, 
     if (!site_id && !unit_id) {
         throw createFieldProblem('site_id', 'Choose a site or a unit.');
     }
-    const unit = unit_id && (await getUnitWithPastSites(context, unit_id));
+    const unit = unit_id && (await getUnitWithPastSites(context, unit_id, site_id));
     const site = await getAccessibleSite(context, site_id ?? unit.site_id);
     if (unit && unit.site_id !== site.id && !unit.past_site_ids.includes(site.id)) {
         throw new Problem('not_found');
@@ -22,10 +22,12 @@ export async function resolveUsageFilter(context, { site_id, unit_id, from, to, 
 }
 
 /** Unlike getOrganisationUnit, this also finds a decommissioned unit, whose usage remains. */
-async function getUnitWithPastSites({ database, member }, unitId) {
+async function getUnitWithPastSites({ database, member }, unitId, siteId = null) {
     return requireFound(
         await database.queryOne(sql`
-            SELECT name, site_id, ARRAY(SELECT site_id FROM unit_usage_months WHERE unit_id = units.id) AS past_site_ids
+            SELECT site_id,
+                coalesce((SELECT name FROM former_unit_names WHERE site_id = ${siteId} AND unit_id = units.id), name) AS name,
+                ARRAY(SELECT site_id FROM unit_usage_months WHERE unit_id = units.id) AS past_site_ids
             FROM units WHERE id = ${unitId} AND org_id = ${member.org_id}`),
     );
 }

@@ -75,7 +75,8 @@ export function listUnitTotals({ database, clock }, filter) {
                 ${listTotals((name) => `sum(${name}) FILTER (WHERE is_in_range) AS ${name}`)}
             FROM parts GROUP BY unit_id
         )
-        SELECT units.id, units.name, is_active, ${listTotals((name) => `totals.${name}`)},
+        SELECT units.id, coalesce(former.name, units.name) AS name, is_active,
+            ${listTotals((name) => `totals.${name}`)},
             CASE WHEN units.site_id = ${site.id} THEN units.zone END AS zone,
             date_part('epoch', greatest(first_bucket_start, units.created_at)) * 1000 AS start_time,
             date_part('epoch', CASE
@@ -85,9 +86,10 @@ export function listUnitTotals({ database, clock }, filter) {
             END) * 1000 AS end_time
         FROM totals
         JOIN units ON units.id = totals.unit_id
+        LEFT JOIN former_unit_names AS former ON former.site_id = ${site.id} AND former.unit_id = units.id
         LEFT JOIN unit_states ON unit_states.unit_id = units.id
         CROSS JOIN LATERAL (SELECT units.site_id = ${site.id} AND gateway_id IS NOT NULL AS is_active) AS status
-        ORDER BY totals.on_ms DESC NULLS LAST, lower(units.name), units.id`);
+        ORDER BY totals.on_ms DESC NULLS LAST, lower(coalesce(former.name, units.name)), units.id`);
 }
 
 /** Lists one unit's hours that have data. */

@@ -81,6 +81,37 @@ test("keeps the new site's zone out of the old site's statistics", async () => {
     expect((await getUsage(viewer, { site_id: site.id })).units).toMatchObject([{ zone: null }]);
 });
 
+async function createRenamedAfterMove() {
+    const fixture = await createMoveFixture();
+    const { admin, newSite, bridge, unit, moveGateway } = fixture;
+    await reportForMinutes(server, bridge, 2);
+    await moveGateway();
+    await admin.patch(`/sites/${newSite.id}/units`, { units: [{ id: unit.id, name: 'Vault' }] }).expect(200);
+    return fixture;
+}
+
+test("keeps a unit's former name in the old site's statistics", async () => {
+    const { viewer, site, unit } = await createRenamedAfterMove();
+
+    expect((await getUsage(viewer, { site_id: site.id })).units).toMatchObject([{ name: unit.name }]);
+});
+
+test("keeps a unit's former name in the old site's CSV", async () => {
+    const { viewer, site, unit } = await createRenamedAfterMove();
+
+    const { text } = await viewer.get('/usage.csv', { site_id: site.id, unit_id: unit.id }).expect(200);
+
+    expect(text).toContain(`,${unit.name},`);
+});
+
+test('shows the current name of a unit that has moved back', async () => {
+    const { admin, site, gateway } = await createRenamedAfterMove();
+
+    await admin.post(`/gateways/${gateway.id}/move`, { site_id: site.id }).expect(200);
+
+    expect((await getUsage(admin, { site_id: site.id })).units).toMatchObject([{ name: 'Vault' }]);
+});
+
 test('leaves a cleared alert with the old site', async () => {
     const { admin, site, gateway, bridge, moveGateway } = await createMoveFixture();
     await bridge.sendReport([{ error_code: 'E5' }]);
