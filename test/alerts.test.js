@@ -196,12 +196,19 @@ test('says that an alert was not found', async () => {
     expect(screen.getByText('Alert not found')).toBeOnTheScreen();
 });
 
-test("counts new alerts on the tab and on the site's card", async () => {
+test('counts new alerts on the tab', async () => {
     const { fakeApi } = await renderWithAlerts({ route: '/' });
 
     await applyLiveChange(() => fakeApi.raiseAlert(FILTER_ALERT));
 
     expect(screen.getByRole('tab', { name: 'Alerts, 2' })).toBeOnTheScreen();
+});
+
+test("counts new alerts on the site's card", async () => {
+    const { fakeApi } = await renderWithAlerts({ route: '/' });
+
+    await applyLiveChange(() => fakeApi.raiseAlert(FILTER_ALERT));
+
     expect(screen.getByRole('button', { name: /^Harbour Hotel/ })).toHaveTextContent(/Critical2 open alerts/);
 });
 

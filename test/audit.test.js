@@ -160,12 +160,19 @@ test('offers a retry after a server error', async () => {
     expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
 });
 
-test('keeps the entries and disables the export while offline', async () => {
+test('keeps the entries while offline', async () => {
     const app = await renderAudit();
 
     await app.setNetwork(false);
 
     expect(screen.getByText('Setpoint changed')).toBeOnTheScreen();
+});
+
+test('disables the export while offline', async () => {
+    const app = await renderAudit();
+
+    await app.setNetwork(false);
+
     expect(screen.getByRole('button', { name: 'Export' })).toBeDisabled();
 });
 
