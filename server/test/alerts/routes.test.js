@@ -18,7 +18,11 @@ async function createAlertFixture(options) {
     const fixture = await createSiteFixture(server, options);
     await fixture.bridge.sendReport([{ error_code: 'U4' }]);
     const [alert] = await listAlerts(fixture.admin);
-    return { ...fixture, alert, acknowledge: (member, body) => member.post(`/alerts/${alert.id}/ack`, body) };
+    return {
+        ...fixture,
+        alert,
+        acknowledgeAlert: (member, body) => member.post(`/alerts/${alert.id}/ack`, body),
+    };
 }
 
 test('records the user, the time and the note of an acknowledgement', async () => {
@@ -158,6 +162,14 @@ test("counts an alert on its site's day", async () => {
         { date: '2026-03-10', critical: 0, warning: 0, info: 0 },
         { date: '2026-03-11', critical: 1, warning: 0, info: 0 },
     ]);
+});
+
+test('refuses a trend of more than 366 days', async () => {
+    const { viewer } = await createAlertFixture();
+
+    const { body } = await viewer.get('/alerts/trend', { from: '2025-01-01', to: '2026-01-02' }).expect(400);
+
+    expect(body.errors).toMatchObject([{ message: 'Choose a period of at most 366 days.' }]);
 });
 
 test("filters by the site's day", async () => {

@@ -12,7 +12,7 @@ async function startSocketServer(handleConnection) {
     );
     const httpServer = http.createServer().listen(0, '127.0.0.1');
     httpServer.on('upgrade', (request, socket, head) =>
-        socketServer.accept({ request, socket, head }, handleConnection),
+        socketServer.acceptConnection({ request, socket, head }, handleConnection),
     );
     await once(httpServer, 'listening');
     onTestFinished(() => void httpServer.close());
