@@ -20,7 +20,7 @@ export function castArray(values, elementType) {
 
 /** Formats a timestamptz as `toISOString` would, which spares a frequent query the way through `Date`. */
 export function formatTimestamp(column) {
-    return sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+    return sql`to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
 
 /** Matches `column` against ids. The subquery hides their number, or PostgreSQL would plan each execution anew. */
