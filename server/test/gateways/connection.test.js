@@ -90,6 +90,18 @@ test('refuses more units than the limit for one gateway', async () => {
     expect((await bridge.closed).reason).toBe('a gateway can have at most 512 units');
 });
 
+test('refuses more parameters than the limit for one unit', async () => {
+    const { bridge } = await createSiteFixture(server);
+    const definition = { label: 'Pipe temperature', value_type: 'number', writable: false };
+
+    bridge.sendInventory([{ parameters: times(501, (index) => ({ ...definition, code: `P${index}` })) }]);
+
+    expect(await bridge.closed).toEqual({
+        code: CLOSE_CODES.invalidMessage,
+        reason: expect.stringMatching(/parameters .* 500 items/),
+    });
+});
+
 test('keeps a gateway online for 2 min after its last contact', async () => {
     const { viewer, unit } = await createSiteFixture(server);
 

@@ -32,6 +32,18 @@ test('sends only the changed unit of a report', async () => {
     expect(items).toMatchObject([{ id: units[1].id }]);
 });
 
+test('sends a unit as the site route serves it', async () => {
+    const { admin, site, unit, bridge } = await createSiteFixture(server);
+    await admin.put(`/units/${unit.id}/maintenance`, { minutes: 60 }).expect(200);
+    const live = await connectLive(server, admin, { site_ids: [site.id] });
+
+    await bridge.sendReport([{ room_temp: 22.3, error_code: 'U4' }]);
+
+    const { items } = await live.takeMessage('units', hasRow({ room_temp: 22.3 }));
+    const { body } = await admin.get(`/sites/${site.id}`);
+    expect(items).toEqual([{ ...body.units[0], revision: expect.any(Number) }]);
+});
+
 test("sends a command's state to its user", async () => {
     const { manager, unit, bridge } = await createSiteFixture(server);
     const live = await connectLive(server, manager, { site_ids: [] });
