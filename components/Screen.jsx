@@ -1,5 +1,6 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../constants/theme';
+import { colors, gradients, spacing } from '../constants/theme';
 import { getScrollProps } from './getScrollProps';
 import { Glow } from './Glow';
 import { useBottomInset } from './useBottomInset';
@@ -38,7 +39,7 @@ export function Screen({
                         {...getScrollProps({ onRefresh, refreshing })}
                         contentContainerStyle={[
                             styles.content,
-                            { paddingBottom: footer ? spacing.md : bottomInset + spacing.sm },
+                            { paddingBottom: footer ? spacing.gutter : bottomInset + spacing.sm },
                             contentStyle,
                         ]}
                     >
@@ -48,7 +49,10 @@ export function Screen({
                     <View style={[styles.fill, contentStyle]}>{children}</View>
                 )}
                 {footer ? (
-                    <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+                    <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+                        <LinearGradient colors={gradients.bottomFade} style={styles.footerFade} />
+                        {footer}
+                    </View>
                 ) : null}
             </KeyboardAvoidingView>
         </View>
@@ -64,4 +68,13 @@ const styles = StyleSheet.create({
     topWithHeader: { paddingBottom: spacing.md },
     content: { flexGrow: 1, paddingHorizontal: spacing.gutter, gap: spacing.md },
     footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, gap: spacing.sm },
+    // As high as the content's bottom padding, so it covers nothing at the end of a scroll.
+    footerFade: {
+        position: 'absolute',
+        top: -spacing.gutter,
+        left: 0,
+        right: 0,
+        height: spacing.gutter,
+        pointerEvents: 'none',
+    },
 });

@@ -71,8 +71,8 @@ export const sizes = {
     icon: 20,
     smallIcon: 16,
     header: 60,
-    // With its title on two lines, as on a narrow phone.
-    offlineBanner: 80,
+    // With the gap below it.
+    offlineBanner: 76,
     tabBar: 64,
     primaryTab: 74,
     compactPrimaryTab: 66,

@@ -1,4 +1,5 @@
 import { useCallback, useRef } from 'react';
+import { Keyboard } from 'react-native';
 import { useToast as useToastContainer } from 'react-native-toast-notifications';
 
 const DURATION_MS = 5_000;
@@ -13,6 +14,7 @@ export function useToast() {
         ({ message, tone, onRetry }) => {
             container.hideAll();
             toastIdRef.current = container.show(message, {
+                placement: Keyboard.isVisible() ? 'top' : 'bottom',
                 duration: onRetry ? RETRY_DURATION_MS : DURATION_MS,
                 // On iOS the swipe handler takes over a touch at its first movement, which cancels a tap on Retry.
                 swipeEnabled: !onRetry,

@@ -115,6 +115,12 @@ test('filters by date', async () => {
     expect(screen.queryByText('Filter needs cleaning')).toBeNull();
 });
 
+test('says that a site has no open alerts, without offering to clear its filter', async () => {
+    await renderApp({ route: ({ site }) => `/alerts?siteId=${site.id}` });
+
+    expect(screen.getByText('No open alerts')).toBeOnTheScreen();
+});
+
 test('offers to clear filters that match nothing', async () => {
     await renderWithAlerts();
     await pressButton('Any severity');

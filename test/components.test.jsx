@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { BarChart } from '../components/charts/BarChart';
-import { selectLabelIndexes } from '../components/charts/chartLayout';
+import { createChartLayout, selectLabelIndexes } from '../components/charts/chartLayout';
 import { LineChart } from '../components/charts/LineChart';
 import { DateRangeSheet } from '../components/DateRangeSheet';
 import { OptionSheet } from '../components/OptionSheet';
@@ -117,4 +117,16 @@ test('a chart drops the axis labels that would overlap', () => {
     const points = ['10', '11', '12', '13', '14'].map((label) => ({ label }));
 
     expect(selectLabelIndexes(points, 15)).toEqual([0, 2, 4]);
+});
+
+test('a low chart leaves out value labels that would touch', () => {
+    const layout = createChartLayout({
+        width: 300,
+        height: 100,
+        pointCount: 14,
+        domain: [0, 4],
+        formatTick: String,
+    });
+
+    expect(layout.ticks).toEqual([0, 2, 4]);
 });

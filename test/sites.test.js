@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createSite, createUnit } from '../dev/fakeApi/factories';
+import { createGateway, createSite, createUnit } from '../dev/fakeApi/factories';
 import { getDeviceTimeZone } from '../utils/time';
 import { advanceTime, renderApp } from './support/renderApp';
 import { fillField, pressButton } from './support/userActions';
@@ -244,6 +244,30 @@ describe('Site Detail', () => {
         });
 
         expect(screen.getByText('Last seen 12 min ago')).toBeOnTheScreen();
+    });
+
+    describe('with many gateways', () => {
+        function addGateways({ fakeApi, site }) {
+            const gateways = [1, 2, 3, 4].map((number) =>
+                createGateway(site, { name: `Riser ${number}`, online: number !== 4 }),
+            );
+            fakeApi.state.gateways.push(...gateways);
+        }
+
+        test('lists the first ones and those that are offline', async () => {
+            await renderApp({ route: getSiteRoute, arrange: addGateways });
+
+            expect(screen.getByText('Riser 4')).toBeOnTheScreen();
+            expect(screen.queryByText('Riser 3')).toBeNull();
+        });
+
+        test('lists the others on request', async () => {
+            await renderApp({ route: getSiteRoute, arrange: addGateways });
+
+            await pressButton('Show 2 more gateways');
+
+            expect(screen.getByText('Riser 3')).toBeOnTheScreen();
+        });
     });
 
     test('does not show a cached gateway as online', async () => {

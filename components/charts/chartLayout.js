@@ -10,19 +10,26 @@ const BOTTOM_MARGIN = 24;
 const TICK_COUNT = 3;
 // A single label gives no scale.
 const MIN_TICK_COUNT = 2;
+const MIN_TICK_DISTANCE = 18;
 
 /** An estimate: SVG text cannot be measured before it is drawn. */
 export function estimateLabelWidth(label) {
     return label.length * CHARACTER_WIDTH;
 }
 
+function selectTicks(getY) {
+    // Rounding in `formatTick` would otherwise repeat a label, or put "1" at 0.5.
+    const wholeTicks = getY.ticks(TICK_COUNT).filter(Number.isInteger);
+    const ticks = wholeTicks.length >= MIN_TICK_COUNT ? wholeTicks : getY.ticks(TICK_COUNT);
+    const isCrowded = ticks.length > MIN_TICK_COUNT && getY(ticks[0]) - getY(ticks[1]) < MIN_TICK_DISTANCE;
+    return isCrowded ? ticks.filter((_tick, index) => index % 2 === 0) : ticks;
+}
+
 /** Places `pointCount` equal columns and a value axis that covers `domain` within `width` and `height`. */
 export function createChartLayout({ width, height, pointCount, domain, formatTick }) {
     const bottom = height - BOTTOM_MARGIN;
     const getY = scaleLinear(domain, [bottom, TOP_MARGIN]).nice();
-    // Rounding in `formatTick` would otherwise repeat a label, or put "1" at 0.5.
-    const wholeTicks = getY.ticks(TICK_COUNT).filter(Number.isInteger);
-    const ticks = wholeTicks.length >= MIN_TICK_COUNT ? wholeTicks : getY.ticks(TICK_COUNT);
+    const ticks = selectTicks(getY);
     const left = Math.max(...ticks.map((tick) => estimateLabelWidth(formatTick(tick)))) + 10;
     const columnWidth = (width - left) / Math.max(pointCount, 1);
 

@@ -97,12 +97,13 @@ test('text editor', async ({ page, backend, signIn, capture }) => {
 
 test('old values', async ({ page, context, backend, signIn, capture }) => {
     await openParameters({ page, backend, signIn });
+    await context.setOffline(true);
+    await capture('offline');
+
+    await context.setOffline(false);
     await backend.updateUnit(UNIT_NAME, { reachable: false });
     await expect(getText(page, 'The unit isn’t answering')).toBeVisible();
     await capture('unreachable');
-
-    await context.setOffline(true);
-    await capture('offline');
 });
 
 test('states without a list', async ({ page, backend, signIn, capture }) => {

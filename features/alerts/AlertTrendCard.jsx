@@ -44,8 +44,9 @@ function TrendChart({ days }) {
 }
 
 export function AlertTrendCard({ trend }) {
+    const hasAlerts = trend.data?.days.some((day) => SEVERITIES.some(({ value }) => day[value] > 0));
     return (
-        <ChartCard title="Alerts per day" trailing={<ChartLegend series={SERIES} />}>
+        <ChartCard title="Alerts per day" trailing={hasAlerts && <ChartLegend series={SERIES} />}>
             {trend.data && <TrendChart days={trend.data.days} />}
             {trend.isLoading && <Skeleton height={CHART_HEIGHT} radius={radii.tile} />}
             {!trend.data && !trend.isLoading && (

@@ -55,6 +55,9 @@ export function AlertsScreen() {
     const trend = useAlertTrend({ ...getRecentRange(today, DEFAULT_TREND_DAY_COUNT), ...filters });
     // On a short phone the chart would push every open alert off the screen.
     const isTrendLast = useIsShortWindow() && state === 'active';
+    // A site without alerts is good news, not a search without a result.
+    const isFiltered = Boolean(severity || range);
+    const hasNoMatches = isFiltered && alerts.items.length === 0;
     const stateOptions = [
         { value: 'active', label: openCount ? `Open · ${formatNumber(openCount, 0)}` : 'Open' },
         { value: 'cleared', label: 'History' },
@@ -109,15 +112,12 @@ export function AlertsScreen() {
                             onRangeChange={setRange}
                         />
                         {!isTrendLast && <AlertTrendCard trend={trend} />}
-                        <NotificationPrompt />
+                        {!hasNoMatches && <NotificationPrompt />}
                     </>
                 }
                 ListEmptyComponent={
                     alerts.data ? (
-                        <NoAlertsState
-                            state={state}
-                            onClearFilters={Object.keys(filters).length > 0 ? clearFilters : undefined}
-                        />
+                        <NoAlertsState state={state} onClearFilters={isFiltered ? clearFilters : undefined} />
                     ) : (
                         <ResourcePlaceholder
                             resource={alerts}

@@ -17,7 +17,7 @@ const STATES = {
     },
 };
 
-/** `onClearFilters` is given only while a filter is set. */
+/** `onClearFilters` is given only while a severity or a date range is set. */
 export function NoAlertsState({ state, onClearFilters }) {
     if (onClearFilters) {
         return (

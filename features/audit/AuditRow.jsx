@@ -38,7 +38,7 @@ export function AuditRow({ entry, timeZone, isFirst, isLast, onPress }) {
                     {changes.slice(0, MAX_CHANGE_COUNT).map((change) => (
                         <Text key={change.label} numberOfLines={2}>
                             {change.label && <Text color={colors.textSecondary}>{`${change.label} `}</Text>}
-                            {formatChangeValues(change)}
+                            {formatChangeValues(change).replaceAll(' °', '\u00a0°')}
                         </Text>
                     ))}
                     {hiddenCount > 0 && (

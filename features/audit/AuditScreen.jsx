@@ -41,7 +41,7 @@ export function AuditScreen() {
         <ConnectedScreen
             resource={audit}
             scrollable={!hasEntries}
-            skeleton={<SkeletonList rowCount={6} rowHeight={84} />}
+            skeleton={<SkeletonList rowCount={6} rowHeight={104} hasIcons={false} />}
             header={
                 <>
                     <BackHeader

@@ -60,7 +60,7 @@ export function CommissioningScreen({ siteId }) {
                     subtitle={resource.data && describeProgress(resource.data)}
                 />
             }
-            skeleton={<SkeletonList rowCount={8} />}
+            skeleton={<SkeletonList rowCount={8} rowHeight={62} hasIcons={false} />}
         >
             {(site) =>
                 canUpdate ? (

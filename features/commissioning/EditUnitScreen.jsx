@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { DeniedState } from '../../components/DeniedState';
+import { FormSkeleton } from '../../components/FormSkeleton';
 import { NotFoundState } from '../../components/NotFoundState';
-import { SkeletonList } from '../../components/SkeletonList';
 import { usePermission } from '../../hooks/usePermission';
 import { useSite } from '../sites/useSites';
 import { UnitForm } from './UnitForm';
@@ -33,7 +33,7 @@ export function EditUnitScreen({ siteId, unitId, isCommissioning }) {
             resource={resource}
             subject="unit"
             header={<BackHeader title="Name and zone" />}
-            skeleton={<SkeletonList rowCount={2} />}
+            skeleton={<FormSkeleton fieldCount={2} />}
         >
             {() => (canUpdate ? <NotFoundState title="Unit not found" /> : <DeniedState />)}
         </ConnectedScreen>

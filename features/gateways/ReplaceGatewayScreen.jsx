@@ -3,8 +3,8 @@ import Router from 'lucide-react-native/icons/router';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
+import { FormSkeleton } from '../../components/FormSkeleton';
 import { Notice } from '../../components/Notice';
-import { SkeletonList } from '../../components/SkeletonList';
 import { ClaimFormScreen } from './ClaimFormScreen';
 import { ConsequenceList } from './ConsequenceList';
 import { GatewayLabelFields } from './GatewayLabelFields';
@@ -27,7 +27,7 @@ export function ReplaceGatewayScreen({ gatewayId }) {
                 resource={resource}
                 subject="gateway"
                 header={header}
-                skeleton={<SkeletonList rowCount={3} />}
+                skeleton={<FormSkeleton fieldCount={3} />}
             />
         );
     }

@@ -67,7 +67,7 @@ export function ParameterEditorSheet({ parameterId, unitName, lock, onWrite, onS
               onConfirm: writeValue,
           }
         : {
-              subtitle: `${formatParameterCode(parameter.code)} · ${unitName}\nNow ${currentValue}`,
+              subtitle: `${formatParameterCode(parameter.code)} · ${unitName}\nNow: ${currentValue}`,
               confirmLabel: 'Review change',
               onConfirm: startReview,
           };

@@ -1,7 +1,9 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ChartCard } from '../../components/charts/ChartCard';
 import { LineChart } from '../../components/charts/LineChart';
+import { EmptyState } from '../../components/EmptyState';
 import { StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
@@ -39,12 +41,20 @@ export function ParameterHistory({ parameterId, history, period, timeZone, isUni
                 value={formatParameterValue(parameter, parameter.value, temperatureUnit)}
                 suffix={getParameterSymbol(parameter, temperatureUnit)}
             >
-                {chart && <LineChart {...chart.chartProps} height={220} />}
-                <Text variant="caption">
-                    {chart
-                        ? PERIOD_NOTES[period]
-                        : 'No data for this period. A reading is kept every 15 minutes.'}
-                </Text>
+                {chart ? (
+                    <>
+                        <LineChart {...chart.chartProps} height={220} />
+                        <Text variant="caption">{PERIOD_NOTES[period]}</Text>
+                    </>
+                ) : (
+                    <EmptyState
+                        compact
+                        icon={ChartLine}
+                        tone="neutral"
+                        title="No data for this period"
+                        message="A reading is kept every 15 minutes while the unit is online."
+                    />
+                )}
             </ChartCard>
             {chart && (
                 <View style={styles.figures}>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { BackHeader } from '../../components/BackHeader';
+import { ChartCardSkeleton } from '../../components/charts/ChartCardSkeleton';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { ResourcePlaceholder } from '../../components/connected/ResourcePlaceholder';
 import { NotFoundState } from '../../components/NotFoundState';
@@ -24,7 +25,11 @@ export function ParameterHistoryScreen({ unitId, code }) {
         params: { path: { unitId }, query: { code, period } },
     });
     const parameter = parameters.data?.items.find((item) => item.code === code);
-    const skeleton = <SkeletonList rowCount={1} rowHeight={320} />;
+    const skeleton = (
+        <SkeletonList rowCount={0}>
+            <ChartCardSkeleton height={344} />
+        </SkeletonList>
+    );
 
     function renderContent() {
         if (!parameter) {

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
@@ -32,6 +33,15 @@ function ParameterValue({ parameter, isStale }) {
         >
             {formatParameterValue(parameter, parameter.value, temperatureUnit)}
             {symbol ? <Text variant="caption"> {symbol}</Text> : null}
+        </Text>
+    );
+}
+
+function ParameterCaption({ parameter }) {
+    return (
+        <Text variant="caption">
+            <Text variant="code">{formatParameterCode(parameter.code)}</Text> ·{' '}
+            {parameter.writable ? 'Writable' : 'Read-only'}
         </Text>
     );
 }
@@ -70,6 +80,7 @@ export const ParameterRow = memo(function ParameterRowContent({
     onPress,
 }) {
     const parameter = useRow(parameterId);
+    const isCompact = useIsCompactWidth();
     if (!parameter) {
         return null;
     }
@@ -82,20 +93,20 @@ export const ParameterRow = memo(function ParameterRowContent({
             <Container
                 accessible
                 {...(onPress && { onPress: () => onPress(parameter), disabled, dimmed: false })}
-                style={styles.row}
+                style={styles.container}
             >
-                <View style={styles.texts}>
-                    <Text variant="bodyMedium">{parameter.label}</Text>
-                    <Text variant="caption">
-                        <Text variant="code">{formatParameterCode(parameter.code)}</Text> ·{' '}
-                        {parameter.writable ? 'Writable' : 'Read-only'}
-                    </Text>
+                <View style={styles.row}>
+                    <View style={styles.texts}>
+                        <Text variant="bodyMedium">{parameter.label}</Text>
+                        {!isCompact && <ParameterCaption parameter={parameter} />}
+                    </View>
+                    <ParameterValue parameter={parameter} isStale={isStale} />
+                    <Icon
+                        size={sizes.smallIcon}
+                        color={onPress && !disabled ? colors.accentText : colors.inactive}
+                    />
                 </View>
-                <ParameterValue parameter={parameter} isStale={isStale} />
-                <Icon
-                    size={sizes.smallIcon}
-                    color={onPress && !disabled ? colors.accentText : colors.inactive}
-                />
+                {isCompact && <ParameterCaption parameter={parameter} />}
             </Container>
             {writeStatus && <WriteStatus parameter={parameter} status={writeStatus} />}
         </ListGroupCell>
@@ -103,7 +114,8 @@ export const ParameterRow = memo(function ParameterRowContent({
 });
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+    container: { paddingVertical: spacing.md },
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     texts: { flex: 1 },
     value: { maxWidth: '45%' },
     status: { paddingBottom: spacing.md },

@@ -41,7 +41,7 @@ export function createParameterChart(definition, history, { period, timeZone, te
                           createTimePoint(time, timeZone, [values[index]]),
                       ),
             formatValue,
-            formatTick: (value) => String(round(value, 2)),
+            formatTick: (value) => `${round(value, 2)}${definition.quantity ? '°' : ''}`,
             minSpan: magnitude * MIN_SPAN_FRACTION || 1,
             summary: `Between ${lowest} and ${highest}, and ${average} on average.`,
         },

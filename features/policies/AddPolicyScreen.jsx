@@ -1,7 +1,7 @@
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { DeniedState } from '../../components/DeniedState';
-import { SkeletonList } from '../../components/SkeletonList';
+import { FormSkeleton } from '../../components/FormSkeleton';
 import { usePermission } from '../../hooks/usePermission';
 import { useSite } from '../sites/useSites';
 import { PolicyFormScreen } from './PolicyFormScreen';
@@ -18,7 +18,7 @@ export function AddPolicyScreen({ siteId }) {
             resource={site}
             subject="site"
             header={<BackHeader title="New policy" />}
-            skeleton={<SkeletonList rowCount={4} />}
+            skeleton={<FormSkeleton fieldCount={4} />}
         >
             {() => <DeniedState message="Only managers and admins can add policies." />}
         </ConnectedScreen>

@@ -1,6 +1,6 @@
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
-import { SkeletonList } from '../../components/SkeletonList';
+import { FormSkeleton } from '../../components/FormSkeleton';
 import { useResource } from '../../hooks/useResource';
 import { useSite } from '../sites/useSites';
 import { PolicyFormScreen } from './PolicyFormScreen';
@@ -34,7 +34,7 @@ function PlaceholderScreen({ resource }) {
             resource={resource}
             subject="policy"
             header={<BackHeader title="Policy" />}
-            skeleton={<SkeletonList rowCount={4} />}
+            skeleton={<FormSkeleton fieldCount={4} />}
         />
     );
 }

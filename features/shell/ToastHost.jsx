@@ -1,6 +1,7 @@
 import { ToastProvider } from 'react-native-toast-notifications';
 
 import { Toast } from '../../components/Toast';
+import { useFloatingBarOffset } from '../../components/useBottomInset';
 import { useTopInset } from '../../components/useTopInset';
 import { sizes } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -13,13 +14,14 @@ function renderToast({ message, data: { tone, onRetry }, onHide }) {
     return <Toast message={message} tone={tone} onAction={onRetry && retryAction} onDismiss={onHide} />;
 }
 
-/** Toasts appear below the header, clear of Back, the keyboard, the tab bar and a form's button. */
+/** A toast appears above the tab bar or a form's button, or below the header while the keyboard is open. */
 export function ToastHost({ children }) {
     const bannerHeight = useIsOffline() ? sizes.offlineBanner : 0;
     const offsetTop = useTopInset() + bannerHeight + sizes.header;
+    const offsetBottom = useFloatingBarOffset() + sizes.primaryTab;
 
     return (
-        <ToastProvider placement="top" offsetTop={offsetTop} renderToast={renderToast}>
+        <ToastProvider offsetTop={offsetTop} offsetBottom={offsetBottom} renderToast={renderToast}>
             {children}
         </ToastProvider>
     );

@@ -1,7 +1,7 @@
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { DeniedState } from '../../components/DeniedState';
-import { SkeletonList } from '../../components/SkeletonList';
+import { FormSkeleton } from '../../components/FormSkeleton';
 import { usePermission } from '../../hooks/usePermission';
 import { navigateBack } from '../../utils/navigation';
 import { SiteFormScreen } from './SiteFormScreen';
@@ -19,7 +19,7 @@ export function EditSiteScreen({ siteId }) {
             resource={site}
             subject="site"
             header={<BackHeader title="Edit site" />}
-            skeleton={<SkeletonList rowCount={3} />}
+            skeleton={<FormSkeleton fieldCount={3} />}
         >
             {() => <DeniedState message="Only admins can edit sites." />}
         </ConnectedScreen>

@@ -2,8 +2,9 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { formatCount } from '../../utils/numbers';
 import { formatLocalTime } from '../../utils/time';
 import { SiteStatusBadge } from './SiteStatusBadge';
@@ -12,6 +13,8 @@ import { UnitDistributionBar } from './UnitDistributionBar';
 
 export function SiteCard({ site }) {
     const localTime = formatLocalTime(useCurrentTime(), site.timezone);
+    const isOffline = useIsOffline();
+    const hasOfflineUnits = site.online_unit_count < site.unit_count;
     return (
         <Card onPress={() => router.push(`/sites/${site.id}`)} style={styles.card}>
             <View style={styles.header}>
@@ -36,7 +39,10 @@ export function SiteCard({ site }) {
                     <UnitDistributionBar site={site} />
                     <View style={styles.footer}>
                         <Text variant="caption">
-                            <Text variant="subheading">
+                            <Text
+                                variant="subheading"
+                                color={hasOfflineUnits && !isOffline ? colors.warning : colors.text}
+                            >
                                 {site.online_unit_count} of {site.unit_count}
                             </Text>{' '}
                             units online
@@ -52,9 +58,10 @@ export function SiteCard({ site }) {
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-    titles: { flex: 1 },
+    titles: { flex: 1, gap: spacing.xxs },
     status: { alignItems: 'flex-end', gap: spacing.xxs },
-    name: { fontSize: 18, lineHeight: 23 },
+    // As high as the badge, so that the captions below both share a baseline.
+    name: { fontSize: 18, lineHeight: 26 },
     footer: {
         flexDirection: 'row',
         flexWrap: 'wrap',

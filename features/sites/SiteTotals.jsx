@@ -17,7 +17,11 @@ export function SiteTotals({ sites }) {
 
     return (
         <View style={styles.row}>
-            <StatTile label="Online" value={`${onlineCount}/${unitCount}`} color={getColor(colors.text)} />
+            <StatTile
+                label="Online"
+                value={`${onlineCount}/${unitCount}`}
+                color={getColor(onlineCount < unitCount ? colors.warning : colors.text)}
+            />
             <StatTile label="Running" value={sumBy(sites, countRunningUnits)} color={getColor(colors.cool)} />
             <StatTile
                 label="Open alerts"

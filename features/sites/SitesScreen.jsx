@@ -66,7 +66,7 @@ export function SitesScreen() {
             scrollable={!hasSites}
             header={<OrganisationHeader title="Sites" actions={addButton} />}
             skeleton={
-                <SkeletonList rowCount={3} rowHeight={120}>
+                <SkeletonList rowCount={3} rowHeight={126} hasIcons={false}>
                     <Skeleton height={74} radius={radii.card} />
                     <Skeleton height={48} radius={radii.pill} />
                 </SkeletonList>

@@ -1,8 +1,8 @@
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { DeniedScreen } from '../../components/connected/DeniedScreen';
+import { FormSkeleton } from '../../components/FormSkeleton';
 import { NotFoundState } from '../../components/NotFoundState';
-import { SkeletonList } from '../../components/SkeletonList';
 import { usePermission } from '../../hooks/usePermission';
 import { useSite } from '../sites/useSites';
 import { ThresholdForm } from './ThresholdForm';
@@ -37,7 +37,7 @@ export function ThresholdEditorScreen({ siteId, thresholdId, unitId }) {
             resource={site.data ? thresholds : site}
             subject="site"
             header={<BackHeader title={title} />}
-            skeleton={<SkeletonList rowCount={4} />}
+            skeleton={<FormSkeleton fieldCount={4} />}
         >
             {() => <NotFoundState title="Threshold not found" />}
         </ConnectedScreen>

@@ -21,7 +21,7 @@ export function describeSettings(unit, temperatureUnit) {
         !unit.power && 'Off',
         hasTarget && `${label} to ${formatDegrees(unit.setpoint, temperatureUnit)}`,
         !hasTarget && (unit.mode === 'fan' ? activity : label),
-        unit.fan && `Fan ${formatFanSpeed(unit.fan).toLowerCase()}`,
+        unit.fan && `Fan\u00a0${formatFanSpeed(unit.fan).toLowerCase()}`,
     ]
         .filter(Boolean)
         .join(' · ');

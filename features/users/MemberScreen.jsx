@@ -1,8 +1,8 @@
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { DeniedScreen } from '../../components/connected/DeniedScreen';
+import { FormSkeleton } from '../../components/FormSkeleton';
 import { NotFoundState } from '../../components/NotFoundState';
-import { SkeletonList } from '../../components/SkeletonList';
 import { usePermission } from '../../hooks/usePermission';
 import { navigateBack } from '../../utils/navigation';
 import { countOtherAdmins } from './memberDescriptions';
@@ -28,7 +28,7 @@ export function MemberScreen({ memberId }) {
         <ConnectedScreen
             resource={members}
             header={<BackHeader title={TITLE} />}
-            skeleton={<SkeletonList rowCount={4} />}
+            skeleton={<FormSkeleton fieldCount={4} />}
         >
             {() => (
                 <NotFoundState
