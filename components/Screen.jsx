@@ -39,7 +39,7 @@ export function Screen({
                         {...getScrollProps({ onRefresh, refreshing })}
                         contentContainerStyle={[
                             styles.content,
-                            { paddingBottom: footer ? spacing.gutter : bottomInset + spacing.sm },
+                            { paddingBottom: footer ? spacing.md : bottomInset + spacing.sm },
                             contentStyle,
                         ]}
                     >
@@ -50,7 +50,7 @@ export function Screen({
                 )}
                 {footer ? (
                     <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-                        <LinearGradient colors={gradients.bottomFade} style={styles.footerFade} />
+                        <LinearGradient colors={gradients.footerFade} style={styles.footerFade} />
                         {footer}
                     </View>
                 ) : null}
@@ -71,10 +71,10 @@ const styles = StyleSheet.create({
     // As high as the content's bottom padding, so it covers nothing at the end of a scroll.
     footerFade: {
         position: 'absolute',
-        top: -spacing.gutter,
+        top: -spacing.md,
         left: 0,
         right: 0,
-        height: spacing.gutter,
+        height: spacing.md,
         pointerEvents: 'none',
     },
 });

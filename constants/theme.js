@@ -57,6 +57,7 @@ export const gradients = {
     button: ['#602FBE', '#8947CA'],
     brand: ['#7B2FBE', '#3981B9', '#44C8CA'],
     bar: ['#A866E8', '#602FBE'],
+    footerFade: [`${colors.background}00`, colors.background],
     bottomFade: [`${colors.background}00`, `${colors.background}E6`, colors.background],
 };
 

@@ -140,6 +140,15 @@ test('a numeric parameter opens its history in the chosen unit', async () => {
     expect(await screen.findByLabelText('Highest: 10.8 °F')).toBeOnTheScreen();
 });
 
+test('a parameter’s history does not call a cached value current', async () => {
+    const route = ({ unit }) => `/units/${unit.id}/parameter-history?code=SH`;
+    const app = await renderApp({ role: 'technician', route });
+
+    await app.setNetwork(false);
+
+    expect(screen.getByText('Last known')).toBeOnTheScreen();
+});
+
 test('an alert words its evidence in the chosen unit', async () => {
     const points = [{ time: '2026-03-02T09:00:00Z', room_temp: 25, setpoint: 22 }];
 

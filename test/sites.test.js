@@ -248,10 +248,16 @@ describe('Site Detail', () => {
 
     describe('with many gateways', () => {
         function addGateways({ fakeApi, site }) {
-            const gateways = [1, 2, 3, 4].map((number) =>
-                createGateway(site, { name: `Riser ${number}`, online: number !== 4 }),
+            const onlineGateways = [1, 2, 3].map((number) =>
+                createGateway(site, { name: `Riser ${number}` }),
             );
-            fakeApi.state.gateways.push(...gateways);
+            const offlineGateway = createGateway(site, {
+                name: 'Riser 4',
+                online: false,
+                last_seen: new Date(0).toISOString(),
+            });
+            fakeApi.state.gateways.push(...onlineGateways, offlineGateway);
+            fakeApi.state.disconnectedGatewayIds.add(offlineGateway.id);
         }
 
         test('lists the first ones and those that are offline', async () => {

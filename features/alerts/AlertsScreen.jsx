@@ -53,8 +53,8 @@ export function AlertsScreen() {
     const alerts = useAlertList({ state, ...filters });
     const openCount = useOpenAlertCount(filters);
     const trend = useAlertTrend({ ...getRecentRange(today, DEFAULT_TREND_DAY_COUNT), ...filters });
-    // On a short phone the chart would push every open alert off the screen.
-    const isTrendLast = useIsShortWindow() && state === 'active';
+    // On a short phone the chart would push every open alert, or the empty state, off the screen.
+    const isTrendLast = useIsShortWindow() && (state === 'active' || alerts.data?.items.length === 0);
     // A site without alerts is good news, not a search without a result.
     const isFiltered = Boolean(severity || range);
     const hasNoMatches = isFiltered && alerts.items.length === 0;
@@ -112,7 +112,7 @@ export function AlertsScreen() {
                             onRangeChange={setRange}
                         />
                         {!isTrendLast && <AlertTrendCard trend={trend} />}
-                        {!hasNoMatches && <NotificationPrompt />}
+                        {alerts.data && !hasNoMatches && <NotificationPrompt />}
                     </>
                 }
                 ListEmptyComponent={

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { TextButton } from '../../components/TextButton';
+import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { usePermission } from '../../hooks/usePermission';
 import { useDerivedRows, useRow } from '../../hooks/useRow';
@@ -15,10 +16,11 @@ const COLLAPSED_GATEWAY_COUNT = 2;
 function GatewayRow({ gatewayId }) {
     const gateway = useRow(gatewayId);
     const currentTime = useCurrentTime();
+    const isCompact = useIsCompactWidth();
     const canOpen = usePermission('gateway.read');
     return (
         <ListRow
-            icon={Router}
+            icon={isCompact ? undefined : Router}
             title={gateway.name}
             subtitle={describeLastSeen(gateway.last_seen, currentTime)}
             trailing={<GatewayStateBadge gateway={gateway} />}

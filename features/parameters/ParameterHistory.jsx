@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { StatTile } from '../../components/StatTile';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
 import { createParameterChart } from './parameterChart';
@@ -21,6 +22,7 @@ const PERIOD_NOTES = {
 export function ParameterHistory({ parameterId, history, period, timeZone, isUnitOnline }) {
     const parameter = useRow(parameterId);
     const temperatureUnit = useTemperatureUnit();
+    const isOffline = useIsOffline();
     const { quantity, unit } = parameter ?? {};
     // Formatting the local times is slow on Hermes, and each live value renders this component.
     const chart = useMemo(
@@ -37,7 +39,7 @@ export function ParameterHistory({ parameterId, history, period, timeZone, isUni
     return (
         <>
             <ChartCard
-                title={isUnitOnline ? 'Now' : 'Last known'}
+                title={isUnitOnline && !isOffline ? 'Now' : 'Last known'}
                 value={formatParameterValue(parameter, parameter.value, temperatureUnit)}
                 suffix={getParameterSymbol(parameter, temperatureUnit)}
             >

@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { ListGroupCell } from '../../components/ListGroupCell';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsCompactWidth } from '../../components/useIsCompactWidth';
 import { colors, sizes, spacing } from '../../constants/theme';
 import { useRow } from '../../hooks/useRow';
 import { useTemperatureUnit } from '../../hooks/useTemperatureUnit';
@@ -80,7 +79,6 @@ export const ParameterRow = memo(function ParameterRowContent({
     onPress,
 }) {
     const parameter = useRow(parameterId);
-    const isCompact = useIsCompactWidth();
     if (!parameter) {
         return null;
     }
@@ -96,17 +94,16 @@ export const ParameterRow = memo(function ParameterRowContent({
                 style={styles.container}
             >
                 <View style={styles.row}>
-                    <View style={styles.texts}>
-                        <Text variant="bodyMedium">{parameter.label}</Text>
-                        {!isCompact && <ParameterCaption parameter={parameter} />}
-                    </View>
+                    <Text variant="bodyMedium" style={styles.texts}>
+                        {parameter.label}
+                    </Text>
                     <ParameterValue parameter={parameter} isStale={isStale} />
                     <Icon
                         size={sizes.smallIcon}
                         color={onPress && !disabled ? colors.accentText : colors.inactive}
                     />
                 </View>
-                {isCompact && <ParameterCaption parameter={parameter} />}
+                <ParameterCaption parameter={parameter} />
             </Container>
             {writeStatus && <WriteStatus parameter={parameter} status={writeStatus} />}
         </ListGroupCell>
@@ -114,7 +111,7 @@ export const ParameterRow = memo(function ParameterRowContent({
 });
 
 const styles = StyleSheet.create({
-    container: { paddingVertical: spacing.md },
+    container: { paddingVertical: 10 },
     row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     texts: { flex: 1 },
     value: { maxWidth: '45%' },

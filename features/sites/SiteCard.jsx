@@ -57,7 +57,7 @@ export function SiteCard({ site }) {
 
 const styles = StyleSheet.create({
     card: { gap: spacing.md },
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
     titles: { flex: 1, gap: spacing.xxs },
     status: { alignItems: 'flex-end', gap: spacing.xxs },
     // As high as the badge, so that the captions below both share a baseline.
