@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { useSheetMutation } from '../../hooks/useSheetMutation';
+import { useUnsavedInput } from '../../hooks/useUnsavedInput';
 import { formatCount } from '../../utils/numbers';
 import { patchUnits } from './patchUnits';
 import { ZoneField } from './ZoneField';
@@ -11,6 +12,7 @@ import { ZoneField } from './ZoneField';
 /** Moves `units` of `site` to one zone, or out of their zones. */
 export function ZoneSheet({ site, units, onSaved, ...sheetProps }) {
     const form = useForm({ defaultValues: { zone: '' } });
+    useUnsavedInput(form.formState.isDirty && sheetProps.visible);
     const hasZone = useWatch({ control: form.control, name: 'zone' }).trim() !== '';
     const save = useSheetMutation(
         sheetProps.visible,

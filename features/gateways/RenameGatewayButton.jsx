@@ -6,12 +6,14 @@ import { FormTextField } from '../../components/FormTextField';
 import { IconButton } from '../../components/IconButton';
 import { useSheet } from '../../components/useSheet';
 import { useSheetMutation } from '../../hooks/useSheetMutation';
+import { useUnsavedInput } from '../../hooks/useUnsavedInput';
 
 const NAME_RULES = { validate: (name) => name.trim().length >= 2 || 'Use at least 2 characters.' };
 
 export function RenameGatewayButton({ gateway }) {
     const sheet = useSheet();
     const form = useForm({ defaultValues: { name: gateway.name } });
+    useUnsavedInput(form.formState.isDirty && sheet.props.visible);
     const renaming = useSheetMutation(
         sheet.props.visible,
         (api, body) =>

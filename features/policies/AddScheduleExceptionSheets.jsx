@@ -5,6 +5,7 @@ import { DateRangeSheet } from '../../components/DateRangeSheet';
 import { FormTextField } from '../../components/FormTextField';
 import { useSheet } from '../../components/useSheet';
 import { useSheetMutation } from '../../hooks/useSheetMutation';
+import { useUnsavedInput } from '../../hooks/useUnsavedInput';
 import { describeExceptionDates } from './policyDescriptions';
 import { findNameError } from './policyFormValues';
 
@@ -15,6 +16,7 @@ export function AddScheduleExceptionSheets({ siteId, today, dateSheet }) {
     const nameSheet = useSheet();
     const [range, setRange] = useState(null);
     const form = useForm({ defaultValues: { name: '' } });
+    useUnsavedInput(form.formState.isDirty && nameSheet.props.visible);
     const creation = useSheetMutation(
         nameSheet.props.visible,
         (api, { name }) =>

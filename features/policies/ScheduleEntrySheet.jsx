@@ -9,6 +9,7 @@ import { ChoiceTiles } from '../../components/ChoiceTiles';
 import { Field } from '../../components/Field';
 import { FormTextField } from '../../components/FormTextField';
 import { spacing } from '../../constants/theme';
+import { useUnsavedInput } from '../../hooks/useUnsavedInput';
 import { ActionFields } from './ActionFields';
 import { hasEntryAt, parseTimeOfDay, WEEKDAY_OPTIONS } from './scheduleEntries';
 
@@ -22,7 +23,10 @@ function createDefaultEntry(otherEntries) {
 
 /** Edits `entry`, or a new one when it is undefined. */
 export function ScheduleEntrySheet({ sheet, entry, otherEntries, onSave, onRemove }) {
-    const { control, handleSubmit } = useForm({ defaultValues: entry ?? createDefaultEntry(otherEntries) });
+    const { control, handleSubmit, formState } = useForm({
+        defaultValues: entry ?? createDefaultEntry(otherEntries),
+    });
+    useUnsavedInput(formState.isDirty && sheet.props.visible);
     const weekdays = useController({
         control,
         name: 'weekdays',
