@@ -8,6 +8,7 @@ import { requireMigratedDatabase } from './database/migrations.js';
 import { createGatewayEndpoint } from './gateways/gatewayEndpoint.js';
 import { loadApiDocument } from './http/apiDocument.js';
 import { createApp } from './http/createApp.js';
+import { createExportDatabase } from './http/exportLimits.js';
 import { createRateLimiters } from './http/rateLimits.js';
 import { createUpgradeHandler } from './http/upgrade.js';
 import { createIngestQueue, INGEST_WRITER_COUNT } from './ingest/ingestQueue.js';
@@ -32,7 +33,8 @@ const DEFAULT_SHUTDOWN_TIMEOUT_MS = 10_000;
  * Assembles a server from the services that an entry point hands in. Nothing connects until `start`.
  *
  * The `runtime` that every feature receives is those services plus `database`, `metrics`, `rateLimiters`,
- * `activeExports` and `availabilityMonitor`. A request's `context` is the runtime plus `user`, `sessionId` and `member`.
+ * `activeExports`, `exportDatabase` and `availabilityMonitor`. A request's `context` is the runtime plus `user`,
+ * `sessionId` and `member`.
  */
 export async function createServer(services) {
     const { config, logger } = services;
@@ -58,6 +60,7 @@ export async function createServer(services) {
         metrics,
         rateLimiters: createRateLimiters(database),
         activeExports: new Set(),
+        exportDatabase: createExportDatabase(database),
         availabilityMonitor: createAvailabilityMonitor({ ...services, database }),
     };
     const ingestQueue = instrumentIngestQueue(

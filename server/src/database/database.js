@@ -15,7 +15,7 @@ const SESSION_SETTINGS = [
     // The default assumes a rotating disk, and prefers a table scan to a covering index.
     'random_page_cost=1.1',
     // With the default of 4 MB, a sweep over 100,000 units cannot hash them and follows an index instead.
-    'work_mem=16MB',
+    "work_mem='16MB'",
 ];
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
@@ -43,7 +43,6 @@ export function getConnectionOptions(databaseUrl, timeoutMs) {
         idle_in_transaction_session_timeout: timeoutMs,
         keepAlive: true,
         keepAliveInitialDelayMillis: 10_000,
-        options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
         types,
     };
 }
@@ -57,6 +56,8 @@ export function createDatabase({ databaseUrl, timeoutMs, logger, maxConnections,
         ...getConnectionOptions(databaseUrl, timeoutMs),
         max: maxConnections,
         idleTimeoutMillis: IDLE_TIMEOUT_MS,
+        // Not as start-up options, which `options` in the database's URL would replace.
+        onConnect: (client) => client.query(SESSION_SETTINGS.map((setting) => `SET ${setting}`).join('; ')),
     });
     const logConnectionError = (error) => logger.warn({ reason: error.message }, 'database connection lost');
     pool.on('error', logConnectionError);

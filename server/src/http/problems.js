@@ -41,7 +41,7 @@ const PROBLEMS = {
     policy_violation: { status: 422, title: "A policy doesn't allow this." },
     policy_conflict: { status: 422, title: 'This conflicts with another policy.' },
     rate_limited: { status: 429, title: 'Too many attempts. Try again later.' },
-    too_many_exports: { status: 429, title: 'Other exports are still running. Try again in a moment.' },
+    too_many_exports: { status: 429, title: 'Your other exports are still running. Try again in a moment.' },
 
     internal_error: { status: 500, title: 'Something went wrong on the server.' },
     database_unavailable: { status: 503, title: 'The server is temporarily unavailable.' },

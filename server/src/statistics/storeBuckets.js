@@ -21,7 +21,7 @@ export const ADD_TO_MONTH = sql`
 /**
  * Adds buckets, each with `unit_id` and `site_id`, to the history and to every roll-up.
  *
- * Concurrent transactions share the rows of site_usage_days. They lock them in key order, so call this once in a
+ * Concurrent transactions share the rows of site_usage_days. They lock them in key order, so ingest calls this once in a
  * transaction, and as late as possible.
  */
 export async function storeBuckets(transaction, allBuckets, currentTime) {
