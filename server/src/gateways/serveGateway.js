@@ -28,7 +28,7 @@ const MESSAGE_HANDLERS = {
 
     async report(connection, message) {
         const { writer, send } = connection;
-        await writer.write({ report: correctReportTime(connection, message) });
+        await writer.writeReport(correctReportTime(connection, message));
         send({ type: 'report_ack', sequence: message.sequence });
     },
 

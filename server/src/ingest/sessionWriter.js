@@ -1,5 +1,10 @@
-// The gateways' buffers are flushed at the same instants, so that one transaction takes them all.
+import { SECOND_MS } from '../time.js';
+
+// Writes that can wait start at the same instants for all gateways, so that one transaction takes them all.
+export const REPORT_PERIOD_MS = 50;
 const PARAMETER_FLUSH_PERIOD_MS = 200;
+// A gateway that writes more often than this is connecting or replaying, and each wait would hold up its next message.
+export const BURST_INTERVAL_MS = SECOND_MS;
 const MAX_BUFFERED_VALUE_COUNT = 500;
 
 /**
@@ -10,6 +15,7 @@ const MAX_BUFFERED_VALUE_COUNT = 500;
  */
 export function createSessionWriter(ingestQueue, session, onError) {
     let lastWrite = Promise.resolve();
+    let lastWriteTime = performance.now();
     let bufferedValuesByUnitId = new Map();
     let bufferedValueCount = 0;
     let flushTimer;
@@ -18,7 +24,16 @@ export function createSessionWriter(ingestQueue, session, onError) {
     function write({ report, result } = {}) {
         const item = { session, report, result, parameterValuesByUnitId: takeBufferedValues() };
         lastWrite = lastWrite.then(() => ingestQueue.write(item));
+        lastWriteTime = performance.now();
         return lastWrite;
+    }
+
+    /** Like `write`, after a wait for other gateways' reports. */
+    async function writeReport(report) {
+        if (performance.now() - lastWriteTime > BURST_INTERVAL_MS) {
+            await new Promise((resolve) => setTimeout(resolve, getRemainingMs(REPORT_PERIOD_MS)));
+        }
+        await write({ report });
     }
 
     function takeBufferedValues() {
@@ -41,8 +56,10 @@ export function createSessionWriter(ingestQueue, session, onError) {
         if (bufferedValueCount >= MAX_BUFFERED_VALUE_COUNT) {
             await write();
         } else {
-            const delayMs = PARAMETER_FLUSH_PERIOD_MS - (performance.now() % PARAMETER_FLUSH_PERIOD_MS);
-            flushTimer ??= setTimeout(() => write().catch(onError), delayMs);
+            flushTimer ??= setTimeout(
+                () => write().catch(onError),
+                getRemainingMs(PARAMETER_FLUSH_PERIOD_MS),
+            );
         }
     }
 
@@ -57,5 +74,9 @@ export function createSessionWriter(ingestQueue, session, onError) {
         await Promise.allSettled([lastWrite]);
     }
 
-    return { write, bufferParameterReport, flush, dispose };
+    return { write, writeReport, bufferParameterReport, flush, dispose };
+}
+
+function getRemainingMs(periodMs) {
+    return Math.ceil(periodMs - (performance.now() % periodMs));
 }

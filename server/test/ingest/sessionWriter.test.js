@@ -1,6 +1,6 @@
 import { times } from 'lodash-es';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { createSessionWriter } from '../../src/ingest/sessionWriter.js';
+import { BURST_INTERVAL_MS, createSessionWriter, REPORT_PERIOD_MS } from '../../src/ingest/sessionWriter.js';
 
 const ADDRESS = 'L1.100';
 const SESSION = { unitStates: new Map([[ADDRESS, { unit_id: 'unit' }]]) };
@@ -38,6 +38,27 @@ test("queues a report only after the timer's write has committed", async () => {
     await vi.runAllTimersAsync();
 
     expect(writes[1].item.report).toEqual({ sequence: 1 });
+});
+
+test('holds a periodic report until the end of the period that all gateways share', async () => {
+    const { writer, writes } = createWriterFixture();
+    await vi.advanceTimersByTimeAsync(BURST_INTERVAL_MS + 10);
+
+    writer.writeReport({ sequence: 1 });
+    await vi.advanceTimersByTimeAsync(REPORT_PERIOD_MS - 11);
+    expect(writes).toEqual([]);
+    await vi.advanceTimersByTimeAsync(1);
+
+    expect(writes).toHaveLength(1);
+});
+
+test('queues a report at once during a burst', async () => {
+    const { writer, writes } = createWriterFixture();
+
+    writer.writeReport({ sequence: 1 });
+    await vi.advanceTimersByTimeAsync(0);
+
+    expect(writes).toHaveLength(1);
 });
 
 test('accepts no parameter report while a write is in progress', async () => {
