@@ -12,6 +12,7 @@ export function planUpdate({ session, report, result, parameterValuesByUnitId },
     const transitions = [];
     const runningCounts = new Map();
     let reachableCount = 0;
+    let firstPoweredOnAt = null;
 
     for (const previous of session.unitStates.values()) {
         const reading = readings.get(previous.address);
@@ -31,6 +32,7 @@ export function planUpdate({ session, report, result, parameterValuesByUnitId },
         if (current.reachable && current.power) {
             const mode = current.mode ?? 'unknown';
             runningCounts.set(mode, (runningCounts.get(mode) ?? 0) + 1);
+            firstPoweredOnAt = Math.min(firstPoweredOnAt ?? Infinity, current.powered_on_at);
         }
     }
 
@@ -45,6 +47,7 @@ export function planUpdate({ session, report, result, parameterValuesByUnitId },
             unit_count: session.unitStates.size,
             reachable_count: reachableCount,
             running_counts: Object.fromEntries(runningCounts),
+            first_powered_on_at: firstPoweredOnAt,
         },
     };
 }

@@ -83,21 +83,26 @@ async function listAutoOffActions({ database }, policies, unitId = null) {
     if (autoOffPolicies.length === 0) {
         return [];
     }
+    // The gateways' summaries answer for a whole site without a lookup for each unit.
     const rows = await database.query(sql`
-        SELECT policies.id, min(powered_on_at) AS powered_on_at
-        FROM policies
-        JOIN units ON ${MATCH_TARGETED_UNITS}
-        JOIN unit_states ON unit_states.unit_id = units.id
-        JOIN gateways ON gateways.id = units.gateway_id
-        WHERE policies.id = ANY(${autoOffPolicies.map(({ id }) => id)})
-            AND (${unitId}::uuid IS NULL OR units.id = ${unitId})
-            AND power AND reachable AND gateways.online
-        GROUP BY policies.id`);
+        SELECT id, CASE WHEN scope = 'site' AND ${unitId}::uuid IS NULL THEN (
+            SELECT to_timestamp(min((unit_summary ->> 'first_powered_on_at')::float8) / 1000) FROM gateways
+            WHERE site_id = policies.site_id AND online
+        ) ELSE (
+            SELECT min(powered_on_at) FROM units
+            JOIN unit_states ON unit_states.unit_id = units.id
+            JOIN gateways ON gateways.id = units.gateway_id
+            WHERE ${MATCH_TARGETED_UNITS} AND (${unitId}::uuid IS NULL OR units.id = ${unitId})
+                AND power AND reachable AND online
+        ) END AS powered_on_at
+        FROM policies WHERE id = ANY(${autoOffPolicies.map(({ id }) => id)})`);
     const policiesById = keyBy(autoOffPolicies, 'id');
-    return rows.map((row) => {
-        const { policy, at } = findAutoOff([policiesById[row.id]], row);
-        return createPlannedAction(policy, at, { power: false });
-    });
+    return rows
+        .filter((row) => row.powered_on_at)
+        .map((row) => {
+            const { policy, at } = findAutoOff([policiesById[row.id]], row);
+            return createPlannedAction(policy, at, { power: false });
+        });
 }
 
 function createPlannedAction(policy, at, action) {

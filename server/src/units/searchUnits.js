@@ -12,11 +12,16 @@ export function searchUnits(context, { search, limit }) {
             ' AND ',
         )})`;
     const matchName = matchWords(sql`search_name`);
+    // A planner that sees the limit expects matches early in the order of names, and passes over the trigram index.
+    // A materialised query hides the limit, and still yields only the rows that are fetched.
     const selectMatches = (condition) => sql`
-        SELECT id, ${matchName} AS is_name_match FROM units
-        WHERE ${matchAccessibleRows(context.member, sql`org_id`, sql`site_id`)} AND gateway_id IS NOT NULL
-            AND ${matchWords(sql`search_text`)} ${condition}
-        ORDER BY search_name, id LIMIT ${limit}`;
+        WITH matches AS MATERIALIZED (
+            SELECT id, ${matchName} AS is_name_match FROM units
+            WHERE ${matchAccessibleRows(context.member, sql`org_id`, sql`site_id`)} AND gateway_id IS NOT NULL
+                ${condition} AND ${matchWords(sql`search_text`)}
+            ORDER BY search_name, id
+        )
+        SELECT * FROM matches LIMIT ${limit}`;
 
     // A second scan is needed only when a full page holds other matches, which later matches by name would displace.
     return selectUnits(

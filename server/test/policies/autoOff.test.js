@@ -105,3 +105,24 @@ test('shows the switch-off as the next action of the policy and of the unit', as
     expect(policy.next_action).toMatchObject({ at: getTime('09:30'), action: { power: false } });
     expect(policies.next_action).toEqual(policy.next_action);
 });
+
+test('takes the next action of a policy on chosen units from those units alone', async () => {
+    const { manager, site, units, bridge } = await createSiteFixture(server, { unitCount: 2 });
+    await bridge.sendReport([{ address: units[0].address }, { address: units[1].address, power: false }]);
+
+    const policy = await createPolicy(manager, site, {
+        type: 'auto_off',
+        scope: 'units',
+        unit_ids: [units[1].id],
+        config: { minutes: 30 },
+    });
+
+    expect(policy.next_action).toBeNull();
+});
+
+test('shows no next action while every unit of the site is off', async () => {
+    const { manager, site, bridge } = await createSiteFixture(server);
+    await bridge.sendReport([{ power: false }]);
+
+    expect((await createAutoOff(manager, site)).next_action).toBeNull();
+});
