@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Plenum API
-  version: 1.0.0
+  version: 1.1.0
   description: |
     Temperatures are in °C. Errors are RFC 9457 problem details with a stable `code`.
 
