@@ -1,12 +1,11 @@
-import { StyleSheet, View } from 'react-native';
 import { BackHeader } from '../../components/BackHeader';
 import { ConnectedScreen } from '../../components/connected/ConnectedScreen';
 import { DeniedState } from '../../components/DeniedState';
 import { Notice } from '../../components/Notice';
+import { RowGap } from '../../components/RowGap';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SkeletonList } from '../../components/SkeletonList';
-import { spacing } from '../../constants/theme';
 import { usePermission } from '../../hooks/usePermission';
 import { formatCount } from '../../utils/numbers';
 import { NoUnitsState } from '../sites/NoUnitsState';
@@ -33,10 +32,6 @@ function renderItem({ item }) {
     ) : (
         <CommissioningRow unitId={item.id} />
     );
-}
-
-function RowGap() {
-    return <View style={styles.rowGap} />;
 }
 
 function describeProgress({ name, units }) {
@@ -82,7 +77,3 @@ export function CommissioningScreen({ siteId }) {
         </ConnectedScreen>
     );
 }
-
-const styles = StyleSheet.create({
-    rowGap: { height: spacing.sm },
-});

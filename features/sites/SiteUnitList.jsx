@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { RowGap } from '../../components/RowGap';
 import { ScreenList } from '../../components/ScreenList';
 import { SectionLabel } from '../../components/SectionLabel';
 import { spacing } from '../../constants/theme';
@@ -41,10 +42,6 @@ function renderItem({ item, extraData: selection }) {
     );
 }
 
-function RowGap() {
-    return <View style={styles.rowGap} />;
-}
-
 /** `units` by zone. Takes the other props of ScreenList. */
 export function SiteUnitList({ units, selection, ...listProps }) {
     const items = useMemo(() => createItems(units), [units]);
@@ -63,5 +60,4 @@ export function SiteUnitList({ units, selection, ...listProps }) {
 
 const styles = StyleSheet.create({
     zoneLabel: { paddingBottom: spacing.xxs },
-    rowGap: { height: spacing.sm },
 });
